@@ -1,0 +1,1 @@
+export const UNREACHABLE = "Can't reach the server, try again";
