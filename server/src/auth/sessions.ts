@@ -1,0 +1,102 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { Viewer } from '@triplicate/domain/auth/access';
+import { addDays } from 'date-fns/addDays';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import { and, eq, sql } from 'drizzle-orm';
+import { sign, verify } from 'hono/jwt';
+import * as z from 'zod';
+import { toCompany } from '../company/queries.ts';
+import { companies, users } from '../company/tables.ts';
+import type { Services } from '../services.ts';
+import { sessions } from './tables.ts';
+
+export const SESSION_DAYS = 30;
+const RENEW_AFTER_DAYS = 1;
+const ALGORITHM = 'HS256';
+
+export interface Session {
+  id: string;
+  email: string;
+  issuedAt: Date;
+  /** Null while the address is not an active member of a company. */
+  viewer: Viewer | null;
+  /** The company's stamp, read together with the viewer's access. */
+  stamp: number;
+}
+
+const openableProjectIds = sql<string[]>`
+  case when users.role = 'admin'
+    then array(select id::text from projects where company_id = users.company_id order by id)
+    else array(select project_id::text from project_members where user_id = users.id order by project_id)
+  end`;
+
+async function loadSession({ db }: Services, id: string, issuedAt: Date): Promise<Session | null> {
+  const [row] = await db
+    .select({
+      email: sessions.email,
+      user: users,
+      company: companies,
+      projectIds: openableProjectIds,
+    })
+    .from(sessions)
+    .leftJoin(users, and(eq(users.email, sessions.email), eq(users.active, true)))
+    .leftJoin(companies, eq(companies.id, users.companyId))
+    .where(eq(sessions.id, id));
+  if (!row) return null;
+
+  const session = { id, email: row.email, issuedAt };
+  if (!row.user || !row.company) return { ...session, viewer: null, stamp: 0 };
+
+  const { active, stamp, ...user } = row.user;
+  const viewer = { user: { ...user, projectIds: row.projectIds }, company: toCompany(row.company) };
+  return { ...session, viewer, stamp: row.company.stamp };
+}
+
+function signToken({ now, settings }: Services, { id, email, viewer }: Session): Promise<string> {
+  const claims = {
+    sub: id,
+    email,
+    account: createHash('sha256').update(email).digest('hex').slice(0, 32),
+    role: viewer?.user.role ?? null,
+    companyId: viewer?.company.id ?? null,
+    iat: getUnixTime(now()),
+    exp: getUnixTime(addDays(now(), SESSION_DAYS)),
+  };
+
+  return sign(claims, settings.JWT_SECRET, ALGORITHM);
+}
+
+/** Starts a sign-in for an address that has proved itself, and gives its token. */
+export async function startSession(services: Services, email: string): Promise<string> {
+  const id = randomUUID();
+  await services.db.insert(sessions).values({ id, email, createdAt: services.now() });
+
+  const session = await loadSession(services, id, services.now());
+  if (!session) throw new Error('The new session was not stored');
+  return signToken(services, session);
+}
+
+const tokenSchema = z.object({ sub: z.uuid(), iat: z.number(), exp: z.number() });
+
+/** Null for a token that is forged, expired or signed out. */
+export async function sessionOf(services: Services, token: string): Promise<Session | null> {
+  // Expiry is checked below, against the clock that the entry point handed in.
+  const checks = { alg: ALGORITHM, exp: false, iat: false } as const;
+  const payload = await verify(token, services.settings.JWT_SECRET, checks).catch(() => null);
+
+  const { data: claims } = tokenSchema.safeParse(payload);
+  if (!claims || fromUnixTime(claims.exp) <= services.now()) return null;
+
+  return loadSession(services, claims.sub, fromUnixTime(claims.iat));
+}
+
+/** A fresh token once a day, so that a phone in use never has to sign in again. */
+export async function renewedToken(services: Services, session: Session): Promise<string | null> {
+  const due = addDays(session.issuedAt, RENEW_AFTER_DAYS) <= services.now();
+  return due ? signToken(services, session) : null;
+}
+
+export async function endSession({ db }: Services, session: Session): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, session.id));
+}

@@ -1,0 +1,115 @@
+import { expect, it } from 'vitest';
+import { clientOf } from '../../../dev/fixtures/client.ts';
+import { staffedCompany, uniqueEmail } from '../../../dev/fixtures/company.ts';
+import { testServer } from '../../testing/server.ts';
+
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+
+const server = await testServer();
+const visitor = clientOf(server.url);
+
+async function codeFor(email) {
+  await visitor.post('/auth/code', { email });
+  await server.deliverMail();
+  return server.inbox.takeCode(email);
+}
+
+const verify = (email, code) => visitor.request('POST', '/auth/verify', { email, code });
+const otherThan = (code) => (code === '000000' ? '111111' : '000000');
+const times = (count, request) => Promise.all(Array.from({ length: count }, request));
+
+async function signIn(email) {
+  const { token } = await visitor.post('/auth/verify', { email, code: await codeFor(email) });
+  return clientOf(server.url, token);
+}
+
+it('ignores case and spaces in the address', async () => {
+  const email = uniqueEmail();
+
+  expect((await verify(` ${email.toUpperCase()} `, await codeFor(email))).status).toBe(200);
+});
+
+it('lets one of five simultaneous uses of a code in', async () => {
+  const email = uniqueEmail();
+  const code = await codeFor(email);
+
+  const answers = await times(5, () => verify(email, code));
+
+  expect(answers.map((answer) => answer.status).sort()).toEqual([200, 401, 401, 401, 401]);
+});
+
+it('refuses a code after ten minutes', async () => {
+  const email = uniqueEmail();
+  const code = await codeFor(email);
+
+  server.clock.aheadMs = 10 * MINUTE;
+
+  expect((await verify(email, code)).status).toBe(401);
+});
+
+it('refuses even a new, right code after ten wrong ones', async () => {
+  const email = uniqueEmail();
+  const code = await codeFor(email);
+  await times(10, () => verify(email, otherThan(code)));
+
+  expect((await verify(email, await codeFor(email))).status).toBe(429);
+});
+
+it('keeps someone signed in while their address is being guessed at', async () => {
+  const { foreman } = await staffedCompany(server);
+
+  await times(11, () => verify(foreman.email, '000000'));
+
+  expect((await foreman.request('GET', '/me')).status).toBe(200);
+});
+
+it('caps the codes mailed to one address', async () => {
+  const email = uniqueEmail();
+  await times(10, () => visitor.post('/auth/code', { email }));
+
+  expect((await visitor.request('POST', '/auth/code', { email })).status).toBe(429);
+});
+
+it('signs an uninvited address in with no company', async () => {
+  const stranger = await signIn(uniqueEmail());
+
+  expect(await stranger.get('/me')).toEqual({ user: null, company: null, modules: null });
+});
+
+it('ends a sign-in after thirty days', async () => {
+  const { foreman } = await staffedCompany(server);
+
+  server.clock.aheadMs = 31 * DAY;
+
+  expect((await foreman.request('GET', '/me')).status).toBe(401);
+});
+
+it('renews the token during a pull', async () => {
+  const { foreman } = await staffedCompany(server);
+  server.clock.aheadMs = 29 * DAY;
+  const { renewedToken } = await foreman.get('/sync/pull');
+
+  server.clock.aheadMs = 40 * DAY;
+
+  expect((await clientOf(server.url, renewedToken).request('GET', '/me')).status).toBe(200);
+});
+
+it('revokes the token at sign-out', async () => {
+  const { foreman } = await staffedCompany(server);
+
+  await foreman.post('/auth/sign-out');
+
+  expect((await foreman.request('GET', '/me')).status).toBe(401);
+});
+
+it('gives the office a cookie that scripts can’t read', async () => {
+  const email = uniqueEmail();
+
+  const answer = await visitor.request('POST', '/auth/cookie', {
+    email,
+    code: await codeFor(email),
+  });
+
+  expect(answer.headers.get('set-cookie')).toContain('HttpOnly');
+});

@@ -1,0 +1,41 @@
+import type { Flag } from '@triplicate/domain/history/flags';
+import type { Project } from '@triplicate/domain/projects/project';
+import { and, eq, sql } from 'drizzle-orm';
+import { users } from '../company/tables.ts';
+import type { Database } from '../database/connect.ts';
+import { found } from '../http/refusals.ts';
+import { projectMembers, projects } from './tables.ts';
+
+export const projectColumns = {
+  id: projects.id,
+  name: projects.name,
+  number: projects.number,
+  address: projects.address,
+  clientName: projects.clientName,
+  clientEmail: projects.clientEmail,
+  status: projects.status,
+  teamIds: sql<
+    string[]
+  >`array(select user_id::text from project_members where project_id = projects.id)`,
+};
+
+/** Checks no access: the caller has. */
+export async function getProject(db: Database, id: string): Promise<Project> {
+  const [project] = await db.select(projectColumns).from(projects).where(eq(projects.id, id));
+  return found(project, 'project');
+}
+
+/** The project's active members. */
+export function teamOf(db: Database, projectId: string) {
+  return db
+    .select({ id: users.id, name: users.name, email: users.email, role: users.role })
+    .from(projectMembers)
+    .innerJoin(users, eq(users.id, projectMembers.userId))
+    .where(and(eq(projectMembers.projectId, projectId), eq(users.active, true)));
+}
+
+/** The flags that any record gets by arriving on this project now. */
+export async function arrivalFlags(db: Database, projectId: string): Promise<Flag[]> {
+  const project = await getProject(db, projectId);
+  return project.status === 'closed' ? ['projectClosed'] : [];
+}

@@ -1,0 +1,97 @@
+import { accessProblem } from '@triplicate/domain/auth/access';
+import type { Change, ChangeResult } from '@triplicate/domain/sync/protocol';
+import { and, eq } from 'drizzle-orm';
+import { HTTPException } from 'hono/http-exception';
+import { ZodError } from 'zod';
+import { writeToCompany } from '../company/write.ts';
+import { refusal, SERVER_FAULT } from '../http/refusals.ts';
+import { messageOf } from '../http/validate.ts';
+import type { Push, StoreStep } from './receiver.ts';
+import { receivers } from './subjects.ts';
+import { acceptedChanges } from './tables.ts';
+
+export type Outcome = Pick<ChangeResult, 'status' | 'message'>;
+
+const ACCEPTED: Outcome = { status: 200, message: null };
+
+function checkAllowed({ viewer }: Push, change: Change): void {
+  const problem = accessProblem(viewer, change.kind, change.projectId);
+  if (problem) throw refusal(403, problem);
+
+  if (!receivers.some((receiver) => receiver.kind === change.kind)) {
+    throw refusal(422, 'This kind of record can’t be sent from a phone.');
+  }
+}
+
+/** Stores all of the changes in one transaction, or throws and stores none. */
+async function applyTogether(push: Push, changes: Change[]): Promise<void> {
+  const { services, viewer } = push;
+  changes.forEach((change) => checkAllowed(push, change));
+
+  const steps: StoreStep[] = [];
+  for (const receiver of receivers) {
+    const ofKind = changes.filter((change) => change.kind === receiver.kind);
+    if (ofKind.length > 0) steps.push(await receiver.prepare(push, ofKind));
+  }
+
+  await writeToCompany(services, viewer.company.id, async (write) => {
+    const fresh = await write.tx
+      .insert(acceptedChanges)
+      .values(changes.map((change) => ({ userId: viewer.user.id, changeId: change.id })))
+      .onConflictDoNothing();
+    if (fresh.rowCount !== changes.length) throw refusal(409, 'This change was already applied.');
+
+    for (const store of steps) await store(write);
+  });
+}
+
+async function wasAccepted({ services, viewer }: Push, change: Change): Promise<boolean> {
+  const thisChange = and(
+    eq(acceptedChanges.userId, viewer.user.id),
+    eq(acceptedChanges.changeId, change.id),
+  );
+  return (await services.db.$count(acceptedChanges, thisChange)) > 0;
+}
+
+function outcomeOfFailure({ services }: Push, error: unknown): Outcome {
+  if (error instanceof ZodError) return { status: 422, message: messageOf(error) };
+
+  if (error instanceof HTTPException) {
+    const status = error.status === 403 || error.status === 409 ? error.status : 422;
+    return { status, message: error.message };
+  }
+
+  services.log.error({ error }, 'A change could not be stored');
+  return { status: 500, message: SERVER_FAULT };
+}
+
+async function applyAlone(push: Push, change: Change): Promise<Outcome> {
+  try {
+    await applyTogether(push, [change]);
+    return ACCEPTED;
+  } catch (error) {
+    // A replay gets the success that the first try got, whatever would refuse it today.
+    return (await wasAccepted(push, change)) ? ACCEPTED : outcomeOfFailure(push, error);
+  }
+}
+
+/**
+ * Nearly every push is accepted whole, in one transaction. If anything in it fails, its changes
+ * are applied one at a time instead, and each gets its own outcome.
+ */
+export async function applyChanges(push: Push, changes: Change[]): Promise<Map<Change, Outcome>> {
+  // Two changes to one record can't be judged side by side.
+  const recordCount = new Set(changes.map((change) => change.recordId)).size;
+
+  if (recordCount > 1 && recordCount === changes.length) {
+    const whole = await applyTogether(push, changes).then(
+      () => true,
+      () => false,
+    );
+    if (whole) return new Map(changes.map((change) => [change, ACCEPTED]));
+  }
+
+  const outcomes = new Map<Change, Outcome>();
+  for (const change of changes) outcomes.set(change, await applyAlone(push, change));
+  return outcomes;
+}

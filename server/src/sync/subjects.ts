@@ -1,0 +1,13 @@
+import { personFeed } from '../company/sync.ts';
+import { formFeed, formReceiver } from '../forms/sync.ts';
+import { historyFeed } from '../history/sync.ts';
+import { projectFeed } from '../projects/sync.ts';
+import { templateFeed } from '../templates/sync.ts';
+import type { Feed } from './feed.ts';
+import type { Receiver } from './receiver.ts';
+
+/** In the order of a pull: what a phone needs to start work comes before old records. */
+export const feeds: Feed[] = [personFeed, projectFeed, templateFeed, formFeed, historyFeed];
+
+/** In the order of storing: a record comes before what refers to it. */
+export const receivers: Receiver[] = [formReceiver];
