@@ -1,0 +1,52 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = process.env.APP_ID ?? 'app.triplicate.field';
+const MICROPHONE = 'Triplicate uses the microphone when you dictate into a form.';
+
+// Plain HTTP is not switched on here. Android's debug manifest allows it for development builds,
+// and a release build refuses any server address that is not HTTPS (lib/native/api-url.ts).
+const config: ExpoConfig = {
+  name: 'Triplicate',
+  slug: 'triplicate',
+  scheme: 'triplicate',
+  version: '1.0.0',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // A restored backup would bring back an old outbox under this device's id.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#5B4CCC' },
+  },
+  plugins: [
+    'expo-font',
+    'expo-secure-store',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Triplicate uses the camera to add site photos to your records.',
+        photosPermission: 'Triplicate opens your photos so that you can add them to your records.',
+        microphonePermission: MICROPHONE,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#FBFCFD',
+        dark: { backgroundColor: '#000000' },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { formatDate, type CalendarDate } from '@triplicate/domain/values/dates';
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { PagedList } from '@/hooks/useLocal';
+import { useHasSynced, usePullToSync } from '@/hooks/useSync';
+import { Skeleton } from './Skeleton';
+import { Text } from './Text';
+
+const ROOM_FOR_FLOATING_BUTTON = 104;
+
+interface Props<Item> {
+  list: PagedList<Item>;
+  dateOf(item: Item): CalendarDate;
+  renderRow(item: Item): ReactElement;
+  empty: ReactElement;
+}
+
+/** A long list in which each date is one rounded block of divided rows. */
+export function DatedList<Item extends { id: string }>({
+  list,
+  dateOf,
+  renderRow,
+  empty,
+}: Props<Item>) {
+  const { bottom } = useSafeAreaInsets();
+  const pullToSync = usePullToSync();
+  const hasSynced = useHasSynced();
+
+  const dates = list.rows.map(dateOf);
+  const entries = list.rows.map((row, index) => ({
+    row,
+    first: dates[index] !== dates[index - 1],
+    last: dates[index] !== dates[index + 1],
+  }));
+
+  return (
+    <FlashList
+      {...pullToSync}
+      data={entries}
+      keyExtractor={({ row }) => row.id}
+      onEndReached={list.showMore}
+      // New records arrive at the top, and should come into view there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: 16,
+        paddingBottom: bottom + ROOM_FOR_FLOATING_BUTTON,
+      }}
+      ListEmptyComponent={hasSynced ? empty : <Skeleton />}
+      renderItem={({ item: { row, first, last } }) => (
+        <View>
+          {first && (
+            <Text role="heading" variant="label" color="secondary" className="mb-2 mt-4">
+              {formatDate(dateOf(row))}
+            </Text>
+          )}
+          <View className={clsx('bg-card', first && 'rounded-t-card', last && 'rounded-b-card')}>
+            {!first && <View className="mx-4 h-px bg-divider" />}
+            {renderRow(row)}
+          </View>
+        </View>
+      )}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { toneClasses, type Badge } from '@triplicate/domain/look/tokens';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export function Pill({ label, tone, icon }: Badge & { icon?: IconName }) {
+  return (
+    <View
+      className={clsx(
+        'shrink flex-row items-center gap-1 rounded-full px-2.5 py-1',
+        toneClasses[tone].background,
+      )}
+    >
+      {icon && <Icon name={icon} size={14} color={tone} />}
+      <Text variant="pill" color={tone} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+
+export function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View className="gap-3">
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { codeRequestSchema } from '@triplicate/domain/auth/sign-in';
+import { useController, useForm } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/fields/TextField';
+import { Text } from '@/components/Text';
+import { useSignIn } from '@/hooks/useSession';
+import { useExplain } from '@/hooks/useShowFailure';
+
+export function EmailStep({ onSent }: { onSent(email: string): void }) {
+  const { requestCode } = useSignIn();
+  const explain = useExplain();
+  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: '' } });
+  const { field, fieldState } = useController({ control: form.control, name: 'email' });
+
+  const send = form.handleSubmit(async ({ email }) => {
+    try {
+      await requestCode(email);
+      onSent(email);
+    } catch (error) {
+      form.setError('email', { message: explain(error) });
+    }
+  });
+
+  return (
+    <>
+      <Text color="secondary">Enter your work email, and we’ll send you a code.</Text>
+      <TextField
+        label="Email"
+        placeholder="name@company.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+        onSubmitEditing={() => send()}
+      />
+      <Button label="Send code" busy={form.formState.isSubmitting} onPress={send} />
+    </>
+  );
+}

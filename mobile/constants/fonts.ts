@@ -1,0 +1,15 @@
+import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
+import { DMSans_600SemiBold } from '@expo-google-fonts/dm-sans/600SemiBold';
+import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+export const fonts = {
+  DMSans_500Medium,
+  DMSans_600SemiBold,
+  DMSans_700Bold,
+  Poppins_400Regular,
+  Poppins_500Medium,
+  ...Ionicons.font,
+};

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useAccount } from '@/context/AccountContext';
+import { retry } from '@/lib/sync/outbox';
+import { discard } from '@/lib/sync/settle';
+import { readState } from '@/lib/sync/state';
+import { countUnsent, findUnsent, listUnsent } from '@/lib/sync/unsent';
+import { confirm } from '@/store/dialogStore';
+import { syncNow } from '@/store/syncStore';
+import { useLocal } from './useLocal';
+
+export function useStoredViewer() {
+  return useLocal(['state'], ['viewer'], (db) => readState(db).viewer);
+}
+
+/** Null until the first sync has finished. */
+export function useLastSyncAt() {
+  return useLocal(['state'], ['lastSyncAt'], (db) => readState(db).lastSyncAt);
+}
+
+export function useHasSynced() {
+  return useLocal(['state'], ['hasSynced'], (db) => readState(db).lastSyncAt !== null);
+}
+
+export function useUnsentCount() {
+  return useLocal(['outbox'], ['unsentCount'], countUnsent);
+}
+
+export function useUnsentList() {
+  return useLocal(['outbox'], ['unsentList'], listUnsent);
+}
+
+/** A record's unsent change, or null if it is synced. */
+export function useUnsent(recordId: string) {
+  return useLocal(['outbox'], ['unsent', recordId], (db) => findUnsent(db, recordId));
+}
+
+export function useUnsentActions(recordId: string) {
+  const account = useAccount();
+
+  return {
+    retry() {
+      retry(account, recordId);
+      void syncNow();
+    },
+    async discard() {
+      const confirmed = await confirm({
+        icon: 'trash-outline',
+        title: 'Discard this work?',
+        message: 'It never reached the office, and this device has the only copy.',
+        confirmLabel: 'Discard',
+        danger: true,
+      });
+      if (confirmed) discard(account, recordId);
+    },
+  };
+}
+
+/** Props for a list's pull to refresh. */
+export function usePullToSync() {
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function onRefresh() {
+    setRefreshing(true);
+    await syncNow();
+    setRefreshing(false);
+  }
+
+  return { refreshing, onRefresh };
+}

@@ -1,0 +1,59 @@
+import { claimsSchema } from '@triplicate/domain/auth/sign-in';
+import type { Kind } from '@triplicate/domain/sync/kinds';
+import { jwtDecode } from 'jwt-decode';
+import { createApi, type Api } from '@/lib/api';
+import type { Device, LocalDatabase } from '@/lib/device';
+import { createEvent, type Event } from '@/lib/event';
+import { releaseAll } from '@/lib/sync/outbox';
+import { ensureState } from '@/lib/sync/state';
+
+/** What a screen can watch: a kind of record, or part of the phone's own bookkeeping. */
+export type Topic = Kind | 'outbox' | 'state' | 'media';
+
+/** One signed-in user's database, folder and connection on this device. */
+export interface Account {
+  id: string;
+  email: string;
+  device: Device;
+  db: LocalDatabase;
+  api: Api;
+  /** Emitted after each local write, with what it touched. */
+  changed: Event<Topic[]>;
+  /** Emitted before signing out, so that open editors can save. */
+  closing: Event<void>;
+  isClosed(): boolean;
+  renewToken(token: string): Promise<void>;
+  close(): void;
+}
+
+export async function openAccount(device: Device, firstToken: string): Promise<Account> {
+  const { account: id, email } = claimsSchema.parse(jwtDecode(firstToken));
+  const { db, close } = await device.databases.open(id);
+  const lifetime = new AbortController();
+  let token = firstToken;
+
+  ensureState(db, device.newId());
+  // No editor is open yet, so any draft that says so was left by an app that was killed.
+  releaseAll(db);
+
+  return {
+    id,
+    email,
+    device,
+    db,
+    api: createApi(device, { token: () => token, signal: lifetime.signal }),
+    changed: createEvent(),
+    closing: createEvent(),
+    isClosed: () => lifetime.signal.aborted,
+    async renewToken(renewed) {
+      await device.tokenStore.write(renewed);
+      token = renewed;
+    },
+    close() {
+      if (lifetime.signal.aborted) return;
+
+      lifetime.abort();
+      close();
+    },
+  };
+}

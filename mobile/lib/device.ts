@@ -1,0 +1,89 @@
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import type { ComponentType } from 'react';
+
+/** The database, or a transaction on it. Transactions are synchronous: an `await` would end one. */
+export type LocalDatabase = BaseSQLiteDatabase<'sync', unknown>;
+
+export interface Databases {
+  /** Creates or migrates the database as needed. */
+  open(name: string): Promise<{ db: LocalDatabase; close(): void }>;
+  remove(name: string): void;
+}
+
+export interface Transfer {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+}
+
+export interface RawAnswer {
+  status: number;
+  body: string;
+}
+
+/** The app's own folder. Paths are relative to it, because an update can move it. */
+export interface Files {
+  /** Copies a file or a data address in, and gives its size in bytes. */
+  keep(sourceUri: string, path: string): Promise<number>;
+  exists(path: string): boolean;
+  uriOf(path: string): string;
+  /** Sends the file as the multipart field `file`. Any status resolves. */
+  upload(path: string, transfer: Transfer, fields: Record<string, string>): Promise<RawAnswer>;
+  /** Gives the size in bytes. Anything but a success rejects, and leaves no file. */
+  download(path: string, transfer: Transfer): Promise<number>;
+  remove(path: string): void;
+  removeFolder(path: string): void;
+}
+
+export interface TokenStore {
+  /** Rejects while the phone is locked. */
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** Only a hint: the server may be in reach when this says not, and the other way round. */
+export interface Network {
+  seemsOnline(): Promise<boolean>;
+  onChange(listener: (online: boolean) => void): () => void;
+}
+
+/** Each gives the addresses of shrunk JPEGs in a temporary folder: none if the user cancelled. */
+export interface Camera {
+  take(): Promise<string[] | 'denied'>;
+  pickFromGallery(limit: number): Promise<string[]>;
+  /** What the camera or gallery gave after Android had ended the app behind it. */
+  interrupted(): Promise<string[]>;
+}
+
+export interface Haptics {
+  success(): void;
+  tap(): void;
+}
+
+/** Shown for as long as it is mounted. */
+export interface DatePickerProps {
+  title: string;
+  mode: 'date' | 'time';
+  value: Date;
+  onPick(value: Date): void;
+  onCancel(): void;
+}
+
+/** All that the app needs from the phone. The entry point hands it in. */
+export interface Device {
+  apiUrl: string;
+  appVersion: string;
+  now(): Date;
+  newId(): string;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  reportError(error: unknown): void;
+  openSettings(): Promise<void>;
+  databases: Databases;
+  files: Files;
+  tokenStore: TokenStore;
+  network: Network;
+  camera: Camera;
+  haptics: Haptics;
+  DatePicker: ComponentType<DatePickerProps>;
+}

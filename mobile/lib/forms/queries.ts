@@ -1,0 +1,46 @@
+import type { FormStatus } from '@triplicate/domain/forms/form';
+import type { Category } from '@triplicate/domain/templates/template';
+import { and, desc, eq } from 'drizzle-orm';
+import type { LocalDatabase } from '@/lib/device';
+import { outbox } from '@/lib/sync/tables';
+import { syncStateColumn } from '@/lib/sync/unsent';
+import { forms, type LocalForm } from './tables';
+
+export interface FormFilter {
+  projectId: string;
+  category?: Category;
+  status?: FormStatus;
+}
+
+export function listForms(db: LocalDatabase, filter: FormFilter, limit: number) {
+  const { id, name, number, summary, status, authorName, createdAt, recovered } = forms;
+
+  return db
+    .select({
+      id,
+      name,
+      number,
+      summary,
+      status,
+      authorName,
+      createdAt,
+      recovered,
+      syncState: syncStateColumn,
+    })
+    .from(forms)
+    .leftJoin(outbox, eq(outbox.recordId, id))
+    .where(
+      and(
+        eq(forms.projectId, filter.projectId),
+        filter.category && eq(forms.category, filter.category),
+        filter.status && eq(status, filter.status),
+      ),
+    )
+    .orderBy(desc(createdAt))
+    .limit(limit)
+    .all();
+}
+
+export function findForm(db: LocalDatabase, id: string): LocalForm | null {
+  return db.select().from(forms).where(eq(forms.id, id)).get() ?? null;
+}

@@ -1,0 +1,12 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** The photos and signatures whose files are on this device. */
+export const media = sqliteTable('media', {
+  key: text().primaryKey(),
+  /** Relative to the app's folder. */
+  path: text().notNull(),
+  bytes: integer().notNull(),
+  uploaded: integer({ mode: 'boolean' }).notNull(),
+  /** It belongs to a submitted, synced record, so Settings may remove this copy. */
+  freeable: integer({ mode: 'boolean' }).notNull(),
+});

@@ -1,0 +1,56 @@
+import { uploadedSchema } from '@triplicate/domain/media/photo';
+import { and, eq, inArray } from 'drizzle-orm';
+import * as z from 'zod';
+import { Refused } from '@/lib/api';
+import type { Account } from '@/lib/auth/account';
+import type { LocalDatabase } from '@/lib/device';
+import { media } from './tables';
+
+function pathOnDevice({ db, device }: Account, key: string): string | null {
+  const file = db.select().from(media).where(eq(media.key, key)).get();
+  return file && device.files.exists(file.path) ? file.path : null;
+}
+
+export function keysToUpload(db: LocalDatabase, keys: string[]): string[] {
+  if (keys.length === 0) return [];
+
+  const waiting = and(inArray(media.key, keys), eq(media.uploaded, false));
+  return db
+    .select()
+    .from(media)
+    .where(waiting)
+    .all()
+    .map((file) => file.key);
+}
+
+export async function upload(account: Account, key: string): Promise<void> {
+  const path = pathOnDevice(account, key);
+  if (!path)
+    throw new Refused(422, 'A photo is missing from this device. Remove it and send again.');
+
+  await account.api.upload('/media', path, { id: key }, uploadedSchema);
+  account.db.update(media).set({ uploaded: true }).where(eq(media.key, key)).run();
+}
+
+async function download({ id, api, db, changed }: Account, key: string): Promise<string> {
+  // A download can't tell a picture from a Wi-Fi login page, so first see who is answering.
+  await api.get('/health', z.object({ ok: z.literal(true) }));
+
+  const path = `${id}/${key}`;
+  const file = {
+    key,
+    path,
+    bytes: await api.download(`/media/${key}`, path),
+    uploaded: true,
+    freeable: true,
+  };
+
+  db.insert(media).values(file).onConflictDoUpdate({ target: media.key, set: file }).run();
+  changed.emit(['media']);
+  return path;
+}
+
+/** A picture's address on this device, after downloading it if it isn't here. */
+export async function pictureUri(account: Account, key: string): Promise<string> {
+  return account.device.files.uriOf(pathOnDevice(account, key) ?? (await download(account, key)));
+}

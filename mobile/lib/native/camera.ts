@@ -1,0 +1,59 @@
+import { PHOTO_LONG_SIDE } from '@triplicate/domain/limits';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import type { Camera } from '@/lib/device';
+
+const JPEG_QUALITY = 0.7;
+
+/** Always re-encodes, since the gallery may give HEIC, which the server can't read. */
+async function shrink(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+
+  // Measured upright and decoded: the picker's own sizes may be 0, or ignore the rotation.
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  if (Math.max(width, height) > PHOTO_LONG_SIDE) {
+    context.resize(width > height ? { width: PHOTO_LONG_SIDE } : { height: PHOTO_LONG_SIDE });
+  }
+
+  const shrunk = await context.renderAsync();
+  const saved = await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+
+  [original, shrunk, context].forEach((held) => held.release());
+  return saved.uri;
+}
+
+/** One at a time, because twenty decoded photos don't fit in a phone's memory. */
+async function shrinkAll({ assets }: ImagePicker.ImagePickerResult): Promise<string[]> {
+  const uris = [];
+  for (const asset of assets ?? []) uris.push(await shrink(asset.uri));
+  return uris;
+}
+
+export const camera: Camera = {
+  async take() {
+    const permission = await ImagePicker.requestCameraPermissionsAsync();
+    if (!permission.granted) return 'denied';
+
+    return shrinkAll(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+  },
+
+  // The system's photo picker needs no permission.
+  async pickFromGallery(limit) {
+    return shrinkAll(
+      await ImagePicker.launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: limit > 1,
+        selectionLimit: limit,
+      }),
+    );
+  },
+
+  async interrupted() {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (!result) return [];
+    if ('code' in result) throw new Error(result.message);
+
+    return shrinkAll(result);
+  },
+};

@@ -1,0 +1,84 @@
+import { pushAnswerSchema, type Change } from '@triplicate/domain/sync/protocol';
+import { isPassing, Refused, Unreachable } from '@/lib/api';
+import { keysToUpload, upload } from '@/lib/media/transfer';
+import { nextBatch } from './batch';
+import type { Run } from './run';
+import { noteFailure, settle } from './settle';
+import { readState } from './state';
+import type { OutboxEntry } from './tables';
+
+/** Marks the entries that a refusal concerns, so that the others can go on. */
+function blame({ account, failedChangeIds }: Run, entries: OutboxEntry[], error: unknown): void {
+  if (!(error instanceof Refused) || error.status === 401) throw error;
+
+  for (const entry of entries) {
+    noteFailure(account.db, entry, error.status, error.message);
+    if (isPassing(error.status)) failedChangeIds.push(entry.changeId);
+  }
+}
+
+/** Gives the entries whose files are all on the server. */
+async function uploadFiles(run: Run, batch: OutboxEntry[]): Promise<OutboxEntry[]> {
+  const { account, onProgress } = run;
+  const total = keysToUpload(
+    account.db,
+    batch.flatMap((entry) => entry.mediaKeys),
+  ).length;
+  const complete = [];
+  let done = 0;
+
+  for (const entry of batch) {
+    try {
+      for (const key of keysToUpload(account.db, entry.mediaKeys)) {
+        onProgress({ step: 'uploading', done: done++, total });
+        await upload(account, key);
+      }
+      complete.push(entry);
+    } catch (error) {
+      blame(run, [entry], error);
+    }
+  }
+
+  return complete;
+}
+
+function changeOf(entry: OutboxEntry): Change {
+  const { changeId, kind, recordId, projectId, intent, revision, updatedAt, content } = entry;
+  return { id: changeId, kind, recordId, projectId, intent, revision, updatedAt, content };
+}
+
+async function pushEntries({ account, failedChangeIds, onProgress }: Run, entries: OutboxEntry[]) {
+  if (entries.length === 0) return;
+  onProgress({ step: 'sending', count: entries.length });
+
+  const push = {
+    deviceId: readState(account.db).deviceId,
+    sentAt: account.device.now().toISOString(),
+    changes: entries.map(changeOf),
+  };
+  const { results } = await account.api.post('/sync/push', push, pushAnswerSchema);
+
+  account.db.transaction((tx) => {
+    for (const entry of entries) {
+      const result = results.find(({ changeId }) => changeId === entry.changeId);
+      if (!result) throw new Unreachable({ intercepted: true });
+
+      settle(account, tx, entry, result);
+      if (isPassing(result.status)) failedChangeIds.push(entry.changeId);
+    }
+  });
+}
+
+/** Sends all that is ready, oldest first, each record after its files. */
+export async function pushUnsent(run: Run): Promise<void> {
+  const { db, changed } = run.account;
+  let batch = nextBatch(db, run.failedChangeIds);
+
+  while (batch.length > 0) {
+    const entries = await uploadFiles(run, batch);
+    await pushEntries(run, entries).catch((error: unknown) => blame(run, entries, error));
+    changed.emit([...batch.map((entry) => entry.kind), 'outbox', 'media']);
+
+    batch = nextBatch(db, run.failedChangeIds);
+  }
+}

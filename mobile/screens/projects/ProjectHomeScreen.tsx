@@ -1,0 +1,40 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormsTile } from '@/components/forms/FormsTile';
+import { Gone } from '@/components/Gone';
+import { Notice } from '@/components/Notice';
+import { Hero } from '@/components/projects/Hero';
+import { ProjectFacts } from '@/components/projects/ProjectFacts';
+import { Screen } from '@/components/Screen';
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { useProject } from '@/hooks/useProjects';
+
+export function ProjectHomeScreen({ route }: StaticScreenProps<{ projectId: string }>) {
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const project = useProject(route.params.projectId);
+  if (!project) return <Gone what="project" />;
+
+  return (
+    <Screen title="Project">
+      <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
+        <Hero />
+        <View className="-mt-6 gap-4 rounded-t-sheet bg-page p-4 pt-5">
+          <ProjectFacts large project={project} />
+          {project.status === 'closed' && (
+            <Notice
+              tone="grey"
+              title="This project is closed"
+              message="You can read its records, but not add to them."
+            />
+          )}
+          <SyncBadge onPress={() => navigation.navigate('Settings')} />
+          <View className="-m-1.5 flex-row flex-wrap">
+            <FormsTile projectId={project.id} />
+          </View>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
