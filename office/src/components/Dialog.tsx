@@ -1,0 +1,88 @@
+import { clsx } from 'clsx';
+import { useId, useLayoutEffect, useRef, type ReactNode } from 'react';
+import type { IconType } from 'react-icons';
+import { Button } from './Button';
+import { Notice } from './Notice';
+
+interface Props {
+  icon: IconType;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  danger?: boolean;
+  wide?: boolean;
+  /** The mutation that confirming runs. Its error shows in the dialog. */
+  action: { isPending: boolean; error: Error | null };
+  onConfirm(): void;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** A question or a short form over the page, for as long as it is mounted. */
+export function Dialog({
+  icon: Icon,
+  title,
+  message,
+  confirmLabel,
+  danger,
+  wide,
+  action,
+  onConfirm,
+  onClose,
+  children,
+}: Props) {
+  const ref = useRef<HTMLDialogElement>(null);
+  const titleId = useId();
+
+  useLayoutEffect(() => {
+    const dialog = ref.current;
+    dialog?.showModal();
+    return () => dialog?.close();
+  }, []);
+
+  return (
+    <dialog
+      ref={ref}
+      aria-labelledby={titleId}
+      onCancel={onClose}
+      className={clsx(
+        'w-full rounded-sheet bg-sheet p-6 text-left text-ink backdrop:bg-black/50',
+        wide ? 'max-w-2xl' : 'max-w-md',
+      )}
+    >
+      <form
+        noValidate
+        className="flex flex-col gap-4"
+        onSubmit={(event) => {
+          event.preventDefault();
+          onConfirm();
+        }}
+      >
+        <span
+          className={clsx(
+            'grid size-12 place-items-center rounded-full',
+            danger ? 'bg-red-tint text-red' : 'bg-violet-tint text-violet',
+          )}
+        >
+          <Icon aria-hidden size={24} />
+        </span>
+        <div className="space-y-1">
+          <h2 id={titleId} className="font-dm text-xl font-semibold">
+            {title}
+          </h2>
+          {message && <p className="text-secondary">{message}</p>}
+        </div>
+        {children}
+        {action.error && <Notice tone="red" title={action.error.message} />}
+        <div className="mt-2 grid grid-cols-2 gap-3">
+          <Button variant="outline" onClick={onClose}>
+            Cancel
+          </Button>
+          <Button type="submit" variant={danger ? 'danger' : 'primary'} busy={action.isPending}>
+            {confirmLabel}
+          </Button>
+        </div>
+      </form>
+    </dialog>
+  );
+}

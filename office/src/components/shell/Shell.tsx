@@ -1,0 +1,54 @@
+import { viewerOf, type Me } from '@triplicate/domain/auth/access';
+import { Suspense } from 'react';
+import { Outlet, ScrollRestoration } from 'react-router';
+import { Loaded, Skeleton } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { ViewerContext } from '@/context/ViewerContext';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useMe } from '@/hooks/useSession';
+import { NoCompanyPage } from '@/pages/auth/NoCompanyPage';
+import { SignInPage } from '@/pages/auth/SignInPage';
+import { Sidebar } from './Sidebar';
+
+function Desk() {
+  const connected = useLiveUpdates();
+
+  return (
+    <div className="md:flex">
+      <a
+        href="#content"
+        className="fixed -top-20 left-3 z-50 rounded-button bg-sheet p-3 font-medium text-accent focus:top-3"
+      >
+        Skip to content
+      </a>
+      <Sidebar />
+      <main id="content" className="mx-auto min-w-0 max-w-7xl flex-1 space-y-5 p-4 md:p-8">
+        {!connected && (
+          <Notice tone="orange" title="Reconnecting. What you see may be out of date." />
+        )}
+        <Suspense fallback={<Skeleton />}>
+          <Outlet />
+        </Suspense>
+      </main>
+      <ScrollRestoration />
+    </div>
+  );
+}
+
+function Entrance({ me }: { me: Me | null }) {
+  if (!me) return <SignInPage />;
+
+  const viewer = viewerOf(me);
+  if (!viewer) return <NoCompanyPage />;
+
+  return (
+    <ViewerContext value={viewer}>
+      <Desk />
+    </ViewerContext>
+  );
+}
+
+/** Signing in happens in place, so a link from an email still leads where it pointed. */
+export function Shell() {
+  return <Loaded query={useMe()}>{(me) => <Entrance me={me} />}</Loaded>;
+}
