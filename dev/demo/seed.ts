@@ -1,0 +1,19 @@
+import { companies } from '@triplicate/server/company/tables';
+import { mails } from '@triplicate/server/mail/tables';
+import type { LocalServer } from '../local-server.ts';
+import { seedCompany, type Demo } from './company.ts';
+import { seedForms } from './forms.ts';
+
+/** The demo company and its work, entered through the server's own routes. */
+export async function seedDemo(server: LocalServer): Promise<Demo> {
+  const demo = await seedCompany(server);
+  await seedForms(demo);
+
+  // Weeks of notifications would bury the sign-in codes in the inbox.
+  await server.services.db.delete(mails);
+  return demo;
+}
+
+export async function seedDemoOnce(server: LocalServer): Promise<void> {
+  if ((await server.services.db.$count(companies)) === 0) await seedDemo(server);
+}

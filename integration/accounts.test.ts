@@ -1,0 +1,106 @@
+import { expect, it } from 'vitest';
+import { signOut } from '@/lib/auth/sign-in';
+import { forms } from '@/lib/forms/tables';
+import { freeSpace } from '@/lib/media/storage';
+import { pictureUri } from '@/lib/media/transfer';
+import { listProjects } from '@/lib/projects/queries';
+import { staffedCompany } from '../dev/fixtures/company.ts';
+import { testServer } from '../server/testing/server.ts';
+import { phoneOf, submitReport, takePhotos } from './phone.ts';
+
+const server = await testServer();
+
+const formIdsOn = ({ account }) =>
+  account.db
+    .select()
+    .from(forms)
+    .all()
+    .map((form) => form.id);
+
+async function phoneWithSyncedReport() {
+  const staffed = await staffedCompany(server);
+  const phone = await phoneOf(server, staffed.foreman);
+  const [photo] = await takePhotos(phone, 1);
+  submitReport(phone, staffed.project, { photos: [photo] });
+  await phone.sync();
+
+  return { ...staffed, phone, photo };
+}
+
+it('clears the device on signing out with nothing unsent', async () => {
+  const { phone } = await phoneWithSyncedReport();
+
+  await signOut(phone.account);
+
+  expect([...phone.databases.names(), ...phone.disk.keys()]).toEqual([]);
+});
+
+it('sends work left at sign-out when its author is back', async () => {
+  const { phone, project, manager } = await phoneWithSyncedReport();
+  const unsent = submitReport(phone, project, { photos: await takePhotos(phone, 1) });
+  await signOut(phone.account);
+
+  await phone.restart();
+  await phone.sync();
+
+  expect((await manager.get(`/api/forms/${unsent.id}`)).form.status).toBe('submitted');
+});
+
+it('gives a second user nothing of the first one’s, whose pull was in flight', async () => {
+  const { phone, company, project, manager } = await phoneWithSyncedReport();
+  const pullStarted = Promise.withResolvers();
+  const secondUserIsIn = Promise.withResolvers();
+  phone.link = async (_url, { headers }) => {
+    pullStarted.resolve();
+    await secondUserIsIn.promise;
+    return fetch(`${server.url}/sync/pull`, { headers });
+  };
+  const firstUsersSync = phone.sync();
+  await pullStarted.promise;
+  const unsent = submitReport(phone, project);
+
+  await signOut(phone.account);
+  await phone.restart(await company.addUser('Sam Whitaker', 'field'));
+  secondUserIsIn.resolve();
+  await Promise.all([firstUsersSync, phone.sync()]);
+
+  expect(formIdsOn(phone)).toEqual([]);
+  expect((await manager.request('GET', `/api/forms/${unsent.id}`)).status).toBe(404);
+});
+
+it('keeps only unsent work of a project that the user has left', async () => {
+  const { phone, company, foreman, project } = await phoneWithSyncedReport();
+  const unsent = submitReport(phone, project);
+  await company.leave(foreman.id, project.id);
+
+  await phone.sync();
+
+  expect(formIdsOn(phone)).toEqual([unsent.id]);
+});
+
+it('forgets the projects of a deactivated user', async () => {
+  const { phone, company, foreman } = await phoneWithSyncedReport();
+  await company.changeUser(foreman.id, { active: false });
+
+  await phone.sync();
+
+  expect(listProjects(phone.account.db)).toEqual([]);
+});
+
+it('frees only photos that the server has', async () => {
+  const { phone, project } = await phoneWithSyncedReport();
+  const [unsent] = await takePhotos(phone, 1);
+  submitReport(phone, project, { photos: [unsent] });
+
+  freeSpace(phone.account);
+
+  expect([...phone.disk.keys()]).toEqual([expect.stringContaining(unsent.id)]);
+});
+
+it('downloads a freed photo when it is opened', async () => {
+  const { phone, photo } = await phoneWithSyncedReport();
+  const original = await pictureUri(phone.account, photo.id);
+  freeSpace(phone.account);
+
+  expect(await pictureUri(phone.account, photo.id)).toBe(original);
+});
