@@ -64,6 +64,8 @@ export default defineConfig(
         { allowInterfaces: 'with-single-extends' },
       ],
       'no-nested-ternary': 'error',
+      // Playwright's fixtures take one even when they need nothing.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   { files: ['mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -13,6 +13,8 @@ import { files } from '@/lib/native/files';
 import { haptics } from '@/lib/native/haptics';
 import { newId } from '@/lib/native/ids';
 import { network } from '@/lib/native/network';
+import { printing } from '@/lib/native/printing';
+import { SignaturePad } from '@/lib/native/SignaturePad';
 import { tokenStore } from '@/lib/native/token-store';
 
 const device: Device = {
@@ -29,7 +31,9 @@ const device: Device = {
   camera,
   haptics,
   openSettings,
+  printing,
   DatePicker,
+  SignaturePad,
 };
 
 registerRootComponent(() => createElement(App, { device }));

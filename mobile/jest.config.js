@@ -23,4 +23,4 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: [projectFor('ios'), projectFor('android')], testTimeout: 120_000 };
+module.exports = { projects: [projectFor('ios'), projectFor('android')], testTimeout: 60_000 };

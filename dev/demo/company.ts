@@ -1,5 +1,6 @@
 import { emptyCompany } from '../fixtures/company.ts';
 import type { LocalServer } from '../local-server.ts';
+import { seedLists } from './lists.ts';
 
 export const DEMO_TIME_ZONE = 'America/Los_Angeles';
 
@@ -44,6 +45,7 @@ export async function seedCompany(server: LocalServer) {
     company,
     clinic,
     school,
+    ...(await seedLists(company)),
     admin: company.admin,
     foreman: await company.addUser('Dana Reyes', 'field', projectIds, LOGINS.foreman.email),
     manager: await company.addUser('Omar Haddad', 'office', projectIds, LOGINS.manager.email),

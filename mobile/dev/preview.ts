@@ -6,7 +6,9 @@ import type { Device } from '@/lib/device';
 import { version } from '../package.json';
 import { browserCamera } from './browser/camera';
 import { browserDatabases } from './browser/databases';
+import { browserPrinting } from './browser/printing';
 import { browserShelf } from './browser/shelf';
+import { BrowserSignaturePad } from './browser/SignaturePad';
 import { StandInDatePicker } from './stand-ins/DatePicker';
 import { standInFiles } from './stand-ins/files';
 import { standInRadio } from './stand-ins/radio';
@@ -49,7 +51,9 @@ async function startPreview() {
     network: radio.network,
     camera: browserCamera(() => denied.checked),
     haptics: { success() {}, tap() {} },
+    printing: browserPrinting,
     DatePicker: StandInDatePicker,
+    SignaturePad: BrowserSignaturePad,
   };
 
   registerRootComponent(() => createElement(App, { device }));

@@ -1,34 +1,23 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  blankAnswerOf,
-  completeAnswersSchema,
-  type Answers,
-} from '@triplicate/domain/forms/answers';
 import type { Form } from '@triplicate/domain/forms/form';
 import type { Template } from '@triplicate/domain/templates/template';
-import { useForm } from 'react-hook-form';
 import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
 import { deleteForm, saveForm, submitForm } from '@/lib/forms/drafts';
 import { confirm } from '@/store/dialogStore';
+import { useAnswers } from './useAnswers';
 import { useDraft } from './useDraft';
 
 export function useFormEditor(form: Form, { fields }: Template) {
   const account = useAccount();
-  const blanks = Object.fromEntries(fields.map((field) => [field.key, blankAnswerOf(field)]));
-
-  const { control, getValues, handleSubmit, formState } = useForm<Answers>({
-    defaultValues: { ...blanks, ...form.values },
-    resolver: zodResolver(completeAnswersSchema(fields)),
-  });
+  const answers = useAnswers(fields, form.values);
 
   const draft = useDraft({
     recordId: form.id,
-    read: () => getValues(),
+    read: () => answers.getValues(),
     save: (values) => saveForm(account, form, values),
   });
 
-  const submit = handleSubmit((values) => {
+  const submit = answers.handleSubmit((values) => {
     if (!draft.finish(() => submitForm(account, form, values))) return;
 
     account.device.haptics.success();
@@ -50,5 +39,11 @@ export function useFormEditor(form: Form, { fields }: Template) {
     if (confirmed) draft.finish(() => deleteForm(account, form));
   }
 
-  return { control, submitCount: formState.submitCount, saveNow: draft.saveNow, submit, remove };
+  return {
+    answers,
+    submitCount: answers.formState.submitCount,
+    saveNow: draft.saveNow,
+    submit,
+    remove,
+  };
 }

@@ -1,5 +1,5 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 
 /** The database, or a transaction on it. Transactions are synchronous: an `await` would end one. */
 export type LocalDatabase = BaseSQLiteDatabase<'sync', unknown>;
@@ -27,6 +27,7 @@ export interface Files {
   keep(sourceUri: string, path: string): Promise<number>;
   exists(path: string): boolean;
   uriOf(path: string): string;
+  readBase64(path: string): Promise<string>;
   /** Sends the file as the multipart field `file`. Any status resolves. */
   upload(path: string, transfer: Transfer, fields: Record<string, string>): Promise<RawAnswer>;
   /** Gives the size in bytes. Anything but a success rejects, and leaves no file. */
@@ -70,6 +71,24 @@ export interface DatePickerProps {
   onCancel(): void;
 }
 
+export interface SignaturePadHandle {
+  /** Asks for what is drawn. The answer comes through `onRead`. */
+  read(): void;
+}
+
+/** Fills its parent. */
+export interface SignaturePadProps {
+  ref: Ref<SignaturePadHandle>;
+  /** A PNG's data address, or null if nothing is drawn. */
+  onRead(ink: string | null): void;
+}
+
+/** The page must hold its pictures as data addresses: iOS can't print local files. */
+export interface Printing {
+  preview(html: string): Promise<void>;
+  sharePdf(html: string, title: string): Promise<void>;
+}
+
 /** All that the app needs from the phone. The entry point hands it in. */
 export interface Device {
   apiUrl: string;
@@ -85,5 +104,7 @@ export interface Device {
   network: Network;
   camera: Camera;
   haptics: Haptics;
+  printing: Printing;
   DatePicker: ComponentType<DatePickerProps>;
+  SignaturePad: ComponentType<SignaturePadProps>;
 }

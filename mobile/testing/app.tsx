@@ -3,6 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '@/App';
 import { nodePhone } from '@/dev/node/device';
+import { StandInDatePicker } from '@/dev/stand-ins/DatePicker';
+import { TapToSignPad } from '@/dev/stand-ins/SignaturePad';
 import { useDialogStore } from '@/store/dialogStore';
 import { setSession } from '@/store/sessionStore';
 import { createMemoryServer } from '../../dev/memory-server/server.ts';
@@ -29,6 +31,8 @@ export function newPhone() {
     migrationsFolder: path.join(__dirname, '../migrations'),
   });
 
+  Object.assign(phone.device, { DatePicker: StandInDatePicker, SignaturePad: TapToSignPad });
+
   const open = () => render(<App device={phone.device} />);
 
   async function openSignedIn() {
@@ -53,6 +57,10 @@ export async function tap(...names) {
 
 export async function type(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function sign() {
+  return tap('Signature pad', 'Save signature');
 }
 
 export function passTime(milliseconds) {

@@ -11,6 +11,8 @@ import { confirm } from '@/store/dialogStore';
 import { Field, type InputProps } from './Field';
 
 interface Props extends InputProps<Photo[]> {
+  /** Names this field of this record, so that a photo finds it again after Android ends the app. */
+  place: string;
   saveDraft(): void;
 }
 

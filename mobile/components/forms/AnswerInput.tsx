@@ -8,12 +8,13 @@ import { PhotoField } from '@/components/fields/PhotoField';
 import { TextField } from '@/components/fields/TextField';
 
 interface Props {
+  formId: string;
   field: Field;
   control: Control<Answers>;
   saveDraft(): void;
 }
 
-export function AnswerInput({ field, control, saveDraft }: Props) {
+export function AnswerInput({ formId, field, control, saveDraft }: Props) {
   const {
     field: { value, onChange },
     fieldState,
@@ -35,6 +36,13 @@ export function AnswerInput({ field, control, saveDraft }: Props) {
     case 'choice':
       return <ChoiceField {...input} options={field.options} value={textOf(value)} />;
     case 'photo':
-      return <PhotoField {...input} saveDraft={saveDraft} value={photosOf(value)} />;
+      return (
+        <PhotoField
+          {...input}
+          place={`${formId} ${field.key}`}
+          saveDraft={saveDraft}
+          value={photosOf(value)}
+        />
+      );
   }
 }

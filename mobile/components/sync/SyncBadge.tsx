@@ -3,7 +3,7 @@ import { countOf } from '@triplicate/domain/values/text';
 import { clsx } from 'clsx';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useDevice } from '@/context/DeviceContext';

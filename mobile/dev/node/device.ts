@@ -40,7 +40,9 @@ export function nodePhone({ apiUrl, reachServer, migrationsFolder }: Options) {
       interrupted: async () => [],
     },
     haptics: { success() {}, tap() {} },
+    printing: { async preview() {}, async sharePdf() {} },
     DatePicker: () => null,
+    SignaturePad: () => null,
   };
 
   return { device, setOnline, databases, disk, reportedErrors };

@@ -8,10 +8,10 @@ export interface Shelf {
   keys(): Iterable<string>;
 }
 
+const base64Of = (dataUri: string) => dataUri.slice(dataUri.indexOf(',') + 1);
+
 function bytesOf(dataUri: string): Uint8Array<ArrayBuffer> {
-  return Uint8Array.from(atob(dataUri.slice(dataUri.indexOf(',') + 1)), (byte) =>
-    byte.charCodeAt(0),
-  );
+  return Uint8Array.from(atob(base64Of(dataUri)), (byte) => byte.charCodeAt(0));
 }
 
 async function dataUriOf(response: Response): Promise<string> {
@@ -38,6 +38,7 @@ export function standInFiles(shelf: Shelf, fetch: Device['fetch']): Files {
     keep,
     exists: (path) => shelf.get(path) !== undefined,
     uriOf: read,
+    readBase64: async (path) => base64Of(read(path)),
 
     async upload(path, { url, headers, signal }, fields) {
       const body = new FormData();

@@ -50,7 +50,11 @@ async function download({ id, api, db, changed }: Account, key: string): Promise
   return path;
 }
 
-/** A picture's address on this device, after downloading it if it isn't here. */
+/** A picture's path on this device, after downloading it if it isn't here. */
+export async function picturePath(account: Account, key: string): Promise<string> {
+  return pathOnDevice(account, key) ?? download(account, key);
+}
+
 export async function pictureUri(account: Account, key: string): Promise<string> {
-  return account.device.files.uriOf(pathOnDevice(account, key) ?? (await download(account, key)));
+  return account.device.files.uriOf(await picturePath(account, key));
 }

@@ -25,6 +25,7 @@ export const files: Files = {
 
   exists: (path) => fileAt(path).exists,
   uriOf: (path) => fileAt(path).uri,
+  readBase64: (path) => fileAt(path).base64(),
 
   upload(path, { url, headers, signal }, fields) {
     return fileAt(path).upload(url, {

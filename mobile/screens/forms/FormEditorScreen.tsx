@@ -3,7 +3,7 @@ import { formTitle } from '@triplicate/domain/forms/form';
 import type { Template } from '@triplicate/domain/templates/template';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
-import { AnswerInput } from '@/components/forms/AnswerInput';
+import { AnswerFields } from '@/components/forms/AnswerFields';
 import { Gone } from '@/components/Gone';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
@@ -48,14 +48,12 @@ function Editor({ form, template }: { form: LocalForm; template: Template }) {
           message="This form was changed on another device. This draft keeps what you had entered here."
         />
       )}
-      {template.fields.map((field) => (
-        <AnswerInput
-          key={field.key}
-          field={field}
-          control={editor.control}
-          saveDraft={editor.saveNow}
-        />
-      ))}
+      <AnswerFields
+        form={form}
+        template={template}
+        answers={editor.answers}
+        saveDraft={editor.saveNow}
+      />
     </ScrollScreen>
   );
 }
