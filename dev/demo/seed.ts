@@ -1,13 +1,23 @@
 import { companies } from '@triplicate/server/company/tables';
 import { mails } from '@triplicate/server/mail/tables';
 import type { LocalServer } from '../local-server.ts';
+import { seedApprovals } from './approvals.ts';
 import { seedCompany, type Demo } from './company.ts';
 import { seedForms } from './forms.ts';
+import { seedPurchasing } from './purchasing.ts';
+import { seedTemplates } from './templates.ts';
+import { seedTickets } from './tickets.ts';
+import { seedTimecards } from './timecards.ts';
 
 /** The demo company and its work, entered through the server's own routes. */
 export async function seedDemo(server: LocalServer): Promise<Demo> {
   const demo = await seedCompany(server);
   await seedForms(demo);
+  await seedTemplates(demo);
+  await seedApprovals(demo);
+  await seedTimecards(demo);
+  await seedTickets(demo);
+  await seedPurchasing(demo);
 
   // Weeks of notifications would bury the sign-in codes in the inbox.
   await server.services.db.delete(mails);

@@ -6,10 +6,15 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { useColors } from '@/hooks/useColors';
+import { approvalScreens } from './approvals/screens';
 import { formScreens } from './forms/screens';
 import { ProjectHomeScreen } from './projects/ProjectHomeScreen';
 import { ProjectsScreen } from './projects/ProjectsScreen';
+import { purchasingScreens } from './purchasing/screens';
 import { SettingsScreen } from './settings/SettingsScreen';
+import { templateScreens } from './templates/screens';
+import { ticketScreens } from './tickets/screens';
+import { timecardScreens } from './timecards/screens';
 
 const stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -19,6 +24,11 @@ const stack = createNativeStackNavigator({
     ProjectHome: ProjectHomeScreen,
     Settings: SettingsScreen,
     ...formScreens,
+    ...approvalScreens,
+    ...timecardScreens,
+    ...ticketScreens,
+    ...purchasingScreens,
+    ...templateScreens,
   },
 });
 

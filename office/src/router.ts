@@ -1,9 +1,17 @@
 import { createBrowserRouter } from 'react-router';
 import { Shell } from '@/components/shell/Shell';
+import { approvalPages } from '@/pages/approvals/pages';
+import { companyPages } from '@/pages/company/pages';
 import { formPages } from '@/pages/forms/pages';
 import { ActivityPage } from '@/pages/history/ActivityPage';
+import { listPages } from '@/pages/lists/pages';
+import { mailPages } from '@/pages/mail/pages';
 import { BrokenPage, NotFoundPage } from '@/pages/ProblemPages';
 import { projectPages } from '@/pages/projects/pages';
+import { purchasingPages } from '@/pages/purchasing/pages';
+import { templatePages } from '@/pages/templates/pages';
+import { ticketPages } from '@/pages/tickets/pages';
+import { timecardPages } from '@/pages/timecards/pages';
 
 export const router = createBrowserRouter([
   {
@@ -13,6 +21,14 @@ export const router = createBrowserRouter([
       { index: true, Component: ActivityPage },
       ...projectPages,
       ...formPages,
+      ...approvalPages,
+      ...timecardPages,
+      ...ticketPages,
+      ...purchasingPages,
+      ...templatePages,
+      ...listPages,
+      ...companyPages,
+      ...mailPages,
       { path: '*', Component: NotFoundPage },
     ],
   },

@@ -14,6 +14,7 @@ import { answerError } from './http/refusals.ts';
 import { limitBody } from './http/validate.ts';
 import { mediaRoutes } from './media/routes.ts';
 import type { Services } from './services.ts';
+import { linkRoutes } from './signatures/link-routes.ts';
 import { syncRoutes } from './sync/routes.ts';
 
 const contentSecurityPolicy = {
@@ -25,7 +26,7 @@ const contentSecurityPolicy = {
 };
 
 /** These take files, and set their own limits. */
-const UPLOAD_PATHS = ['/media'];
+const UPLOAD_PATHS = ['/media', '/api/imports/*'];
 
 /** Another site can make a browser send its cookie, but never a bearer token. */
 const hasBearerToken = (c: Context) => c.req.header('authorization') !== undefined;
@@ -46,6 +47,7 @@ export function createApp(services: Services) {
     return c.json({ ok: true });
   });
   app.route('/auth', authRoutes);
+  app.route('/signing', linkRoutes);
   app.get('/me', signedIn, (c) => c.json(meOf(c.var.session.viewer)));
 
   app.use('/sync/*', signedIn, inCompany).route('/sync', syncRoutes);

@@ -1,13 +1,17 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ApprovalsTile } from '@/components/approvals/ApprovalsTile';
 import { FormsTile } from '@/components/forms/FormsTile';
 import { Gone } from '@/components/Gone';
 import { Notice } from '@/components/Notice';
 import { Hero } from '@/components/projects/Hero';
 import { ProjectFacts } from '@/components/projects/ProjectFacts';
+import { MaterialsTile } from '@/components/purchasing/MaterialsTile';
 import { Screen } from '@/components/Screen';
 import { SyncBadge } from '@/components/sync/SyncBadge';
+import { TicketsTile } from '@/components/tickets/TicketsTile';
+import { TimecardsTile } from '@/components/timecards/TimecardsTile';
 import { useProject } from '@/hooks/useProjects';
 
 export function ProjectHomeScreen({ route }: StaticScreenProps<{ projectId: string }>) {
@@ -32,6 +36,10 @@ export function ProjectHomeScreen({ route }: StaticScreenProps<{ projectId: stri
           <SyncBadge onPress={() => navigation.navigate('Settings')} />
           <View className="-m-1.5 flex-row flex-wrap">
             <FormsTile projectId={project.id} />
+            <TimecardsTile projectId={project.id} />
+            <TicketsTile projectId={project.id} />
+            <MaterialsTile projectId={project.id} />
+            <ApprovalsTile projectId={project.id} />
           </View>
         </View>
       </ScrollView>

@@ -9,7 +9,7 @@ import { Table, Td, Th } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
 import { useFilter } from '@/hooks/useFilter';
 import { useFormats } from '@/hooks/useFormats';
-import { useFormList } from '@/hooks/useForms';
+import { useFormList } from '@/hooks/useFormList';
 import { useProjectName } from '@/hooks/useProjects';
 
 export default function FormsPage() {

@@ -39,6 +39,43 @@ CREATE TABLE `history` (
 );
 --> statement-breakpoint
 CREATE INDEX `historyByRecord` ON `history` (`recordId`);--> statement-breakpoint
+CREATE TABLE `employees` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text,
+	`name` text NOT NULL,
+	`active` integer NOT NULL,
+	`search` text NOT NULL,
+	`pickedAt` text,
+	`number` text NOT NULL,
+	`tradeId` text
+);
+--> statement-breakpoint
+CREATE TABLE `materials` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text,
+	`name` text NOT NULL,
+	`active` integer NOT NULL,
+	`search` text NOT NULL,
+	`pickedAt` text,
+	`overridesId` text,
+	`code` text NOT NULL,
+	`unit` text NOT NULL,
+	`unitPrice` text,
+	`per` integer NOT NULL,
+	`equipment` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `materialOverrides` ON `materials` (`projectId`,`overridesId`);--> statement-breakpoint
+CREATE TABLE `trades` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text,
+	`name` text NOT NULL,
+	`active` integer NOT NULL,
+	`overridesId` text,
+	`regularRate` text,
+	`overtimeRate` text
+);
+--> statement-breakpoint
 CREATE TABLE `media` (
 	`key` text PRIMARY KEY NOT NULL,
 	`path` text NOT NULL,

@@ -1,6 +1,7 @@
 CREATE TYPE "public"."role" AS ENUM('field', 'office', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."form_status" AS ENUM('draft', 'submitted', 'in_approval', 'approved', 'rejected', 'void');--> statement-breakpoint
 CREATE TYPE "public"."project_status" AS ENUM('active', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."signer_role" AS ENUM('employee', 'client', 'user');--> statement-breakpoint
 CREATE TYPE "public"."category" AS ENUM('safety', 'pretask', 'daily', 'attendance', 'rfi', 'other');--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
@@ -93,6 +94,48 @@ CREATE TABLE "history" (
 	"stamp" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "employees" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"project_id" uuid,
+	"name" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"stamp" bigint NOT NULL,
+	"number" text DEFAULT '' NOT NULL,
+	"trade_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "materials" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"project_id" uuid,
+	"name" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"stamp" bigint NOT NULL,
+	"overrides_id" uuid,
+	"code" text DEFAULT '' NOT NULL,
+	"unit" text DEFAULT '' NOT NULL,
+	"unit_price" numeric,
+	"per" integer DEFAULT 1 NOT NULL,
+	"equipment" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "materials_one_override" UNIQUE("overrides_id","project_id"),
+	CONSTRAINT "materials_price" CHECK ("materials"."unit_price" >= 0 and "materials"."per" in (1, 100, 1000))
+);
+--> statement-breakpoint
+CREATE TABLE "trades" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"project_id" uuid,
+	"name" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"stamp" bigint NOT NULL,
+	"overrides_id" uuid,
+	"regular_rate" numeric,
+	"overtime_rate" numeric,
+	CONSTRAINT "trades_one_override" UNIQUE("overrides_id","project_id"),
+	CONSTRAINT "trades_rates" CHECK ("trades"."regular_rate" >= 0 and "trades"."overtime_rate" >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "mails" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid,
@@ -144,6 +187,23 @@ CREATE TABLE "projects" (
 	"stamp" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "signatures" (
+	"id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"project_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"signer_name" text NOT NULL,
+	"signer_role" "signer_role" NOT NULL,
+	"signed_at" timestamp (3) with time zone NOT NULL,
+	"snapshot" text NOT NULL,
+	"collected_by" uuid,
+	"clock_flagged" boolean NOT NULL,
+	"attached" boolean DEFAULT false NOT NULL,
+	"stamp" bigint NOT NULL,
+	CONSTRAINT "signatures_record_id_id_pk" PRIMARY KEY("record_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "accepted_changes" (
 	"user_id" uuid NOT NULL,
 	"change_id" uuid NOT NULL,
@@ -171,6 +231,15 @@ ALTER TABLE "forms" ADD CONSTRAINT "forms_created_by_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "forms" ADD CONSTRAINT "forms_template" FOREIGN KEY ("template_id","template_version") REFERENCES "public"."templates"("id","version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history" ADD CONSTRAINT "history_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history" ADD CONSTRAINT "history_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "employees" ADD CONSTRAINT "employees_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "employees" ADD CONSTRAINT "employees_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "employees" ADD CONSTRAINT "employees_trade_id_trades_id_fk" FOREIGN KEY ("trade_id") REFERENCES "public"."trades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_overrides_id_materials_id_fk" FOREIGN KEY ("overrides_id") REFERENCES "public"."materials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trades" ADD CONSTRAINT "trades_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trades" ADD CONSTRAINT "trades_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trades" ADD CONSTRAINT "trades_overrides_id_trades_id_fk" FOREIGN KEY ("overrides_id") REFERENCES "public"."trades"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mails" ADD CONSTRAINT "mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mails" ADD CONSTRAINT "mails_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -180,6 +249,10 @@ ALTER TABLE "media_links" ADD CONSTRAINT "media_links_project_id_projects_id_fk"
 ALTER TABLE "project_members" ADD CONSTRAINT "project_members_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_members" ADD CONSTRAINT "project_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_id_media_key_fk" FOREIGN KEY ("id") REFERENCES "public"."media"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_collected_by_users_id_fk" FOREIGN KEY ("collected_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accepted_changes" ADD CONSTRAINT "accepted_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_company_id_stamp_id_index" ON "users" USING btree ("company_id","stamp","id");--> statement-breakpoint
@@ -189,9 +262,13 @@ CREATE INDEX "forms_project_id_submitted_at_id_index" ON "forms" USING btree ("p
 CREATE INDEX "history_company_id_stamp_id_index" ON "history" USING btree ("company_id","stamp","id");--> statement-breakpoint
 CREATE INDEX "history_company_id_at_id_index" ON "history" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE INDEX "history_record_id_index" ON "history" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "employees_company_id_stamp_id_index" ON "employees" USING btree ("company_id","stamp","id");--> statement-breakpoint
+CREATE INDEX "materials_company_id_stamp_id_index" ON "materials" USING btree ("company_id","stamp","id");--> statement-breakpoint
+CREATE INDEX "trades_company_id_stamp_id_index" ON "trades" USING btree ("company_id","stamp","id");--> statement-breakpoint
 CREATE INDEX "mails_unsent" ON "mails" USING btree ("company_id") WHERE "mails"."sent_at" is null;--> statement-breakpoint
 CREATE INDEX "media_sha256_index" ON "media" USING btree ("sha256");--> statement-breakpoint
 CREATE INDEX "media_links_record_id_index" ON "media_links" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "project_members_project_id_index" ON "project_members" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "projects_company_id_stamp_id_index" ON "projects" USING btree ("company_id","stamp","id");--> statement-breakpoint
+CREATE INDEX "signatures_company_id_stamp_id_index" ON "signatures" USING btree ("company_id","stamp","id") WHERE "signatures"."attached";--> statement-breakpoint
 CREATE INDEX "templates_company_id_stamp_index" ON "templates" USING btree ("company_id","stamp");

@@ -1,0 +1,3 @@
+export function ApprovalsTile(_props: { projectId: string }) {
+  return null;
+}

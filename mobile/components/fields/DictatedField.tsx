@@ -1,0 +1,1 @@
+export { TextField as DictatedField } from './TextField';

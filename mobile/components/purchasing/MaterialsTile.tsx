@@ -1,0 +1,3 @@
+export function MaterialsTile(_props: { projectId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TicketsTile(_props: { projectId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimecardsTile(_props: { projectId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Replica } from '@/lib/sync/replica';
+
+export const timecardReplicas: Replica[] = [];

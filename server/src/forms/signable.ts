@@ -1,0 +1,3 @@
+import type { Signable } from '../signatures/signable.ts';
+
+export const formSignables: Signable[] = [];

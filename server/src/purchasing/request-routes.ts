@@ -1,0 +1,4 @@
+import { Hono } from 'hono';
+import type { MemberEnv } from '../http/env.ts';
+
+export const requestRoutes = new Hono<MemberEnv>();
