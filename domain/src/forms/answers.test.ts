@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { completeAnswersSchema, summaryOf } from './answers.ts';
+import { summaryOf } from './answers.ts';
+import { completeAnswersSchema } from './complete-answers.ts';
 
 function check(field, answer) {
   const fields = [{ key: 'answer', label: 'Crew', required: false, options: [], ...field }];

@@ -1,94 +1,119 @@
 import * as z from 'zod';
+import { MAX_LINES } from '../limits.ts';
 import { mediaKeysOfPhotos, photosSchema, type Photo } from '../media/photo.ts';
+import { signatureSchema, type Signature } from '../signatures/signature.ts';
 import type { Field } from '../templates/template.ts';
-import { calendarDateSchema, formatDate, type CalendarDate } from '../values/dates.ts';
-import { decimalSchema } from '../values/decimal.ts';
+import type { CalendarDate } from '../values/dates.ts';
 import { longText, shortText, storable } from '../values/text.ts';
+
+export { completeAnswersSchema } from './complete-answers.ts';
 
 const SUMMARY_LENGTH = 120;
 
-const answerSchema = z.union([longText, photosSchema]);
+/** An employee or a material, with the name that it had when it was picked. */
+export const pickedSchema = z.object({ id: z.uuid(), name: longText });
+export type Picked = z.infer<typeof pickedSchema>;
+
+const cellSchema = z.union([longText, z.boolean(), z.array(longText), pickedSchema]);
+export type Cell = z.infer<typeof cellSchema>;
+
+const rowSchema = z.object({ id: z.uuid(), cells: z.record(shortText, cellSchema) });
+export type AnswerRow = z.infer<typeof rowSchema>;
+
+const signOnSchema = z.object({ employee: pickedSchema, signature: signatureSchema.nullable() });
+export type SignOn = z.infer<typeof signOnSchema>;
+
+/** No two shapes are alike, so an answer can be read without its template. */
+const answerSchema = z.union([
+  cellSchema,
+  photosSchema,
+  signatureSchema,
+  z.array(rowSchema).max(MAX_LINES),
+  z.array(signOnSchema).max(MAX_LINES),
+]);
 export type Answer = z.infer<typeof answerSchema>;
 
 /** A draft's answers by field key: whatever has been typed so far. */
 export const answersSchema = z.record(shortText, answerSchema);
 export type Answers = z.infer<typeof answersSchema>;
 
+/** What a field of any kind holds until it is filled in. */
+export const NO_ANSWER = '';
+
 export function textOf(answer: Answer | undefined): string {
   return typeof answer === 'string' ? answer : '';
 }
 
-export function photosOf(answer: Answer | undefined): Photo[] {
+export function pickedOf(answer: Answer | undefined): Picked | null {
+  return typeof answer === 'object' && 'name' in answer ? answer : null;
+}
+
+export function signatureOf(answer: Answer | undefined): Signature | null {
+  return typeof answer === 'object' && 'signedAt' in answer ? answer : null;
+}
+
+function itemsOf(answer: Answer | undefined): (string | Photo | AnswerRow | SignOn)[] {
   return Array.isArray(answer) ? answer : [];
 }
 
+export function choicesOf(answer: Answer | undefined): string[] {
+  return itemsOf(answer).filter((item) => typeof item === 'string');
+}
+
+export function photosOf(answer: Answer | undefined): Photo[] {
+  return itemsOf(answer).filter((item) => typeof item === 'object' && 'takenAt' in item);
+}
+
+export function rowsOf(answer: Answer | undefined): AnswerRow[] {
+  return itemsOf(answer).filter((item) => typeof item === 'object' && 'cells' in item);
+}
+
+export function crewOf(answer: Answer | undefined): SignOn[] {
+  return itemsOf(answer).filter((item) => typeof item === 'object' && 'employee' in item);
+}
+
+/** The signatures of a signature field or a crew sign-on. */
+export function signaturesIn(answer: Answer | undefined): Signature[] {
+  const signature = signatureOf(answer);
+  return signature ? [signature] : crewOf(answer).flatMap((member) => member.signature ?? []);
+}
+
+export function signaturesOf(answers: Answers): Signature[] {
+  return Object.values(answers).flatMap(signaturesIn);
+}
+
 export function mediaKeysOf(answers: Answers): string[] {
-  return mediaKeysOfPhotos(Object.values(answers).flatMap(photosOf));
+  return [
+    ...mediaKeysOfPhotos(Object.values(answers).flatMap(photosOf)),
+    ...signaturesOf(answers).map(({ id }) => id),
+  ];
+}
+
+export function isBlankRow({ cells }: AnswerRow): boolean {
+  return Object.values(cells).every(isBlank);
 }
 
 export function isBlank(answer: Answer | undefined): boolean {
-  return textOf(answer).trim() === '' && photosOf(answer).length === 0;
+  if (typeof answer === 'string') return answer.trim() === '';
+  if (Array.isArray(answer)) return rowsOf(answer).filter(isBlankRow).length === answer.length;
+  return !answer;
 }
 
-const numberSchema = decimalSchema({ decimals: 4 });
-
-function schemaOf(field: Field): z.ZodType<Answer> {
-  switch (field.kind) {
-    case 'text':
-      return longText;
-    case 'number':
-      return numberSchema;
-    case 'date':
-      return calendarDateSchema;
-    case 'choice':
-      return z.enum(field.options, 'Pick one of the options');
-    case 'photo':
-      return photosSchema;
-  }
+/** A form that opens with a date is about that day. */
+export function dayFieldOf([first]: Field[]): Field | null {
+  return first?.kind === 'date' ? first : null;
 }
 
-/** What a form must hold to be submitted. It drops blanks, and answers that no field asked for. */
-export function completeAnswersSchema(fields: Field[]) {
-  return answersSchema.transform((answers, context) => {
-    const complete: Answers = {};
-
-    for (const field of fields) {
-      const complain = (message: string) =>
-        context.addIssue({ code: 'custom', path: [field.key], message });
-
-      if (isBlank(answers[field.key])) {
-        if (field.required) complain(`${field.label} is required`);
-        continue;
-      }
-
-      const parsed = schemaOf(field).safeParse(answers[field.key]);
-      if (parsed.success) complete[field.key] = parsed.data;
-      else parsed.error.issues.forEach((issue) => complain(issue.message));
-    }
-
-    return complete;
-  });
-}
-
-/** A form that opens with a date starts on today. */
 export function startingAnswers(fields: Field[], today: CalendarDate): Answers {
-  const [first] = fields;
-  return first?.kind === 'date' ? { [first.key]: today } : {};
-}
-
-export function blankAnswerOf(field: Field): Answer {
-  return field.kind === 'photo' ? [] : '';
-}
-
-/** An answer as a person reads it. */
-export function printedAnswer(field: Field, answer: Answer | undefined): string {
-  if (isBlank(answer)) return 'Not answered';
-  return field.kind === 'date' ? formatDate(textOf(answer)) : textOf(answer);
+  const dayField = dayFieldOf(fields);
+  return dayField ? { [dayField.key]: today } : {};
 }
 
 /** The line that stands for a form in lists: the start of its first written answer. */
 export function summaryOf(fields: Field[], answers: Answers): string {
-  const written = fields.find((field) => field.kind === 'text' && !isBlank(answers[field.key]));
+  const written = fields.find(
+    ({ kind, key }) => (kind === 'text' || kind === 'shortText') && !isBlank(answers[key]),
+  );
   if (!written) return '';
 
   return storable(

@@ -12,14 +12,65 @@ export const categoryLabels: Record<Category, string> = {
   other: 'Other',
 };
 
-const fieldKinds = ['text', 'number', 'date', 'choice', 'photo'] as const;
+/** The kinds that fit in one cell of a repeating row. */
+export const columnKinds = [
+  'shortText',
+  'text',
+  'number',
+  'currency',
+  'date',
+  'time',
+  'checkbox',
+  'choice',
+  'multipleChoice',
+  'employee',
+  'material',
+] as const;
 
-const fieldSchema = z.object({
+export const fieldKinds = [
+  ...columnKinds,
+  'photo',
+  'signature',
+  'crewSignOn',
+  'rows',
+  'heading',
+] as const;
+export type FieldKind = (typeof fieldKinds)[number];
+
+export const fieldKindLabels: Record<FieldKind, string> = {
+  shortText: 'Short text',
+  text: 'Long text',
+  number: 'Number',
+  currency: 'Currency',
+  date: 'Date',
+  time: 'Time',
+  checkbox: 'Checkbox',
+  choice: 'Choice',
+  multipleChoice: 'Multiple choice',
+  employee: 'Employee',
+  material: 'Material',
+  photo: 'Photos',
+  signature: 'Signature',
+  crewSignOn: 'Crew sign-on',
+  rows: 'Repeating rows',
+  heading: 'Section heading',
+};
+
+const columnSchema = z.object({
+  /** Names the answer, and stays the same from version to version. */
   key: z.string(),
   label: z.string(),
-  kind: z.enum(fieldKinds),
+  kind: z.enum(columnKinds),
   required: z.boolean(),
+  /** Empty unless it is a choice or a multiple choice. */
   options: z.array(z.string()),
+});
+export type Column = z.infer<typeof columnSchema>;
+
+const fieldSchema = columnSchema.extend({
+  kind: z.enum(fieldKinds),
+  /** What each row asks. Empty unless it is repeating rows. */
+  columns: z.array(columnSchema).default([]),
 });
 export type Field = z.infer<typeof fieldSchema>;
 

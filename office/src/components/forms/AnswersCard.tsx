@@ -1,24 +1,96 @@
-import { photosOf, printedAnswer, type Answers } from '@triplicate/domain/forms/answers';
+import {
+  isBlank,
+  photosOf,
+  signaturesIn,
+  type Answer,
+  type Answers,
+} from '@triplicate/domain/forms/answers';
+import { printedAnswer, printedRows } from '@triplicate/domain/forms/printed-answers';
+import type { WitnessedSignature } from '@triplicate/domain/signatures/signature';
+import { sectionsOf } from '@triplicate/domain/templates/sections';
 import type { Field } from '@triplicate/domain/templates/template';
+import { clsx } from 'clsx';
 import { Card } from '@/components/Card';
 import { Fact, Facts } from '@/components/Facts';
 import { Photos } from '@/components/media/Photos';
+import { SignatureView } from '@/components/signatures/SignatureView';
+import { Table, Td, Th } from '@/components/Table';
+import { useViewer } from '@/context/ViewerContext';
 
-export function AnswersCard({ fields, answers }: { fields: Field[]; answers: Answers }) {
+function RowsTable({ label, columns, rows }: ReturnType<typeof printedRows>) {
+  const head = columns.map((column, index) => (
+    <Th key={index} numeric={column.numeric}>
+      {column.label}
+    </Th>
+  ));
+
   return (
-    <Card title="Answers">
-      <Facts>
-        {fields.map((field) => {
-          const answer = answers[field.key];
-          const photos = photosOf(answer);
+    <Table label={label} head={head}>
+      {rows.map((cells, row) => (
+        <tr key={row} className="align-top">
+          {cells.map((text, column) => (
+            <Td key={column} numeric={columns[column]?.numeric}>
+              {text}
+            </Td>
+          ))}
+        </tr>
+      ))}
+    </Table>
+  );
+}
 
-          return (
-            <Fact key={field.key} label={field.label}>
-              {photos.length > 0 ? <Photos photos={photos} /> : printedAnswer(field, answer)}
-            </Fact>
-          );
-        })}
+interface AnswerProps {
+  field: Field;
+  answer: Answer | undefined;
+  signatures: WitnessedSignature[];
+}
+
+function AnswerView({ field, answer, signatures }: AnswerProps) {
+  const { company } = useViewer();
+  const photos = photosOf(answer);
+  const signed = signaturesIn(answer).flatMap((held) =>
+    signatures.filter(({ id }) => id === held.id),
+  );
+
+  if (photos.length > 0) return <Photos photos={photos} />;
+  if (field.kind === 'rows' && !isBlank(answer)) {
+    return <RowsTable {...printedRows(field, answer, company)} />;
+  }
+  if (signed.length > 0) {
+    return (
+      <div className="grid gap-3 pt-1 md:grid-cols-2">
+        {signed.map((signature) => (
+          <SignatureView key={signature.id} signature={signature} />
+        ))}
+      </div>
+    );
+  }
+
+  return (
+    <span className={clsx(isBlank(answer) && 'text-secondary')}>
+      {printedAnswer(field, answer, company)}
+    </span>
+  );
+}
+
+interface Props {
+  fields: Field[];
+  answers: Answers;
+  /** The form's signatures as the server witnessed them: who collected each, and any clock flag. */
+  signatures: WitnessedSignature[];
+}
+
+/** A form's answers, a card to a section. */
+export function AnswersCard({ fields, answers, signatures }: Props) {
+  return sectionsOf(fields).map((section) => (
+    <Card key={section.key} title={section.title ?? 'Answers'}>
+      <Facts>
+        {section.fields.map((field) => (
+          <Fact key={field.key} label={field.label}>
+            <AnswerView field={field} answer={answers[field.key]} signatures={signatures} />
+          </Fact>
+        ))}
       </Facts>
     </Card>
-  );
+  ));
 }
