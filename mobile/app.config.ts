@@ -38,6 +38,13 @@ const config: ExpoConfig = {
       },
     ],
     [
+      'expo-speech-recognition',
+      {
+        microphonePermission: MICROPHONE,
+        speechRecognitionPermission: 'Triplicate turns what you dictate into text on your forms.',
+      },
+    ],
+    [
       'expo-splash-screen',
       {
         image: './assets/splash.png',

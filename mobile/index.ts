@@ -6,9 +6,11 @@ import { App } from '@/App';
 import type { Device } from '@/lib/device';
 import { checkedApiUrl } from '@/lib/native/api-url';
 import { camera } from '@/lib/native/camera';
+import { captureView } from '@/lib/native/capture-view';
 import { startCrashReports } from '@/lib/native/crash-reports';
 import { databases } from '@/lib/native/databases';
 import { DatePicker } from '@/lib/native/DatePicker';
+import { dictation } from '@/lib/native/dictation';
 import { files } from '@/lib/native/files';
 import { haptics } from '@/lib/native/haptics';
 import { newId } from '@/lib/native/ids';
@@ -29,6 +31,8 @@ const device: Device = {
   tokenStore,
   network,
   camera,
+  captureView,
+  dictation,
   haptics,
   openSettings,
   printing,

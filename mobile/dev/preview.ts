@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/App';
 import type { Device } from '@/lib/device';
+import { captureView } from '@/lib/native/capture-view';
 import { version } from '../package.json';
 import { browserCamera } from './browser/camera';
 import { browserDatabases } from './browser/databases';
@@ -10,6 +11,7 @@ import { browserPrinting } from './browser/printing';
 import { browserShelf } from './browser/shelf';
 import { BrowserSignaturePad } from './browser/SignaturePad';
 import { StandInDatePicker } from './stand-ins/DatePicker';
+import { standInDictation } from './stand-ins/dictation';
 import { standInFiles } from './stand-ins/files';
 import { standInRadio } from './stand-ins/radio';
 import { standInTokenStore } from './stand-ins/token-store';
@@ -50,6 +52,9 @@ async function startPreview() {
     tokenStore: standInTokenStore(shelf),
     network: radio.network,
     camera: browserCamera(() => denied.checked),
+    // Its library draws in a browser too.
+    captureView,
+    dictation: standInDictation(() => denied.checked),
     haptics: { success() {}, tap() {} },
     printing: browserPrinting,
     DatePicker: StandInDatePicker,

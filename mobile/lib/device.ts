@@ -57,6 +57,14 @@ export interface Camera {
   interrupted(): Promise<string[]>;
 }
 
+export type DictationEnd = 'finished' | 'denied' | 'unavailable';
+
+export interface Dictation {
+  /** Resolves when listening ends. Each call of `onWords` has all that was said so far. */
+  listen(onWords: (words: string) => void): Promise<DictationEnd>;
+  stop(): void;
+}
+
 export interface Haptics {
   success(): void;
   tap(): void;
@@ -98,11 +106,14 @@ export interface Device {
   fetch(url: string, init: RequestInit): Promise<Response>;
   reportError(error: unknown): void;
   openSettings(): Promise<void>;
+  /** A JPEG of a view as it is drawn, as a data address. */
+  captureView(view: { nodeType: number }): Promise<string>;
   databases: Databases;
   files: Files;
   tokenStore: TokenStore;
   network: Network;
   camera: Camera;
+  dictation: Dictation;
   haptics: Haptics;
   printing: Printing;
   DatePicker: ComponentType<DatePickerProps>;

@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { AccountProvider } from '@/context/AccountContext';
 import { ViewerContext } from '@/context/ViewerContext';
+import { useRescuePhotosAtStart } from '@/hooks/useRescuedPhotos';
 import { useResumedSession } from '@/hooks/useSession';
 import { useStoredViewer } from '@/hooks/useSync';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
@@ -14,6 +15,7 @@ import { Navigation } from './Navigation';
 function SignedIn() {
   const viewer = useStoredViewer();
   useSyncTriggers();
+  useRescuePhotosAtStart();
 
   if (!viewer) return <NoCompanyScreen />;
 

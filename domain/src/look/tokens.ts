@@ -80,6 +80,14 @@ export const artColors = {
   navy: '#2B2A5C',
 };
 
+export const penColors = {
+  Red: '#FF3B30',
+  Yellow: '#FFD60A',
+  Green: '#30D158',
+  Blue: '#0A84FF',
+  White: '#FFFFFF',
+};
+
 const AVATAR_COLORS = ['#D7DEF2', '#BFF2D0', '#FFD1B8', '#B8D4FF', '#FBBFBF', '#F5E6A8'] as const;
 
 export function avatarColorOf(name: string): string {

@@ -1,1 +1,57 @@
-export { TextField as DictatedField } from './TextField';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { Pill } from '@/components/Pill';
+import { useDevice } from '@/context/DeviceContext';
+import { useDictation } from '@/hooks/useDictation';
+import { maxLengthOf, TextField, type TextFieldProps } from './TextField';
+
+/** A text field with a microphone. */
+export function DictatedField(props: TextFieldProps) {
+  const { openSettings } = useDevice();
+  const { state, start, stop, type } = useDictation({
+    text: props.value,
+    maxLength: maxLengthOf(props),
+    onChange: props.onChange,
+  });
+
+  const microphone =
+    state === 'listening' ? (
+      <IconButton icon="stop-circle" color="danger" label="Stop dictating" onPress={stop} />
+    ) : (
+      <IconButton
+        icon="mic-outline"
+        color="accent"
+        label={`Dictate ${props.label}`}
+        onPress={start}
+      />
+    );
+
+  return (
+    <View className="gap-2">
+      <TextField {...props} onChange={type} accessory={microphone} />
+      {state === 'listening' && (
+        <View aria-live="polite" className="flex-row">
+          <Pill tone="red" icon="mic" label="Listening…" />
+        </View>
+      )}
+      {state === 'denied' && (
+        <Notice
+          tone="orange"
+          title="Triplicate can’t use the microphone"
+          message="Allow the microphone and speech recognition in your device’s settings, or type instead."
+        >
+          <Button grow variant="outline" label="Open settings" onPress={openSettings} />
+        </Notice>
+      )}
+      {state === 'unavailable' && (
+        <Notice
+          tone="orange"
+          title="Dictation isn’t available right now"
+          message="On this device it may need a connection. Type instead, or try the keyboard’s microphone."
+        />
+      )}
+    </View>
+  );
+}

@@ -7,38 +7,22 @@ import { PhotoGrid } from '@/components/media/PhotoGrid';
 import { PhotoSourceSheet } from '@/components/media/PhotoSourceSheet';
 import { Text } from '@/components/Text';
 import { useAddPhotos } from '@/hooks/useAddPhotos';
-import { confirm } from '@/store/dialogStore';
 import { Field, type InputProps } from './Field';
 
 interface Props extends InputProps<Photo[]> {
   /** Names this field of this record, so that a photo finds it again after Android ends the app. */
   place: string;
-  saveDraft(): void;
+  /** Called before the camera opens and after a photo is added. False means that it failed. */
+  saveDraft(): boolean | void;
 }
 
-export function PhotoField({ value: photos, onChange, saveDraft, ...field }: Props) {
-  const room = MAX_PHOTOS_PER_FIELD - photos.length;
-  const adding = useAddPhotos({
-    room,
-    saveDraft,
-    onAdded: (added) => onChange([...photos, ...added]),
-  });
-
-  async function remove(photo: Photo) {
-    const confirmed = await confirm({
-      icon: 'trash-outline',
-      title: 'Remove this photo?',
-      message: 'A photo taken in Triplicate is not kept in your gallery.',
-      confirmLabel: 'Remove',
-      danger: true,
-    });
-    if (confirmed) onChange(photos.filter(({ id }) => id !== photo.id));
-  }
+export function PhotoField({ value: photos, onChange, place, saveDraft, ...field }: Props) {
+  const adding = useAddPhotos({ place, photos, onChange, saveDraft });
 
   return (
     <Field {...field}>
-      <PhotoGrid photos={photos} onRemove={remove}>
-        {room > 0 && (
+      <PhotoGrid photos={photos} onChange={onChange}>
+        {adding.room > 0 && (
           <Pressable
             role="button"
             aria-label="Add photo"
@@ -55,11 +39,11 @@ export function PhotoField({ value: photos, onChange, saveDraft, ...field }: Pro
           </Pressable>
         )}
       </PhotoGrid>
-      {room <= 0 && (
+      {photos.length > 0 && (
         <Text
           variant="caption"
           color="hint"
-        >{`This field holds up to ${MAX_PHOTOS_PER_FIELD} photos.`}</Text>
+        >{`${photos.length} of ${MAX_PHOTOS_PER_FIELD}. Tap one to caption, mark up or remove it.`}</Text>
       )}
       <PhotoSourceSheet adding={adding} />
     </Field>

@@ -11,6 +11,13 @@ export type TextFieldProps = InputProps<string> &
     accessory?: ReactNode;
   };
 
+export function maxLengthOf({
+  maxLength,
+  multiline,
+}: Pick<TextInputProps, 'maxLength' | 'multiline'>): number {
+  return maxLength ?? (multiline ? MAX_TEXT_LENGTH : MAX_NAME_LENGTH);
+}
+
 export function TextField({
   label,
   required,
@@ -28,7 +35,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error}
           onChangeText={onChange}
-          maxLength={input.multiline ? MAX_TEXT_LENGTH : MAX_NAME_LENGTH}
+          maxLength={maxLengthOf(input)}
           placeholderTextColor={colors.hint}
           cursorColor={colors.accent}
           textAlignVertical={input.multiline ? 'top' : 'center'}

@@ -1,37 +1,53 @@
-import type { Photo } from '@triplicate/domain/media/photo';
-import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { shownKeyOf, type Photo } from '@triplicate/domain/media/photo';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { PhotoViewer } from './PhotoViewer';
 import { Picture } from './Picture';
 
 interface Props {
   photos: Photo[];
-  onRemove?(photo: Photo): void;
+  /** Given only in an editor. */
+  onChange?(photos: Photo[]): void;
   /** One more tile, after the photos. */
   children?: ReactNode;
 }
 
-export function PhotoGrid({ photos, onRemove, children }: Props) {
+export function PhotoGrid({ photos, onChange, children }: Props) {
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+
+  function close(edited: Photo[]) {
+    setOpenIndex(null);
+    if (edited !== photos) onChange?.(edited);
+  }
+
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap items-start gap-2">
       {photos.map((photo, index) => (
-        <View key={photo.id} className="h-24 w-24 overflow-hidden rounded-card">
-          <Picture mediaKey={photo.id} label={`Photo ${index + 1}`} />
-          {onRemove && (
-            <Pressable
-              role="button"
-              aria-label={`Remove photo ${index + 1}`}
-              onPress={() => onRemove(photo)}
-              className="absolute right-0 top-0 h-touch w-touch items-end p-1.5 active:opacity-60"
-            >
-              <View className="rounded-full bg-black/60 p-1">
-                <Icon name="close" size={16} color="white" />
-              </View>
-            </Pressable>
-          )}
+        <View key={photo.id} className="w-24 gap-1">
+          <View className="h-24 overflow-hidden rounded-card">
+            <Picture
+              mediaKey={shownKeyOf(photo)}
+              label={`Photo ${index + 1}`}
+              onPress={() => setOpenIndex(index)}
+            />
+          </View>
+          {photo.caption ? (
+            <Text variant="caption" color="secondary" numberOfLines={2}>
+              {photo.caption}
+            </Text>
+          ) : null}
         </View>
       ))}
       {children}
+      {openIndex !== null && (
+        <PhotoViewer
+          photos={photos}
+          firstIndex={openIndex}
+          editable={onChange !== undefined}
+          onClose={close}
+        />
+      )}
     </View>
   );
 }

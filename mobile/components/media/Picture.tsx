@@ -8,22 +8,31 @@ interface Props {
   mediaKey: string;
   label: string;
   fit?: 'cover' | 'contain';
+  onPress?(): void;
+  onAspectRatio?(ratio: number): void;
 }
 
 /** A stored photo or signature, filling its parent. */
-export function Picture({ mediaKey, label, fit = 'cover' }: Props) {
+export function Picture({ mediaKey, label, fit = 'cover', onPress, onAspectRatio }: Props) {
   const { data: uri, isFetching, refetch } = usePictureUri(mediaKey);
 
   if (uri) {
     return (
-      <Image
-        accessible
-        accessibilityLabel={label}
-        source={{ uri }}
-        contentFit={fit}
-        cachePolicy="memory"
-        style={{ flex: 1 }}
-      />
+      <Pressable
+        role={onPress ? 'button' : 'img'}
+        aria-label={label}
+        onPress={onPress}
+        className="flex-1"
+      >
+        <Image
+          source={{ uri }}
+          alt=""
+          contentFit={fit}
+          cachePolicy="memory"
+          onLoad={({ source }) => onAspectRatio?.(source.width / source.height)}
+          style={{ flex: 1 }}
+        />
+      </Pressable>
     );
   }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Device } from '@/lib/device';
+import { standInDictation } from '../stand-ins/dictation';
 import { standInFiles } from '../stand-ins/files';
 import { standInRadio } from '../stand-ins/radio';
 import { standInTokenStore } from '../stand-ins/token-store';
@@ -39,6 +40,8 @@ export function nodePhone({ apiUrl, reachServer, migrationsFolder }: Options) {
       pickFromGallery: async () => [TINY_PICTURE],
       interrupted: async () => [],
     },
+    captureView: async () => TINY_PICTURE,
+    dictation: standInDictation(),
     haptics: { success() {}, tap() {} },
     printing: { async preview() {}, async sharePdf() {} },
     DatePicker: () => null,
