@@ -25,6 +25,8 @@ export type Block =
   | { type: 'signatures'; label: string; signatures: { key: string; name: string; time: string }[] }
   | { type: 'pageBreak' };
 
+export type BlockOf<Type extends Block['type']> = Extract<Block, { type: Type }>;
+
 /** What a printed record says. The PDF, the phone's preview and the signing page each lay it out. */
 export interface PrintedDocument {
   company: Pick<Company, 'id' | 'name' | 'address' | 'logoKey'>;
@@ -56,4 +58,32 @@ export function signatureBlocks(
     time: formatInstant(signedAt, timeZone),
   }));
   return printed.length > 0 ? [{ type: 'signatures', label, signatures: printed }] : [];
+}
+
+function pictureKeysIn(block: Block): string[] {
+  if (block.type === 'photos') return block.photos.map(({ key }) => key);
+  if (block.type === 'signatures') return block.signatures.map(({ key }) => key);
+  return [];
+}
+
+/** The logo, photos and signatures that a document shows. */
+export function pictureKeysOf({ company, blocks }: PrintedDocument): string[] {
+  const logo = company.logoKey ? [company.logoKey] : [];
+  return [...new Set([...logo, ...blocks.flatMap(pictureKeysIn)])];
+}
+
+/** A table for a narrow screen: each row's first cell is a title over its other, labelled cells. */
+export function stackedRows({ columns, rows }: BlockOf<'table'>) {
+  return rows.map((row) => ({
+    title: row[0] ?? '',
+    cells: columns
+      .map(({ label }, index) => ({ label, text: row[index] ?? '' }))
+      .filter(({ text }, index) => index > 0 && text !== ''),
+  }));
+}
+
+/** Each column's width, as a CSS percentage. */
+export function columnWidths(columns: BlockOf<'table'>['columns']): string[] {
+  const shares = columns.reduce((sum, { share = 1 }) => sum + share, 0);
+  return columns.map(({ share = 1 }) => `${(100 * share) / shares}%`);
 }

@@ -1,8 +1,9 @@
+import { visibleKinds, type Viewer } from '@triplicate/domain/auth/access';
 import type { Signature, WitnessedSignature } from '@triplicate/domain/signatures/signature';
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { users } from '../company/tables.ts';
 import type { Database } from '../database/connect.ts';
-import { signatures } from './tables.ts';
+import { signatures, type SignatureRow } from './tables.ts';
 
 function toSignature({
   id,
@@ -10,7 +11,7 @@ function toSignature({
   signerRole,
   signedAt,
   snapshot,
-}: typeof signatures.$inferSelect): Signature {
+}: SignatureRow): Signature {
   return { id, signerName, signerRole, signedAt: signedAt.toISOString(), snapshot };
 }
 
@@ -40,4 +41,24 @@ export async function witnessedSignatures(
     const { recordId, clockFlagged, attached } = row;
     return { ...signature, recordId, collectorName, clockFlagged, attached };
   });
+}
+
+/** The first signature that a client added to this record after it was submitted. */
+export async function firstAttachedTo(db: Database, recordId: string): Promise<SignatureRow | undefined> {
+  const [first] = await db
+    .select()
+    .from(signatures)
+    .where(and(eq(signatures.recordId, recordId), eq(signatures.attached, true)))
+    .orderBy(signatures.stamp)
+    .limit(1);
+  return first;
+}
+
+export function attachedAndVisibleTo(viewer: Viewer) {
+  return and(
+    eq(signatures.attached, true),
+    eq(signatures.companyId, viewer.company.id),
+    inArray(signatures.projectId, viewer.user.projectIds),
+    inArray(signatures.kind, visibleKinds(viewer)),
+  );
 }

@@ -15,7 +15,7 @@ export interface Signable {
   projectIfSignable(db: Database, recordId: string): Promise<string | null>;
   /** Runs in the write that attached the signature, which also writes the history. */
   onSigned?(write: Write, recordId: string, signature: Signature): Promise<void>;
-  /** Only a record that has this can be declined. */
+  /** Only a record that has this can be declined. The caller writes the history. */
   onDeclined?(
     write: Write,
     recordId: string,

@@ -1,0 +1,24 @@
+import type { PrintedDocument } from '@triplicate/domain/documents/document';
+import { ActivityIndicator, View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { usePrinting } from '@/hooks/usePrinting';
+
+/** Preview and share, for a screen's header. Neither needs a connection. */
+export function DocumentActions({ document }: { document: PrintedDocument }) {
+  const { busy, preview, share } = usePrinting(document);
+
+  if (busy) {
+    return (
+      <View className="h-touch w-24 items-center justify-center">
+        <ActivityIndicator aria-label="Making the PDF" />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <IconButton icon="print-outline" label="Preview PDF" onPress={preview} />
+      <IconButton icon="share-outline" label="Share PDF" onPress={share} />
+    </>
+  );
+}
