@@ -6,7 +6,7 @@ import { found } from '../http/refusals.ts';
 import { companies, type users } from './tables.ts';
 
 export function toCompany(row: typeof companies.$inferSelect): Company {
-  const { pm, procurement, stamp, ...company } = row;
+  const { pm, procurement, checklistHidden, stamp, ...company } = row;
   return { ...company, modules: { pm, procurement } };
 }
 

@@ -23,6 +23,7 @@ export const companies = pgTable('companies', {
   weekStartsOn: integer().notNull().default(1),
   pm: boolean().notNull().default(true),
   procurement: boolean().notNull().default(true),
+  checklistHidden: boolean().notNull().default(false),
   stamp: stamp(),
 });
 

@@ -1,17 +1,34 @@
-import { inArray } from 'drizzle-orm';
+import {
+  newProjectSchema,
+  projectDetailsSchema,
+  teamSchema,
+} from '@triplicate/domain/projects/details';
+import { projectSchema } from '@triplicate/domain/projects/project';
 import { Hono } from 'hono';
+import { officeOnly } from '../auth/guards.ts';
 import type { MemberEnv } from '../http/env.ts';
-import { projectColumns } from './queries.ts';
-import { projects } from './tables.ts';
+import { valid, validId } from '../http/validate.ts';
+import { createProject, setDetails, setStatus, setTeam } from './changes.ts';
+import { listProjects } from './list.ts';
 
-export const projectRoutes = new Hono<MemberEnv>().get('/', async (c) => {
-  const { services, viewer } = c.var;
+const statusSchema = projectSchema.pick({ status: true });
 
-  const rows = await services.db
-    .select(projectColumns)
-    .from(projects)
-    .where(inArray(projects.id, viewer.user.projectIds))
-    .orderBy(projects.status, projects.name);
-
-  return c.json(rows);
-});
+export const projectRoutes = new Hono<MemberEnv>()
+  .get('/', async (c) => {
+    return c.json(await listProjects(c.var.services.db, c.var.viewer));
+  })
+  .post('/', officeOnly, valid('json', newProjectSchema), async (c) => {
+    return c.json(await createProject(c.var.services, c.var.viewer, c.req.valid('json')));
+  })
+  .put('/:id', officeOnly, validId, valid('json', projectDetailsSchema), async (c) => {
+    const { id } = c.req.valid('param');
+    return c.json(await setDetails(c.var.services, c.var.viewer, id, c.req.valid('json')));
+  })
+  .put('/:id/team', officeOnly, validId, valid('json', teamSchema), async (c) => {
+    const { id } = c.req.valid('param');
+    return c.json(await setTeam(c.var.services, c.var.viewer, id, c.req.valid('json').teamIds));
+  })
+  .put('/:id/status', officeOnly, validId, valid('json', statusSchema), async (c) => {
+    const { id } = c.req.valid('param');
+    return c.json(await setStatus(c.var.services, c.var.viewer, id, c.req.valid('json').status));
+  });
