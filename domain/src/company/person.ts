@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { Badge, Tone } from '../look/tokens.ts';
 
 export const roles = ['field', 'office', 'admin'] as const;
 export type Role = (typeof roles)[number];
@@ -18,3 +19,10 @@ export const personSchema = z.object({
   active: z.boolean(),
 });
 export type Person = z.infer<typeof personSchema>;
+
+const ROLE_TONES: Record<Role, Tone> = { field: 'green', office: 'blue', admin: 'violet' };
+
+export function personBadge({ role, active }: Person): Badge {
+  if (!active) return { label: 'Deactivated', tone: 'grey' };
+  return { label: roleLabels[role], tone: ROLE_TONES[role] };
+}

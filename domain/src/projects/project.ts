@@ -20,3 +20,8 @@ export const projectBadges: Record<Project['status'], Badge> = {
   active: { label: 'Active', tone: 'violet' },
   closed: { label: 'Closed', tone: 'grey' },
 };
+
+/** The projects whose team this person is on. */
+export function projectsOf(personId: string, projects: Project[]): Project[] {
+  return projects.filter((project) => project.teamIds.includes(personId));
+}

@@ -1,56 +1,68 @@
-import { projectBadges, type Project } from '@triplicate/domain/projects/project';
-import { IoBusinessOutline } from 'react-icons/io5';
+import { worksInOffice } from '@triplicate/domain/auth/access';
+import type { Project } from '@triplicate/domain/projects/project';
+import { matchesSearch } from '@triplicate/domain/values/search';
+import { useState } from 'react';
+import { IoAdd, IoBusinessOutline } from 'react-icons/io5';
+import { useNavigate } from 'react-router';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { Pill } from '@/components/Pill';
-import { Table, Td, Th } from '@/components/Table';
-import { TextLink } from '@/components/TextLink';
+import { ProjectDialog } from '@/components/projects/ProjectDialog';
+import { ProjectTable } from '@/components/projects/ProjectTable';
+import { SearchFilter } from '@/components/SearchFilter';
+import { useViewer } from '@/context/ViewerContext';
+import { useFilter } from '@/hooks/useFilter';
 import { useProjects } from '@/hooks/useProjects';
 
-function ProjectTable({ projects }: { projects: Project[] }) {
-  if (projects.length === 0) {
-    return (
-      <EmptyState
-        icon={IoBusinessOutline}
-        title="No projects assigned"
-        message="Ask your admin to add you to a project."
-      />
-    );
-  }
+const NONE_YET = {
+  title: 'No projects yet',
+  message: 'Add your first job with New project, and it appears on its team’s phones.',
+};
+const NONE_ASSIGNED = {
+  title: 'No projects assigned',
+  message: 'Ask your admin to add you to a project.',
+};
+
+export default function ProjectsPage() {
+  const canCreate = worksInOffice(useViewer());
+  const projects = useProjects();
+  const navigate = useNavigate();
+  const [search = ''] = useFilter('search');
+  const [creating, setCreating] = useState(false);
+
+  const matches = ({ name, number, clientName, address }: Project) =>
+    matchesSearch(search, name, number, clientName, address);
 
   return (
-    <Table
-      label="Projects"
-      head={
+    <Page
+      title="Projects"
+      actions={
         <>
-          <Th>Project</Th>
-          <Th>Number</Th>
-          <Th>Client</Th>
-          <Th>Status</Th>
+          <SearchFilter label="Search projects" />
+          {canCreate && (
+            <Button icon={IoAdd} onClick={() => setCreating(true)}>
+              New project
+            </Button>
+          )}
         </>
       }
     >
-      {projects.map((project) => (
-        <tr key={project.id}>
-          <Td>
-            <TextLink to={`/forms?project=${project.id}`}>{project.name}</TextLink>
-          </Td>
-          <Td>{project.number}</Td>
-          <Td>{project.clientName}</Td>
-          <Td>
-            <Pill {...projectBadges[project.status]} />
-          </Td>
-        </tr>
-      ))}
-    </Table>
-  );
-}
-
-export default function ProjectsPage() {
-  return (
-    <Page title="Projects">
-      <Loaded query={useProjects()}>{(projects) => <ProjectTable projects={projects} />}</Loaded>
+      <Loaded query={projects}>
+        {(all) =>
+          all.length === 0 ? (
+            <EmptyState icon={IoBusinessOutline} {...(canCreate ? NONE_YET : NONE_ASSIGNED)} />
+          ) : (
+            <ProjectTable projects={all.filter(matches)} />
+          )
+        }
+      </Loaded>
+      {creating && (
+        <ProjectDialog
+          onSaved={({ id }) => navigate(`/projects/${id}`)}
+          onClose={() => setCreating(false)}
+        />
+      )}
     </Page>
   );
 }

@@ -3,4 +3,5 @@ import type { RouteObject } from 'react-router';
 
 export const projectPages: RouteObject[] = [
   { path: 'projects', Component: lazy(() => import('./ProjectsPage')) },
+  { path: 'projects/:id', Component: lazy(() => import('./ProjectPage')) },
 ];
