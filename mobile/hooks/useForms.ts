@@ -1,4 +1,5 @@
-import { findForm, listForms, type FormFilter } from '@/lib/forms/queries';
+import type { Form } from '@triplicate/domain/forms/form';
+import { findForm, findLastForm, listForms, type FormFilter } from '@/lib/forms/queries';
 import { findTemplate } from '@/lib/templates/queries';
 import { useLocal, useLocalList } from './useLocal';
 
@@ -13,4 +14,8 @@ export function useFormWithTemplate(id: string) {
 
     return form && template && { form, template };
   });
+}
+
+export function useLastForm(like: Form) {
+  return useLocal(['form'], ['lastForm', like.id], (db) => findLastForm(db, like));
 }

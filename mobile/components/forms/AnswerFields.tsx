@@ -1,23 +1,36 @@
+import { isFresh } from '@triplicate/domain/forms/carried-answers';
 import type { Form } from '@triplicate/domain/forms/form';
 import type { Template } from '@triplicate/domain/templates/template';
-import type { useAnswers } from '@/hooks/useAnswers';
+import type { OpenAnswers } from '@/hooks/useAnswers';
+import { useSignedAnswers } from '@/hooks/useSignedAnswers';
 import { AnswerInput } from './AnswerInput';
+import { StartFromLast } from './StartFromLast';
 
 interface Props {
   form: Form;
   template: Template;
-  answers: ReturnType<typeof useAnswers>;
+  answers: OpenAnswers;
   saveDraft(): void;
 }
 
-export function AnswerFields({ form, template, answers, saveDraft }: Props) {
-  return template.fields.map((field) => (
-    <AnswerInput
-      key={field.key}
-      formId={form.id}
-      field={field}
-      control={answers.control}
-      saveDraft={saveDraft}
-    />
-  ));
+export function AnswerFields({ form, template: { fields }, answers, saveDraft }: Props) {
+  const signed = useSignedAnswers(fields, answers);
+
+  return (
+    <>
+      {isFresh(fields, form.values) && (
+        <StartFromLast form={form} fields={fields} answers={answers} />
+      )}
+      {fields.map((field) => (
+        <AnswerInput
+          key={field.key}
+          form={form}
+          field={field}
+          control={answers.control}
+          signed={signed}
+          saveDraft={saveDraft}
+        />
+      ))}
+    </>
+  );
 }

@@ -1,47 +1,97 @@
-import { photosOf, textOf, type Answers } from '@triplicate/domain/forms/answers';
+import {
+  crewOf,
+  NO_ANSWER,
+  photosOf,
+  rowsOf,
+  signatureOf,
+  type Answer,
+  type Answers,
+} from '@triplicate/domain/forms/answers';
+import type { Form } from '@triplicate/domain/forms/form';
 import type { Field } from '@triplicate/domain/templates/template';
 import { useController, type Control } from 'react-hook-form';
-import { ChoiceField } from '@/components/fields/ChoiceField';
-import { DateField } from '@/components/fields/DateField';
-import { NumberField } from '@/components/fields/NumberField';
+import { View } from 'react-native';
 import { PhotoField } from '@/components/fields/PhotoField';
-import { TextField } from '@/components/fields/TextField';
+import { Text } from '@/components/Text';
+import type { SignedAnswers } from '@/hooks/useSignedAnswers';
+import { CellInput } from './CellInput';
+import { CrewSignOnField } from './CrewSignOnField';
+import { RowsField } from './RowsField';
+import { SignatureField } from './SignatureField';
 
 interface Props {
-  formId: string;
+  form: Form;
   field: Field;
   control: Control<Answers>;
+  signed: SignedAnswers;
   saveDraft(): void;
 }
 
-export function AnswerInput({ formId, field, control, saveDraft }: Props) {
+/** One field of the editor. It follows only its own answer, so typing re-renders no other field. */
+export function AnswerInput({ form, field, control, signed, saveDraft }: Props) {
+  const { projectId } = form;
+  const { key, kind, label, required } = field;
   const {
     field: { value, onChange },
     fieldState,
-  } = useController({ control, name: field.key });
-  const input = {
-    label: field.label,
-    required: field.required,
-    error: fieldState.error?.message,
-    onChange,
-  };
+  } = useController({ control, name: key });
+  const input = { label, required, error: fieldState.error?.message, onChange };
 
-  switch (field.kind) {
-    case 'text':
-      return <TextField {...input} multiline value={textOf(value)} />;
-    case 'number':
-      return <NumberField {...input} signed value={textOf(value)} />;
-    case 'date':
-      return <DateField {...input} value={textOf(value)} />;
-    case 'choice':
-      return <ChoiceField {...input} options={field.options} value={textOf(value)} />;
+  /** A signer may have left by the next autosave. */
+  function changeAndSave(answer: Answer | null) {
+    onChange(answer ?? NO_ANSWER);
+    saveDraft();
+  }
+
+  switch (kind) {
+    case 'heading':
+      return (
+        <View className="mt-2 border-b border-divider pb-2">
+          <Text role="heading" variant="heading">
+            {label}
+          </Text>
+        </View>
+      );
     case 'photo':
       return (
         <PhotoField
           {...input}
-          place={`${formId} ${field.key}`}
+          place={`${form.id} ${key}`}
           saveDraft={saveDraft}
           value={photosOf(value)}
+        />
+      );
+    case 'signature':
+      return (
+        <SignatureField
+          {...input}
+          signed={signed}
+          value={signatureOf(value)}
+          onChange={changeAndSave}
+        />
+      );
+    case 'crewSignOn':
+      return (
+        <CrewSignOnField
+          {...input}
+          projectId={projectId}
+          signed={signed}
+          value={crewOf(value)}
+          onChange={changeAndSave}
+        />
+      );
+    case 'rows':
+      return (
+        <RowsField {...input} projectId={projectId} columns={field.columns} value={rowsOf(value)} />
+      );
+    default:
+      return (
+        <CellInput
+          {...input}
+          kind={kind}
+          options={field.options}
+          projectId={projectId}
+          value={value}
         />
       );
   }

@@ -1,6 +1,6 @@
-import type { FormStatus } from '@triplicate/domain/forms/form';
+import type { Form, FormStatus } from '@triplicate/domain/forms/form';
 import type { Category } from '@triplicate/domain/templates/template';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, notInArray } from 'drizzle-orm';
 import type { LocalDatabase } from '@/lib/device';
 import { outbox } from '@/lib/sync/tables';
 import { syncStateColumn } from '@/lib/sync/unsent';
@@ -43,4 +43,24 @@ export function listForms(db: LocalDatabase, filter: FormFilter, limit: number) 
 
 export function findForm(db: LocalDatabase, id: string): LocalForm | null {
   return db.select().from(forms).where(eq(forms.id, id)).get() ?? null;
+}
+
+/** The newest form of the same template that the same author submitted on the same project. */
+export function findLastForm(db: LocalDatabase, like: Form): LocalForm | null {
+  const last = db
+    .select()
+    .from(forms)
+    .where(
+      and(
+        eq(forms.projectId, like.projectId),
+        eq(forms.templateId, like.templateId),
+        eq(forms.createdBy, like.createdBy),
+        notInArray(forms.status, ['draft', 'void']),
+      ),
+    )
+    .orderBy(desc(forms.createdAt))
+    .limit(1)
+    .get();
+
+  return last ?? null;
 }
