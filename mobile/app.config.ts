@@ -3,8 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = process.env.APP_ID ?? 'app.triplicate.field';
 const MICROPHONE = 'Triplicate uses the microphone when you dictate into a form.';
 
-// Plain HTTP is not switched on here. Android's debug manifest allows it for development builds,
-// and a release build refuses any server address that is not HTTPS (lib/native/api-url.ts).
+// Development builds reach a local server by plain HTTP: Android's debug manifest allows it, and iOS
+// allows it on the local network. A release build takes only HTTPS (lib/native/api-url.ts).
 const config: ExpoConfig = {
   name: 'Triplicate',
   slug: 'triplicate',
@@ -17,16 +17,20 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
     // A restored backup would bring back an old outbox under this device's id.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#5B4CCC' },
   },
   plugins: [
     'expo-font',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     [
