@@ -1,9 +1,9 @@
 import { projectRowsIn, type Feed } from '../sync/feed.ts';
-import { employees, materials, trades } from './tables.ts';
+import { employees, materials, trades, type ListTable } from './tables.ts';
 
 function feedOf(
   kind: Feed['kind'],
-  table: typeof trades | typeof employees | typeof materials,
+  table: ListTable,
 ): Feed {
   return {
     kind,
@@ -15,7 +15,7 @@ function feedOf(
         .orderBy(table.stamp, table.id)
         .limit(window.limit);
 
-      return rows.map(({ companyId, stamp, ...record }) => ({ id: record.id, stamp, record }));
+      return rows.map(({ companyId, stamp, search, ...record }) => ({ id: record.id, stamp, record }));
     },
   };
 }

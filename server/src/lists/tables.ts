@@ -1,5 +1,5 @@
 import type { Per } from '@triplicate/domain/lists/entries';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -25,6 +25,14 @@ const entryColumns = () => ({
   stamp: stamp(),
 });
 
+/** What lists are searched and sorted by: the text as domain's `searchable` gives it. */
+const searchColumn = (source: SQL) =>
+  text()
+    .notNull()
+    .generatedAlwaysAs(
+      sql`replace(lower(regexp_replace(normalize(${source}, NFD), '[\\u0300-\\u036f]', '', 'g')), 'đ', 'd')`,
+    );
+
 export const trades = pgTable(
   'trades',
   {
@@ -32,6 +40,7 @@ export const trades = pgTable(
     overridesId: uuid().references((): AnyPgColumn => trades.id),
     regularRate: numeric(),
     overtimeRate: numeric(),
+    search: searchColumn(sql`name`),
   },
   (table) => [
     index().on(table.companyId, table.stamp, table.id),
@@ -46,6 +55,7 @@ export const employees = pgTable(
     ...entryColumns(),
     number: text().notNull().default(''),
     tradeId: uuid().references(() => trades.id),
+    search: searchColumn(sql`name || ' ' || number`),
   },
   (table) => [index().on(table.companyId, table.stamp, table.id)],
 );
@@ -60,10 +70,15 @@ export const materials = pgTable(
     unitPrice: numeric(),
     per: integer().$type<Per>().notNull().default(1),
     equipment: boolean().notNull().default(false),
+    search: searchColumn(sql`name || ' ' || code`),
   },
   (table) => [
     index().on(table.companyId, table.stamp, table.id),
+    index().on(table.projectId),
     unique('materials_one_override').on(table.overridesId, table.projectId),
     check('materials_price', sql`${table.unitPrice} >= 0 and ${table.per} in (1, 100, 1000)`),
   ],
 );
+
+export const listTables = { employees, trades, materials };
+export type ListTable = (typeof listTables)[keyof typeof listTables];
