@@ -8,7 +8,12 @@ import type { materials, trades } from './tables.ts';
 
 export type PricedTable = typeof trades | typeof materials;
 
-export async function checkOverridable({ tx }: Write, table: PricedTable, scope: Scope, id: string) {
+export async function checkOverridable(
+  { tx }: Write,
+  table: PricedTable,
+  scope: Scope,
+  id: string,
+) {
   const ofCompany = and(inScope(table, companyScope(scope)), eq(table.id, id));
   if (!scope.projectId || (await tx.$count(table, ofCompany)) === 0) {
     throw refusal(422, 'Only a project’s entry can override, and only one on the company’s list.');

@@ -1,10 +1,7 @@
 import { projectRowsIn, type Feed } from '../sync/feed.ts';
 import { employees, materials, trades, type ListTable } from './tables.ts';
 
-function feedOf(
-  kind: Feed['kind'],
-  table: ListTable,
-): Feed {
+function feedOf(kind: Feed['kind'], table: ListTable): Feed {
   return {
     kind,
     async read(db, window) {
@@ -15,7 +12,11 @@ function feedOf(
         .orderBy(table.stamp, table.id)
         .limit(window.limit);
 
-      return rows.map(({ companyId, stamp, search, ...record }) => ({ id: record.id, stamp, record }));
+      return rows.map(({ companyId, stamp, search, ...record }) => ({
+        id: record.id,
+        stamp,
+        record,
+      }));
     },
   };
 }
