@@ -16,6 +16,8 @@ const VARIANTS = {
 
 interface Props {
   label: string;
+  /** For a screen with several buttons that read the same. */
+  accessibilityLabel?: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -25,14 +27,23 @@ interface Props {
   grow?: boolean;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, busy, disabled, grow }: Props) {
+export function Button({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  variant = 'primary',
+  icon,
+  busy,
+  disabled,
+  grow,
+}: Props) {
   const { box, color } = VARIANTS[variant];
   const colors = useColors();
 
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => void onPress()}

@@ -17,6 +17,7 @@ export const historyEventSchema = z.object({
 export type HistoryEvent = z.infer<typeof historyEventSchema>;
 
 const OFFICE_FOLDERS: Partial<Record<Kind, string>> = {
+  project: 'projects',
   form: 'forms',
   timecard: 'timecards',
   ticket: 'tickets',

@@ -5,8 +5,11 @@ import * as z from 'zod';
 /** A day as YYYY-MM-DD. It has no time zone, so it reads the same everywhere. */
 export type CalendarDate = string;
 
-export const calendarDateSchema = z.iso.date('Pick a date');
-export const instantSchema = z.iso.datetime();
+/** The year 0000 is good ISO 8601, but PostgreSQL refuses it. */
+const hasRealYear = (text: string) => !text.startsWith('0');
+
+export const calendarDateSchema = z.iso.date('Pick a date').refine(hasRealYear, 'Pick a date');
+export const instantSchema = z.iso.datetime().refine(hasRealYear);
 
 /** The day that this device's own calendar shows at that moment. */
 export function localDateOf(moment: Date): CalendarDate {

@@ -1,4 +1,5 @@
-import { IoCompassOutline, IoConstructOutline } from 'react-icons/io5';
+import { NOT_AVAILABLE } from '@triplicate/domain/auth/access';
+import { IoCompassOutline, IoConstructOutline, IoLockClosedOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { Button, buttonClasses } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -14,6 +15,16 @@ export function NotFoundPage() {
         Go to Activity
       </Link>
     </EmptyState>
+  );
+}
+
+export function NotAllowedPage() {
+  return (
+    <EmptyState
+      icon={IoLockClosedOutline}
+      title="You can’t open this page"
+      message={NOT_AVAILABLE}
+    />
   );
 }
 

@@ -1,17 +1,20 @@
 import { viewerOf, type Me } from '@triplicate/domain/auth/access';
 import { Suspense } from 'react';
-import { Outlet, ScrollRestoration } from 'react-router';
+import { Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { Loaded, Skeleton } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
-import { ViewerContext } from '@/context/ViewerContext';
+import { useViewer, ViewerContext } from '@/context/ViewerContext';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useMe } from '@/hooks/useSession';
 import { NoCompanyPage } from '@/pages/auth/NoCompanyPage';
 import { SignInPage } from '@/pages/auth/SignInPage';
+import { NotAllowedPage } from '@/pages/ProblemPages';
+import { mayVisit } from './sections';
 import { Sidebar } from './Sidebar';
 
 function Desk() {
   const connected = useLiveUpdates();
+  const allowed = mayVisit(useViewer(), useLocation().pathname);
 
   return (
     <div className="md:flex">
@@ -26,9 +29,7 @@ function Desk() {
         {!connected && (
           <Notice tone="orange" title="Reconnecting. What you see may be out of date." />
         )}
-        <Suspense fallback={<Skeleton />}>
-          <Outlet />
-        </Suspense>
+        <Suspense fallback={<Skeleton />}>{allowed ? <Outlet /> : <NotAllowedPage />}</Suspense>
       </main>
       <ScrollRestoration />
     </div>

@@ -75,3 +75,11 @@ export const sectionGroups: { title: string; sections: Section[] }[] = [
     ],
   },
 ];
+
+/** Whether the viewer's role and modules allow the section that an address belongs to. */
+export function mayVisit(viewer: Viewer, pathname: string): boolean {
+  const sections = sectionGroups.flatMap((group) => group.sections);
+  const section = sections.find(({ to }) => `${pathname}/`.startsWith(`${to}/`));
+
+  return section?.shownTo?.(viewer) ?? true;
+}
