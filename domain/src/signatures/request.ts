@@ -1,9 +1,13 @@
-import * as z from 'zod';
 import type { Badge } from '../look/tokens.ts';
-import { emailSchema, reasonSchema, shortText } from '../values/text.ts';
 
 export const LINK_DAYS = 7;
-export const SIGN_FIRST = 'Sign in the box first';
+
+/** What a client is told when part of their answer is left empty. */
+export const whenEmpty = {
+  name: 'Enter your name',
+  ink: 'Sign in the box first',
+  reason: 'Give a reason',
+};
 
 export const requestStatuses = ['open', 'signed', 'declined', 'withdrawn'] as const;
 export type RequestStatus = (typeof requestStatuses)[number];
@@ -22,14 +26,3 @@ export const linkBadges: Record<LinkState, Badge> = {
   declined: { label: 'Declined', tone: 'red' },
   withdrawn: { label: 'Link withdrawn', tone: 'grey' },
 };
-
-export const newLinkSchema = z.object({ recipient: emailSchema });
-
-const ownName = shortText.min(1, 'Enter your name');
-
-/** `ink` is a picture of the signature. */
-export const signingSchema = z.object({ name: ownName, ink: z.base64().min(1, SIGN_FIRST) });
-export type SigningAnswer = z.infer<typeof signingSchema>;
-
-export const decliningSchema = z.object({ name: ownName, reason: reasonSchema });
-export type DecliningAnswer = z.infer<typeof decliningSchema>;

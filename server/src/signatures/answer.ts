@@ -1,4 +1,4 @@
-import type { DecliningAnswer, SigningAnswer } from '@triplicate/domain/signatures/request';
+import type { DecliningAnswer, SigningAnswer } from '@triplicate/domain/signatures/link-inputs';
 import { snapshotOf } from '@triplicate/domain/signatures/signature';
 import { writeToCompany } from '../company/write.ts';
 import { addHistory } from '../history/record.ts';

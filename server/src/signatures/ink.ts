@@ -1,4 +1,4 @@
-import { SIGN_FIRST } from '@triplicate/domain/signatures/request';
+import { whenEmpty } from '@triplicate/domain/signatures/request';
 import sharp from 'sharp';
 import { refusal } from '../http/refusals.ts';
 
@@ -18,5 +18,5 @@ export async function checkHasInk(picture: Uint8Array): Promise<void> {
     });
 
   const inked = greys.filter((grey) => grey < MID_GREY).length;
-  if (Math.min(inked, greys.length - inked) < FEWEST_PIXELS) throw refusal(422, SIGN_FIRST);
+  if (Math.min(inked, greys.length - inked) < FEWEST_PIXELS) throw refusal(422, whenEmpty.ink);
 }

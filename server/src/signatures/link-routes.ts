@@ -1,4 +1,4 @@
-import { decliningSchema, signingSchema } from '@triplicate/domain/signatures/request';
+import { decliningSchema, signingSchema } from '@triplicate/domain/signatures/link-inputs';
 import { Hono } from 'hono';
 import { getCompany } from '../company/queries.ts';
 import { pdfResponse } from '../documents/pdf.ts';

@@ -1,4 +1,4 @@
-import { newLinkSchema } from '@triplicate/domain/signatures/request';
+import { newLinkSchema } from '@triplicate/domain/signatures/link-inputs';
 import { kinds } from '@triplicate/domain/sync/kinds';
 import { Hono } from 'hono';
 import * as z from 'zod';
@@ -18,8 +18,14 @@ export const signatureRoutes = new Hono<MemberEnv>()
   .get('/:kind/:recordId', validRecord, async (c) => {
     return c.json(await getSigningStatus(c.var.services, c.var.viewer, c.req.valid('param')));
   })
-  .post('/:kind/:recordId/links', officeOnly, validRecord, valid('json', newLinkSchema), async (c) => {
-    const { services, viewer } = c.var;
-    await sendNewLink(services, viewer, c.req.valid('param'), c.req.valid('json').recipient);
-    return c.json({ ok: true });
-  });
+  .post(
+    '/:kind/:recordId/links',
+    officeOnly,
+    validRecord,
+    valid('json', newLinkSchema),
+    async (c) => {
+      const { services, viewer } = c.var;
+      await sendNewLink(services, viewer, c.req.valid('param'), c.req.valid('json').recipient);
+      return c.json({ ok: true });
+    },
+  );

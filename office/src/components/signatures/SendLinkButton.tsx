@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LINK_DAYS, newLinkSchema } from '@triplicate/domain/signatures/request';
+import { newLinkSchema } from '@triplicate/domain/signatures/link-inputs';
+import { LINK_DAYS } from '@triplicate/domain/signatures/request';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { IoSendOutline } from 'react-icons/io5';
