@@ -1,7 +1,14 @@
 import { accessProblem, type Viewer } from '@triplicate/domain/auth/access';
 import { mediaKeysOf } from '@triplicate/domain/forms/answers';
-import { formContentSchema, formSchema, isEditable } from '@triplicate/domain/forms/form';
-import { fillIn } from '@triplicate/domain/forms/submission';
+import {
+  formContentSchema,
+  formSchema,
+  isEditable,
+  NEVER_SUBMITTED,
+  type Form,
+  type FormContent,
+} from '@triplicate/domain/forms/form';
+import { editsOf, fillIn, isRework } from '@triplicate/domain/forms/submission';
 import {
   conflictWith,
   editOf,
@@ -26,10 +33,34 @@ export function createRecords(viewer: Viewer, hasFile: (key: string) => boolean)
     rows.set(id, { kind, id, record, stamp: ++stamp });
   }
 
+  function formAfter(change: Change, content: FormContent, editedAt: Date): Form {
+    const { recordId: id, projectId, intent } = change;
+    const template = templateSchema.parse(rows.get(content.templateId)?.record);
+    const before = formSchema.nullish().parse(rows.get(id)?.record);
+    if (before && isRework(before, intent)) return { ...before, rework: editsOf(content) };
+
+    const form = {
+      ...content,
+      ...NEVER_SUBMITTED,
+      ...fillIn(template, content.values, intent, content.approverIds),
+      id,
+      projectId,
+      createdBy: viewer.user.id,
+      authorName: viewer.user.name,
+    };
+    if (intent !== 'submit') return form;
+
+    return {
+      ...form,
+      number: before?.number ?? ++lastFormNumber,
+      round: (before?.round ?? 0) + 1,
+      submittedAt: editedAt.toISOString(),
+    };
+  }
+
   function receiveForm(change: Change, sender: Sender): Refusal | null {
     const { recordId: id, projectId, intent } = change;
     const content = formContentSchema.parse(change.content);
-    const template = templateSchema.parse(rows.get(content.templateId)?.record);
     const edit = { ...editOf(change, sender), projectId };
 
     const stored = edits.get(id);
@@ -38,18 +69,7 @@ export function createRecords(viewer: Viewer, hasFile: (key: string) => boolean)
     if (!mediaKeysOf(content.values).every(hasFile))
       return { status: 422, message: 'A photo has not been uploaded.' };
 
-    const form = formSchema.parse({
-      ...content,
-      ...fillIn(template, content.values, intent),
-      id,
-      projectId,
-      number: intent === 'submit' ? ++lastFormNumber : null,
-      flags: [],
-      createdBy: viewer.user.id,
-      authorName: viewer.user.name,
-      submittedAt: intent === 'submit' ? edit.updatedAt.toISOString() : null,
-    });
-
+    const form = formAfter(change, content, edit.updatedAt);
     const deleted = intent === 'delete';
     edits.set(id, {
       ...edit,

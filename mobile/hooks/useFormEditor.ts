@@ -1,4 +1,6 @@
-import type { Form } from '@triplicate/domain/forms/form';
+import type { Answers } from '@triplicate/domain/forms/answers';
+import { withRework, type Form } from '@triplicate/domain/forms/form';
+import type { Routing } from '@triplicate/domain/forms/routing';
 import type { Template } from '@triplicate/domain/templates/template';
 import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
@@ -6,19 +8,21 @@ import { deleteForm, saveForm, submitForm } from '@/lib/forms/drafts';
 import { confirm } from '@/store/dialogStore';
 import { useAnswers } from './useAnswers';
 import { useDraft } from './useDraft';
+import { useRouting } from './useRouting';
 
 export function useFormEditor(form: Form, { fields }: Template) {
   const account = useAccount();
-  const answers = useAnswers(fields, form.values);
+  const answers = useAnswers(fields, withRework(form).values);
+  const routing = useRouting(withRework(form));
 
   const draft = useDraft({
     recordId: form.id,
-    read: () => answers.getValues(),
-    save: (values) => saveForm(account, form, values),
+    read: () => ({ values: answers.getValues(), routing: routing.read() }),
+    save: (edits) => saveForm(account, form, edits.values, edits.routing),
   });
 
-  const submit = answers.handleSubmit((values) => {
-    if (!draft.finish(() => submitForm(account, form, values))) return;
+  function send(values: Answers, chosen: Routing) {
+    if (!draft.finish(() => submitForm(account, form, values, chosen))) return;
 
     account.device.haptics.success();
     showToast(
@@ -26,7 +30,11 @@ export function useFormEditor(form: Form, { fields }: Template) {
       `${form.name} submitted`,
       'It is saved on this device and syncs by itself.',
     );
-  });
+  }
+
+  const submit = answers.handleSubmit((values) =>
+    routing.ifValid((chosen) => send(values, chosen)),
+  );
 
   async function remove() {
     const confirmed = await confirm({
@@ -41,6 +49,7 @@ export function useFormEditor(form: Form, { fields }: Template) {
 
   return {
     answers,
+    routing,
     submitCount: answers.formState.submitCount,
     saveNow: draft.saveNow,
     submit,

@@ -1,12 +1,20 @@
+import { formStatusAfter } from '../approvals/approval.ts';
 import type { Intent } from '../sync/protocol.ts';
 import type { Template } from '../templates/template.ts';
-import { completeAnswersSchema, summaryOf, type Answers } from './answers.ts';
-import type { Form } from './form.ts';
+import { summaryOf, type Answers } from './answers.ts';
+import { completeAnswersSchema } from './complete-answers.ts';
+import type { Form, FormEdits } from './form.ts';
+import { routingOf } from './routing.ts';
 
 type FilledIn = Pick<Form, 'name' | 'category' | 'values' | 'summary' | 'status'>;
 
 /** What a form becomes when its author saves or submits it. Throws if a submit is incomplete. */
-export function fillIn(template: Template, answers: Answers, intent: Intent): FilledIn {
+export function fillIn(
+  template: Template,
+  answers: Answers,
+  intent: Intent,
+  approvers: unknown[] = [],
+): FilledIn {
   const submitting = intent === 'submit';
   const values = submitting ? completeAnswersSchema(template.fields).parse(answers) : answers;
 
@@ -15,6 +23,15 @@ export function fillIn(template: Template, answers: Answers, intent: Intent): Fi
     category: template.category,
     values,
     summary: summaryOf(template.fields, values),
-    status: submitting ? 'submitted' : 'draft',
+    status: submitting ? formStatusAfter(approvers.map(() => 'pending')) : 'draft',
   };
+}
+
+/** Saving a form that was once submitted leaves it as submitted, and keeps the edits beside it. */
+export function isRework({ number }: Pick<Form, 'number'>, intent: Intent): boolean {
+  return intent === 'save' && number !== null;
+}
+
+export function editsOf(form: FormEdits): FormEdits {
+  return { ...routingOf(form), values: form.values };
 }

@@ -1,30 +1,34 @@
-import { formSchema, holdsOtherAnswers } from '@triplicate/domain/forms/form';
+import {
+  formSchema,
+  holdsOtherAnswers,
+  NEVER_SUBMITTED,
+  withRework,
+} from '@triplicate/domain/forms/form';
 import { putInOutbox } from '@/lib/sync/outbox';
 import type { Replica } from '@/lib/sync/replica';
-import { upsert } from '@/lib/sync/upsert';
 import { changeTo } from './drafts';
 import { findForm } from './queries';
+import { storeForms } from './store';
 import { forms, type LocalForm } from './tables';
 
 export const formReplica: Replica = {
   kind: 'form',
   table: forms,
-  store: (tx, records) => upsert(tx, forms, formSchema.array().parse(records)),
+  store: (tx, records) => storeForms(tx, formSchema.array().parse(records)),
 
   recover(account, tx, lost, kept) {
     const mine = findForm(tx, lost.recordId);
-    const keptAnswers = kept ? formSchema.parse(kept).values : {};
-    if (!mine || !holdsOtherAnswers(mine.values, keptAnswers)) return;
+    const keptAnswers = kept ? withRework(formSchema.parse(kept)).values : {};
+    if (!mine || !holdsOtherAnswers(withRework(mine).values, keptAnswers)) return;
 
     const draft: LocalForm = {
-      ...mine,
+      ...withRework(mine),
+      ...NEVER_SUBMITTED,
       id: account.device.newId(),
       status: 'draft',
-      number: null,
-      submittedAt: null,
       recovered: true,
     };
-    upsert(tx, forms, [draft]);
+    storeForms(tx, [draft]);
     putInOutbox(account, tx, changeTo(draft, 'save'), 'pending');
   },
 };

@@ -1,1 +1,3 @@
-export const approvalScreens = {};
+import { ApprovalsScreen } from './ApprovalsScreen';
+
+export const approvalScreens = { Approvals: ApprovalsScreen };

@@ -2,6 +2,8 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { formTitle } from '@triplicate/domain/forms/form';
 import type { Template } from '@triplicate/domain/templates/template';
 import { useState } from 'react';
+import { ReasonNotice } from '@/components/approvals/ReasonNotice';
+import { RoutingFields } from '@/components/approvals/RoutingFields';
 import { Button } from '@/components/Button';
 import { AnswerFields } from '@/components/forms/AnswerFields';
 import { Gone } from '@/components/Gone';
@@ -41,7 +43,8 @@ function Editor({ form, template }: { form: LocalForm; template: Template }) {
       }
     >
       <SyncProblem recordId={form.id} />
-      {form.recovered && (
+      <ReasonNotice form={form} />
+      {form.recovered && form.number === null && (
         <Notice
           tone="violet"
           title="Recovered draft"
@@ -54,6 +57,7 @@ function Editor({ form, template }: { form: LocalForm; template: Template }) {
         answers={editor.answers}
         saveDraft={editor.saveNow}
       />
+      {project && <RoutingFields project={project} routing={editor.routing} />}
     </ScrollScreen>
   );
 }

@@ -1,44 +1,74 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { formBadges, formTitle, isEditable } from '@triplicate/domain/forms/form';
+import { formBadges, formTitle, type Form } from '@triplicate/domain/forms/form';
+import type { Template } from '@triplicate/domain/templates/template';
 import { View } from 'react-native';
+import { ApprovalsSection } from '@/components/approvals/ApprovalsSection';
+import { CopiesSection } from '@/components/approvals/CopiesSection';
+import { DecisionButtons } from '@/components/approvals/DecisionButtons';
+import { ReasonNotice } from '@/components/approvals/ReasonNotice';
+import { RefusedDecisions } from '@/components/approvals/RefusedDecisions';
+import { RfiAnswerNotice } from '@/components/approvals/RfiAnswerNotice';
 import { Button } from '@/components/Button';
+import { DocumentActions } from '@/components/documents/DocumentActions';
 import { AnswerList } from '@/components/forms/AnswerList';
 import { Gone } from '@/components/Gone';
 import { HistorySection } from '@/components/HistorySection';
 import { Pill } from '@/components/Pill';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { ClientSignature } from '@/components/signatures/ClientSignature';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { SyncProblem } from '@/components/sync/SyncProblem';
-import { useViewer } from '@/context/ViewerContext';
 import { useFormWithTemplate } from '@/hooks/useForms';
-import { useUnsent } from '@/hooks/useSync';
+import { useFormView } from '@/hooks/useFormView';
 
-export function FormScreen({ route }: StaticScreenProps<{ formId: string }>) {
-  const { formId } = route.params;
+function EditButton({ form }: { form: Form }) {
   const navigation = useNavigation();
-  const { user } = useViewer();
-  const unsent = useUnsent(formId);
-  const found = useFormWithTemplate(formId);
-  if (!found) return <Gone what="form" />;
+  const edit = () => navigation.dispatch(StackActions.replace('FormEditor', { formId: form.id }));
 
-  const { form, template } = found;
-  // A submit that the server refused never happened, so its author can still correct it.
-  const canEdit = form.createdBy === user.id && (isEditable(form.status) || unsent?.refused);
-  const edit = () => navigation.dispatch(StackActions.replace('FormEditor', { formId }));
+  return (
+    <Button grow label={form.status === 'rejected' ? 'Edit and resubmit' : 'Edit'} onPress={edit} />
+  );
+}
+
+function FormView({ form, template }: { form: Form; template: Template }) {
+  const view = useFormView(form, template);
+  const { document, approvalToDecide: approval } = view;
+  const decisionButtons = approval && (
+    <DecisionButtons key={approval.id} form={form} approval={approval} />
+  );
 
   return (
     <ScrollScreen
       title={formTitle(form)}
       subtitle={form.authorName}
-      footer={canEdit && <Button grow label="Edit" onPress={edit} />}
+      actions={<DocumentActions document={document} />}
+      footer={view.canEdit ? <EditButton form={form} /> : decisionButtons}
     >
       <View className="flex-row flex-wrap gap-2">
         <Pill {...formBadges[form.status]} />
-        <SyncPill state={unsent?.state ?? 'synced'} />
+        {view.canEdit && form.rework && <Pill tone="violet" label="Edits not resubmitted" />}
+        <SyncPill state={view.syncState} />
       </View>
-      <SyncProblem recordId={formId} />
+      <SyncProblem recordId={form.id} />
+      <RefusedDecisions projectId={form.projectId} formId={form.id} />
+      <ReasonNotice form={form} />
+      <RfiAnswerNotice form={form} />
       <AnswerList fields={template.fields} answers={form.values} />
-      <HistorySection recordId={formId} />
+      <ApprovalsSection approvals={view.approvals} />
+      <CopiesSection form={form} />
+      <ClientSignature
+        kind="form"
+        recordId={form.id}
+        projectId={form.projectId}
+        document={document}
+        canSign={view.canBeSigned}
+      />
+      <HistorySection recordId={form.id} />
     </ScrollScreen>
   );
+}
+
+export function FormScreen({ route }: StaticScreenProps<{ formId: string }>) {
+  const found = useFormWithTemplate(route.params.formId);
+  return found ? <FormView {...found} /> : <Gone what="form" />;
 }

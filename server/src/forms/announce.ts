@@ -1,36 +1,39 @@
-import { formTitle } from '@triplicate/domain/forms/form';
+import type { Person } from '@triplicate/domain/company/person';
+import { isComplete } from '@triplicate/domain/forms/form';
+import { requestApprovals } from '../approvals/rounds.ts';
 import type { Write } from '../company/write.ts';
 import { addHistory } from '../history/record.ts';
-import { queueMail } from '../mail/queue.ts';
-import { teamOf } from '../projects/queries.ts';
-import type { FormRow } from './tables.ts';
+import { sendCompleted } from './completion.ts';
+import { eventOn } from './events.ts';
+import type { FormBatch, IncomingForm } from './receive.ts';
 
-type Submitted = Pick<FormRow, 'id' | 'name' | 'number' | 'authorName'>;
+const listFormat = new Intl.ListFormat('en-US');
 
-/** Tells the office's activity page and the project's team of newly submitted forms. */
-export async function announceSubmitted(write: Write, projectId: string, submitted: Submitted[]) {
+function sentTo(approvers: Person[]): string | null {
+  if (approvers.length === 0) return null;
+  return `For approval by ${listFormat.format(approvers.map(({ name }) => name))}`;
+}
+
+/** Puts newly submitted forms in the history, and sends each to its approvers or else to the team. */
+export async function announceSubmitted(
+  write: Write,
+  { projectId, team }: FormBatch,
+  submitted: IncomingForm[],
+): Promise<void> {
   await addHistory(
     write,
-    submitted.map((form) => ({
-      kind: 'form',
-      recordId: form.id,
-      projectId,
-      actorName: form.authorName,
-      action: 'submitted',
-      title: formTitle(form),
-    })),
-  );
-
-  const team = await teamOf(write.tx, projectId);
-  await queueMail(
-    write,
-    submitted.flatMap((form) =>
-      team.map(({ email }) => ({
-        topic: 'formCompleted',
-        recipient: email,
-        projectId,
-        recordId: form.id,
-      })),
+    submitted.map(({ row, approvers }) =>
+      eventOn(row, row.authorName, row.round > 1 ? 'resubmitted' : 'submitted', sentTo(approvers)),
     ),
   );
+
+  await requestApprovals(
+    write,
+    submitted.flatMap(({ row, approvers }) =>
+      approvers.map((approver) => ({ form: row, approver })),
+    ),
+  );
+
+  const complete = submitted.map(({ row }) => row).filter((row) => isComplete(row.status));
+  await sendCompleted(write, projectId, team, complete);
 }

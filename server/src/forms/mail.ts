@@ -1,27 +1,68 @@
-import { formTitle } from '@triplicate/domain/forms/form';
-import { officePathOf } from '@triplicate/domain/history/history';
-import { formatInstant } from '@triplicate/domain/values/dates';
+import { latestRound } from '@triplicate/domain/approvals/approval';
+import { isComplete } from '@triplicate/domain/forms/form';
+import { approvalsOf } from '../approvals/queries.ts';
+import { rosterOf } from '../approvals/roster.ts';
+import type { Database } from '../database/connect.ts';
+import { pdfAttachment } from '../documents/pdf.ts';
 import { recordIdOf, type Composer } from '../mail/letter.ts';
-import { getFormDetail } from './queries.ts';
+import { formButton, letterAbout } from './letter.ts';
+import { printForm } from './print.ts';
+import { getFormDetail, type FormDetail } from './queries.ts';
 
-const formCompleted: Composer = async ({ db, settings }, mail) => {
-  const { form, project, company } = await getFormDetail(db, recordIdOf(mail));
+async function howItWasCompleted(db: Database, { form }: FormDetail): Promise<string> {
+  if (form.status !== 'approved') return `${form.authorName} submitted this form.`;
+
+  const round = latestRound(form, await approvalsOf(db, form.id));
+  const approvers = new Intl.ListFormat('en-US').format(
+    round.map(({ approverName }) => approverName),
+  );
+  return `${form.authorName} submitted this form, and ${approvers} approved it.`;
+}
+
+/** A link for those who can open the form, and the PDF for those who can't. */
+const formCompleted: Composer = async (services, mail) => {
+  const { db, settings } = services;
+  const detail = await getFormDetail(db, recordIdOf(mail));
+  if (!isComplete(detail.form.status)) return null;
+
+  const letter = letterAbout(detail, 'is complete');
+  const story = await howItWasCompleted(db, detail);
+
+  const roster = await rosterOf(db, detail.company.id, detail.project.id);
+  if (roster.everyone.some(({ email }) => email === mail.recipient)) {
+    return { ...letter, paragraphs: [story], button: formButton(settings, detail) };
+  }
 
   return {
-    subject: `${formTitle(form)} is complete · ${project.name}`,
-    sender: company.name,
-    heading: `${formTitle(form)} is complete`,
-    paragraphs: form.summary ? [form.summary] : [],
-    facts: [
-      { label: 'Project', value: `${project.name} (${project.number})` },
-      { label: 'Submitted by', value: form.authorName },
-      {
-        label: 'Submitted',
-        value: formatInstant(form.submittedAt ?? form.createdAt, company.timeZone),
-      },
-    ],
-    button: { label: 'Open the form', url: settings.PUBLIC_URL + officePathOf('form', form.id) },
+    ...letter,
+    paragraphs: [`${story} Your copy is attached as a PDF.`],
+    attachments: [await pdfAttachment(services, await printForm(db, detail))],
   };
 };
 
-export const formMail = { formCompleted };
+const formVoided: Composer = async ({ db, settings }, mail) => {
+  const detail = await getFormDetail(db, recordIdOf(mail));
+
+  return {
+    ...letterAbout(detail, 'was voided'),
+    paragraphs: [
+      `The office gave this reason:\n“${detail.form.voidReason}”`,
+      'The form stays on record, marked as void.',
+    ],
+    button: formButton(settings, detail),
+  };
+};
+
+const rfiAnswered: Composer = async ({ db, settings }, mail) => {
+  const detail = await getFormDetail(db, recordIdOf(mail));
+  const { rfiAnswer, status } = detail.form;
+  if (!rfiAnswer || !isComplete(status)) return null;
+
+  return {
+    ...letterAbout(detail, 'was answered'),
+    paragraphs: [`${rfiAnswer.answeredBy} answered:\n“${rfiAnswer.text}”`],
+    button: formButton(settings, detail, 'Open the RFI'),
+  };
+};
+
+export const formMail = { formCompleted, formVoided, rfiAnswered };

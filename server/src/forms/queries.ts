@@ -1,5 +1,6 @@
 import type { Viewer } from '@triplicate/domain/auth/access';
 import type { Form } from '@triplicate/domain/forms/form';
+import type { RfiAnswer } from '@triplicate/domain/forms/rfi';
 import { and, eq, inArray, ne, or, type SQL } from 'drizzle-orm';
 import { toCompany } from '../company/queries.ts';
 import { companies } from '../company/tables.ts';
@@ -11,14 +12,30 @@ import { toTemplate } from '../templates/queries.ts';
 import { templates } from '../templates/tables.ts';
 import { forms, type FormRow } from './tables.ts';
 
+function rfiAnswerOf(row: FormRow): RfiAnswer | null {
+  const { rfiAnswer: text, rfiAnsweredBy: answeredBy, rfiAnsweredAt: answeredAt } = row;
+  if (text === null || answeredBy === null || answeredAt === null) return null;
+
+  return { text, answeredBy, answeredAt: answeredAt.toISOString() };
+}
+
+/** The form as it was submitted, which is all that anyone but its author may see. */
 export function toForm(row: FormRow): Form {
-  const { companyId, deviceId, revision, updatedAt, deleted, stamp, ...form } = row;
+  const { companyId, deviceId, revision, updatedAt, deleted, stamp, ...stored } = row;
+  const { search, rfiNeededBy, rfiAnsweredBy, rfiAnsweredAt, ...form } = stored;
 
   return {
     ...form,
     createdAt: row.createdAt.toISOString(),
     submittedAt: row.submittedAt?.toISOString() ?? null,
+    rfiAnswer: rfiAnswerOf(row),
+    rework: null,
   };
+}
+
+/** The copy for the viewer's phones. */
+export function toFormFor(viewer: Viewer, row: FormRow): Form {
+  return { ...toForm(row), rework: row.createdBy === viewer.user.id ? row.rework : null };
 }
 
 export function notOthersDrafts(viewer: Viewer) {
@@ -31,6 +48,14 @@ export function formsVisibleTo(viewer: Viewer) {
     notOthersDrafts(viewer),
     eq(forms.deleted, false),
   );
+}
+
+export async function getVisibleForm(db: Database, viewer: Viewer, id: string): Promise<FormRow> {
+  const [row] = await db
+    .select()
+    .from(forms)
+    .where(and(eq(forms.id, id), formsVisibleTo(viewer)));
+  return found(row, 'form');
 }
 
 /** A form with all that is needed to show it. Routes pass `formsVisibleTo(viewer)` as the scope. */
@@ -54,3 +79,5 @@ export async function getFormDetail(db: Database, id: string, scope?: SQL) {
     company: toCompany(company),
   };
 }
+
+export type FormDetail = Awaited<ReturnType<typeof getFormDetail>>;

@@ -1,44 +1,87 @@
+import { approversOf } from '@triplicate/domain/approvals/approvers';
+import type { Person } from '@triplicate/domain/company/person';
 import { mediaKeysOf } from '@triplicate/domain/forms/answers';
-import { formContentSchema, isEditable, type FormContent } from '@triplicate/domain/forms/form';
+import { formContentSchema, type FormContent } from '@triplicate/domain/forms/form';
+import { neededByOf } from '@triplicate/domain/forms/rfi';
+import type { Routing } from '@triplicate/domain/forms/routing';
 import { fillIn } from '@triplicate/domain/forms/submission';
+import type { Flag } from '@triplicate/domain/history/flags';
 import { editOf, serverTimeOf } from '@triplicate/domain/sync/conflicts';
 import type { Change } from '@triplicate/domain/sync/protocol';
-import type { Template } from '@triplicate/domain/templates/template';
-import { inArray } from 'drizzle-orm';
-import { takeNumbers, type Write } from '../company/write.ts';
-import { incomingRow } from '../database/upsert.ts';
+import type { Field, Template } from '@triplicate/domain/templates/template';
+import { and, eq, inArray } from 'drizzle-orm';
+import { rosterOf, type Roster } from '../approvals/roster.ts';
+import { users } from '../company/tables.ts';
 import { refusal } from '../http/refusals.ts';
-import { checkUploadedBy, linkMedia } from '../media/links.ts';
+import { checkUploadedBy } from '../media/links.ts';
 import { arrivalFlags } from '../projects/queries.ts';
-import { checkNoConflict, type Push } from '../sync/receiver.ts';
+import type { Push } from '../sync/receiver.ts';
 import { findTemplates } from '../templates/queries.ts';
-import { announceSubmitted } from './announce.ts';
-import { forms, type FormRow } from './tables.ts';
+import { checkPicks } from './picks.ts';
+import type { FormRow, forms } from './tables.ts';
 
-interface IncomingForm {
+/** A column that is left out goes back to its default, as a rejection's reason does on a resubmit. */
+export type IncomingRow = Omit<typeof forms.$inferInsert, 'search' | 'stamp'> &
+  Routing &
+  Pick<FormRow, 'number' | 'round'>;
+
+interface SentForm {
   change: Change;
-  row: Omit<FormRow, 'number' | 'flags' | 'stamp'>;
+  content: FormContent;
 }
 
-function readForm(
-  { viewer, sender }: Push,
-  change: Change,
-  content: FormContent,
-  templates: Template[],
-): IncomingForm {
+export interface IncomingForm extends SentForm {
+  row: IncomingRow;
+  fields: Field[];
+  approvers: Person[];
+}
+
+/** The forms of one project in a push, with all that can be known before the lock is taken. */
+export interface FormBatch {
+  projectId: string;
+  flags: Flag[];
+  team: Person[];
+  incoming: IncomingForm[];
+}
+
+function approversFor({ viewer }: Push, { change, content }: SentForm, roster: Roster): Person[] {
+  if (change.intent !== 'submit') return [];
+
+  const { approverIds, templateId } = content;
+  if (!approverIds.every(roster.includes)) {
+    throw refusal(
+      422,
+      'One of the approvers is not on this project. Edit the form, check its approvers and submit it again.',
+    );
+  }
+
+  const form = { createdBy: viewer.user.id, approverIds };
+  return approversOf(form, roster.defaultApproverIds(templateId), roster.everyone);
+}
+
+function readForm(push: Push, sent: SentForm, templates: Template[], roster: Roster): IncomingForm {
+  const { viewer, sender } = push;
+  const { change, content } = sent;
+
   const template = templates.find(
     ({ id, version }) => id === content.templateId && version === content.templateVersion,
   );
   if (!template) throw refusal(422, 'This form’s template doesn’t exist.');
 
+  const approvers = approversFor(push, sent, roster);
+  const filledIn = fillIn(template, content.values, change.intent, approvers);
   const edit = editOf(change, sender);
+
   const row = {
     ...content,
-    ...fillIn(template, content.values, change.intent),
+    ...filledIn,
     ...edit,
     id: change.recordId,
     companyId: viewer.company.id,
     projectId: change.projectId,
+    number: null,
+    round: 0,
+    rfiNeededBy: neededByOf(template, filledIn.values),
     createdBy: viewer.user.id,
     authorName: viewer.user.name,
     createdAt: serverTimeOf(content.createdAt, sender),
@@ -46,95 +89,57 @@ function readForm(
     deleted: change.intent === 'delete',
   };
 
-  return { change, row };
+  return { ...sent, row, fields: template.fields, approvers };
 }
 
-export async function readForms(push: Push, changes: Change[]): Promise<IncomingForm[]> {
-  const {
-    services: { db },
-    viewer,
-  } = push;
+async function checkAreColleagues({ services, viewer }: Push, userIds: string[]): Promise<void> {
+  const distinct = [...new Set(userIds)];
+  if (distinct.length === 0) return;
 
-  const parsed = changes.map((change) => ({
+  const known = await services.db.$count(
+    users,
+    and(inArray(users.id, distinct), eq(users.companyId, viewer.company.id)),
+  );
+  if (known < distinct.length)
+    throw refusal(422, 'Someone copied on this form is not in your company.');
+}
+
+async function checkReferences(push: Push, incoming: IncomingForm[]): Promise<void> {
+  const { services, viewer } = push;
+  const mediaKeys = incoming.flatMap(({ row }) => mediaKeysOf(row.values));
+  const copiedIds = incoming.flatMap(({ row }) => row.copyUserIds);
+  const filled = incoming.map(({ row: { projectId, values }, fields }) => ({
+    projectId,
+    fields,
+    values,
+  }));
+
+  await checkUploadedBy(services.db, viewer, mediaKeys);
+  await checkAreColleagues(push, copiedIds);
+  await checkPicks(services.db, viewer.company.id, filled);
+}
+
+export async function readForms(
+  push: Push,
+  projectId: string,
+  changes: Change[],
+): Promise<FormBatch> {
+  const { db } = push.services;
+  const companyId = push.viewer.company.id;
+
+  const sent = changes.map((change) => ({
     change,
     content: formContentSchema.parse(change.content),
   }));
-  const templates = await findTemplates(
-    db,
-    viewer.company.id,
-    parsed.map(({ content }) => content.templateId),
-  );
-  const incoming = parsed.map(({ change, content }) => readForm(push, change, content, templates));
+  const templateIds = sent.map(({ content }) => content.templateId);
+  const [templates, roster, flags] = await Promise.all([
+    findTemplates(db, companyId, templateIds),
+    rosterOf(db, companyId, projectId),
+    arrivalFlags(db, projectId),
+  ]);
 
-  await checkUploadedBy(
-    db,
-    viewer,
-    incoming.flatMap(({ row }) => mediaKeysOf(row.values)),
-  );
-  return incoming;
-}
+  const incoming = sent.map((form) => readForm(push, form, templates, roster));
+  await checkReferences(push, incoming);
 
-async function checkAgainstStored(push: Push, { tx }: Write, incoming: IncomingForm[]) {
-  const storedForms = await tx
-    .select()
-    .from(forms)
-    .where(
-      inArray(
-        forms.id,
-        incoming.map(({ row }) => row.id),
-      ),
-    );
-
-  for (const { change } of incoming) {
-    const stored = storedForms.find((form) => form.id === change.recordId);
-    if (stored) checkNoConflict(push, change, { ...stored, editable: isEditable(stored.status) });
-  }
-}
-
-async function writeRows(write: Write, rows: Omit<FormRow, 'stamp'>[]) {
-  await write.tx
-    .insert(forms)
-    .values(rows.map((row) => ({ ...row, stamp: write.stamp })))
-    .onConflictDoUpdate({ target: forms.id, set: incomingRow(forms) });
-
-  await linkMedia(
-    write,
-    rows.map(({ id, projectId, status, values }) => ({
-      kind: 'form',
-      recordId: id,
-      projectId,
-      draft: status === 'draft',
-      keys: mediaKeysOf(values),
-    })),
-  );
-}
-
-async function storeSubmitted(write: Write, projectId: string, submitted: IncomingForm[]) {
-  const flags = await arrivalFlags(write.tx, projectId);
-  const firstNumber = await takeNumbers(write, `forms of ${projectId}`, submitted.length);
-  const rows = submitted.map(({ row }, index) => ({ ...row, flags, number: firstNumber + index }));
-
-  await writeRows(write, rows);
-  await announceSubmitted(write, projectId, rows);
-}
-
-export async function storeForms(
-  push: Push,
-  write: Write,
-  incoming: IncomingForm[],
-): Promise<void> {
-  await checkAgainstStored(push, write, incoming);
-
-  const drafts = incoming.filter(({ change }) => change.intent !== 'submit');
-  if (drafts.length > 0) {
-    await writeRows(
-      write,
-      drafts.map(({ row }) => ({ ...row, flags: [], number: null })),
-    );
-  }
-
-  const submitted = incoming.filter(({ change }) => change.intent === 'submit');
-  for (const [projectId, ofProject] of Map.groupBy(submitted, ({ row }) => row.projectId)) {
-    await storeSubmitted(write, projectId, ofProject);
-  }
+  return { projectId, flags, team: roster.team, incoming };
 }

@@ -1,8 +1,9 @@
 import { and, inArray } from 'drizzle-orm';
 import { projectRowsIn, type Feed } from '../sync/feed.ts';
 import type { Receiver } from '../sync/receiver.ts';
-import { formsVisibleTo, notOthersDrafts, toForm } from './queries.ts';
-import { readForms, storeForms } from './receive.ts';
+import { formsVisibleTo, notOthersDrafts, toFormFor } from './queries.ts';
+import { readForms, type FormBatch } from './receive.ts';
+import { storeForms } from './store.ts';
 import { forms } from './tables.ts';
 
 export const formFeed: Feed = {
@@ -18,7 +19,7 @@ export const formFeed: Feed = {
     return rows.map((row) => ({
       id: row.id,
       stamp: row.stamp,
-      record: row.deleted ? null : toForm(row),
+      record: row.deleted ? null : toFormFor(window.viewer, row),
     }));
   },
 };
@@ -26,14 +27,20 @@ export const formFeed: Feed = {
 export const formReceiver: Receiver = {
   kind: 'form',
   async prepare(push, changes) {
-    const incoming = await readForms(push, changes);
-    return (write) => storeForms(push, write, incoming);
+    const batches: FormBatch[] = [];
+    for (const [projectId, ofProject] of Map.groupBy(changes, (change) => change.projectId)) {
+      batches.push(await readForms(push, projectId, ofProject));
+    }
+
+    return async (write) => {
+      for (const batch of batches) await storeForms(push, write, batch);
+    };
   },
   async copies(db, viewer, ids) {
     const rows = await db
       .select()
       .from(forms)
       .where(and(inArray(forms.id, ids), formsVisibleTo(viewer)));
-    return rows.map(toForm);
+    return rows.map((row) => toFormFor(viewer, row));
   },
 };

@@ -1,8 +1,10 @@
 import type { Answers } from '@triplicate/domain/forms/answers';
-import { formStatuses } from '@triplicate/domain/forms/form';
+import { formStatuses, type FormEdits } from '@triplicate/domain/forms/form';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
+  date,
   foreignKey,
   index,
   integer,
@@ -33,6 +35,7 @@ export const forms = pgTable(
     name: text().notNull(),
     category: category().notNull(),
     summary: text().notNull(),
+    search: text().notNull(),
     status: formStatus().notNull(),
     values: jsonb().$type<Answers>().notNull(),
     flags: flagsColumn(),
@@ -40,6 +43,19 @@ export const forms = pgTable(
     authorName: text().notNull(),
     createdAt: instant().notNull(),
     submittedAt: instant(),
+    approverIds: uuid().array().notNull().default([]),
+    copyUserIds: uuid().array().notNull().default([]),
+    copyEmails: text().array().notNull().default([]),
+    copyClient: boolean().notNull().default(false),
+    requestClientSignature: boolean().notNull().default(false),
+    round: integer().notNull().default(0),
+    rejectReason: text(),
+    rework: jsonb().$type<FormEdits>(),
+    voidReason: text(),
+    rfiNeededBy: date(),
+    rfiAnswer: text(),
+    rfiAnsweredBy: text(),
+    rfiAnsweredAt: instant(),
     ...draftColumns(),
     stamp: stamp(),
   },
@@ -55,9 +71,18 @@ export const forms = pgTable(
       sql`(${table.status} = 'draft') = (${table.number} is null)`,
     ),
     check('forms_only_drafts_deleted', sql`${table.status} = 'draft' or not ${table.deleted}`),
+    check(
+      'forms_rfi_answer_whole',
+      sql`num_nulls(${table.rfiAnswer}, ${table.rfiAnsweredBy}, ${table.rfiAnsweredAt}) in (0, 3)`,
+    ),
+    index('forms_rfis')
+      .on(table.companyId, table.submittedAt, table.id)
+      .where(sql`${table.category} = 'rfi'`),
     index().on(table.companyId, table.stamp, table.id),
     index().on(table.companyId, table.submittedAt, table.id),
     index().on(table.projectId, table.submittedAt, table.id),
+    index().on(table.companyId, table.templateId, table.submittedAt, table.id),
+    index().on(table.companyId, table.status, table.submittedAt, table.id),
   ],
 );
 

@@ -1,3 +1,10 @@
+import { lazy } from 'react';
 import type { RouteObject } from 'react-router';
 
-export const approvalPages: RouteObject[] = [];
+const ApprovalsPage = lazy(() => import('./ApprovalsPage'));
+
+export const approvalPages: RouteObject[] = [
+  { path: 'approvals', Component: ApprovalsPage },
+  { path: 'approvals/all', Component: ApprovalsPage },
+  { path: 'rfis', Component: lazy(() => import('./RfisPage')) },
+];

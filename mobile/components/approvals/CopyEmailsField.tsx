@@ -1,0 +1,43 @@
+import { MAX_PEOPLE_PER_LIST, TOO_MANY_PEOPLE } from '@triplicate/domain/forms/routing';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { TextField } from '@/components/fields/TextField';
+import { IconButton } from '@/components/IconButton';
+import type { OpenRouting } from '@/hooks/useRouting';
+import { RemovableChip } from './RemovableChip';
+
+export function CopyEmailsField({ routing: { control, addTypedEmail } }: { routing: OpenRouting }) {
+  const typed = useController({ control, name: 'typedEmail' });
+  const { value: emails, onChange } = useController({ control, name: 'copyEmails' }).field;
+  const full = emails.length >= MAX_PEOPLE_PER_LIST;
+
+  return (
+    <View className="gap-1">
+      <TextField
+        label="Copy someone with no account"
+        placeholder={full ? TOO_MANY_PEOPLE : 'name@company.com'}
+        readOnly={full}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={addTypedEmail}
+        accessory={
+          <IconButton icon="add" color="accent" label="Add address" onPress={addTypedEmail} />
+        }
+        value={typed.field.value}
+        onChange={typed.field.onChange}
+        error={typed.fieldState.error?.message}
+      />
+      <View className="flex-row flex-wrap gap-x-2">
+        {emails.map((email) => (
+          <RemovableChip
+            key={email}
+            label={email}
+            onRemove={() => onChange(emails.filter((other) => other !== email))}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Project } from '@triplicate/domain/projects/project';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Section } from '@/components/Section';
+import { usePeople } from '@/hooks/useProjects';
+import type { OpenRouting } from '@/hooks/useRouting';
+import { ClientOptions } from './ClientOptions';
+import { CopyEmailsField } from './CopyEmailsField';
+import { PeopleField } from './PeopleField';
+
+export function RoutingFields({ project, routing }: { project: Project; routing: OpenRouting }) {
+  const { control } = routing;
+  const approverIds = useController({ control, name: 'approverIds' }).field;
+  const copyUserIds = useController({ control, name: 'copyUserIds' }).field;
+  const offTeam = usePeople().filter(({ id }) => !project.teamIds.includes(id));
+
+  return (
+    <Section title="Approval and copies">
+      <View className="gap-5">
+        <PeopleField
+          label="Approvers"
+          hint="All of them must approve. With none, the form is complete once you submit it."
+          addLabel="Add approver"
+          emptyMessage="There is nobody else on this project’s team."
+          fixed={routing.defaults}
+          options={routing.addable}
+          value={approverIds.value}
+          onChange={approverIds.onChange}
+        />
+        <PeopleField
+          label="Copy colleagues"
+          hint="The project’s team always gets the completed form."
+          addLabel="Add colleague"
+          emptyMessage="Everyone in your company is on this project’s team already."
+          options={offTeam}
+          value={copyUserIds.value}
+          onChange={copyUserIds.onChange}
+        />
+        <CopyEmailsField routing={routing} />
+        <ClientOptions project={project} control={control} />
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { approversOf } from '@triplicate/domain/approvals/approvers';
+import type { Form } from '@triplicate/domain/forms/form';
+import { routingOf, routingSchema, type Routing } from '@triplicate/domain/forms/routing';
+import { emailSchema } from '@triplicate/domain/values/text';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { useApproverChoices } from './useApprovals';
+
+const isAddress = (typed: string) => emailSchema.safeParse(typed).success;
+
+const openRoutingSchema = routingSchema.required().extend({
+  /** An address that is typed but not added yet. It counts as added, if it is one. */
+  typedEmail: z
+    .string()
+    .refine(
+      (typed) => typed.trim() === '' || isAddress(typed),
+      'Enter an email address, or leave this empty',
+    ),
+});
+
+/** The approvers, copies and client options in an open editor. */
+export function useRouting(form: Form) {
+  const { defaultIds, possible } = useApproverChoices(form);
+  const defaults = approversOf({ ...form, approverIds: [] }, defaultIds, possible);
+  const addable = possible.filter(
+    (person) => person.id !== form.createdBy && !defaults.includes(person),
+  );
+
+  const { control, getValues, setValue, handleSubmit } = useForm({
+    defaultValues: { ...routingOf(form), typedEmail: '' },
+    resolver: zodResolver(openRoutingSchema),
+  });
+
+  /** What the editor shows, which leaves out an approver who has left the project since. */
+  function read(): Routing {
+    const { typedEmail, approverIds, copyEmails, ...others } = getValues();
+    const typed = isAddress(typedEmail) ? [emailSchema.parse(typedEmail)] : [];
+
+    return {
+      ...others,
+      approverIds: approverIds.filter((id) => possible.some((person) => person.id === id)),
+      copyEmails: [...new Set([...copyEmails, ...typed])],
+    };
+  }
+
+  function ifValid(act: (routing: Routing) => void) {
+    return handleSubmit(() => act(read()))();
+  }
+
+  function addTypedEmail() {
+    return ifValid(({ copyEmails }) => {
+      setValue('copyEmails', copyEmails);
+      setValue('typedEmail', '');
+    });
+  }
+
+  return { control, defaults, addable, read, ifValid, addTypedEmail };
+}
+
+export type OpenRouting = ReturnType<typeof useRouting>;

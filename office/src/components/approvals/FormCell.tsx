@@ -1,0 +1,22 @@
+import { formTitle, type Form } from '@triplicate/domain/forms/form';
+import type { ReactNode } from 'react';
+import { Td } from '@/components/Table';
+import { TextLink } from '@/components/TextLink';
+
+interface Props {
+  form: Pick<Form, 'id' | 'name' | 'number' | 'summary'>;
+  /** Pills, beside the title. */
+  children?: ReactNode;
+}
+
+export function FormCell({ form, children }: Props) {
+  return (
+    <Td>
+      <div className="flex flex-wrap items-center gap-2">
+        <TextLink to={`/forms/${form.id}`}>{formTitle(form)}</TextLink>
+        {children}
+      </div>
+      <p className="max-w-64 truncate text-xs text-secondary">{form.summary}</p>
+    </Td>
+  );
+}
