@@ -1,0 +1,194 @@
+import { extractText } from 'unpdf';
+import { describe, expect, it } from 'vitest';
+import {
+  absent,
+  approveTimecards,
+  crewedCompany,
+  rejectTimecard,
+  sendTimecard,
+  signed,
+  voidTimecard,
+  working,
+} from '../../../dev/fixtures/timecards.ts';
+import { testServer } from '../../testing/server.ts';
+
+const server = await testServer();
+
+/** José signed, Irina didn't, and Marcus was sick. */
+async function submittedCard() {
+  const crewed = await crewedCompany(server);
+  const { foreman, manager, project, jose, irina, marcus } = crewed;
+  const projectId = project.id;
+  const crew = [
+    await signed(foreman, { projectId }, working(jose, { otHours: '1.5' })),
+    working(irina),
+    absent(marcus),
+  ];
+  const card = await sendTimecard(foreman, { projectId, crew });
+
+  return {
+    ...crewed,
+    card,
+    stored: async ({ id } = card) => (await manager.get(`/api/timecards/${id}`)).timecard,
+    resubmit: () => sendTimecard(foreman, card, { recordId: card.id }),
+  };
+}
+
+it('lists a card with its hours and missing signatures', async () => {
+  const { manager } = await submittedCard();
+
+  expect((await manager.get('/api/timecards')).rows).toMatchObject([
+    { regHours: '16', otHours: '1.5', present: 2, unsigned: 1 },
+  ]);
+});
+
+it('filters the list by status', async () => {
+  const { manager } = await submittedCard();
+
+  expect((await manager.get('/api/timecards?status=approved')).rows).toEqual([]);
+});
+
+it('approves a card', async () => {
+  const { manager, card, stored } = await submittedCard();
+
+  await approveTimecards(manager, [card]);
+
+  expect((await stored()).status).toBe('approved');
+});
+
+it('approves none of a week if one of its cards changed meanwhile', async () => {
+  const { foreman, manager, card, stored } = await submittedCard();
+  const friday = await sendTimecard(foreman, { ...card, date: '2027-01-08', crew: [card.crew[1]] });
+  await rejectTimecard(manager, friday);
+
+  await expect(approveTimecards(manager, [card, friday])).rejects.toThrow(/409.*already rejected/);
+
+  expect((await stored()).status).toBe('submitted');
+});
+
+it('refuses to approve a round that the office has not seen', async () => {
+  const { manager, card, resubmit } = await submittedCard();
+  await rejectTimecard(manager, card);
+  await resubmit();
+
+  await expect(approveTimecards(manager, [card])).rejects.toThrow(/409.*submitted again/);
+});
+
+it('takes only one of an approval and a rejection in the same instant', async () => {
+  const { manager, admin, card } = await submittedCard();
+
+  const outcomes = await Promise.allSettled([
+    approveTimecards(manager, [card]),
+    rejectTimecard(admin, card),
+  ]);
+
+  expect(outcomes.map((outcome) => outcome.status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+it.each([
+  ['rejecting', rejectTimecard],
+  ['voiding', voidTimecard],
+])('needs a reason for %s', async (_what, decide) => {
+  const { manager, card } = await submittedCard();
+
+  await expect(decide(manager, card, ' ')).rejects.toThrow(/422.*Give a reason/);
+});
+
+it('emails the reason for a rejection to the author', async () => {
+  const { foreman, manager, card } = await submittedCard();
+
+  await rejectTimecard(manager, card, 'Irina left at noon');
+  await server.deliverMail();
+
+  expect(server.inbox.sentTo(foreman.email)).toMatchObject([
+    { text: expect.stringContaining('Irina left at noon') },
+  ]);
+});
+
+it('keeps a card rejected while its author saves corrections', async () => {
+  const { foreman, manager, card } = await submittedCard();
+  await rejectTimecard(manager, card, 'Irina left at noon');
+
+  const saved = await sendTimecard(foreman, card, { recordId: card.id, intent: 'save' });
+
+  expect(saved).toMatchObject({ status: 'rejected', reason: 'Irina left at noon', round: 1 });
+});
+
+it('keeps the crew of a voided card', async () => {
+  const { manager, card, stored } = await submittedCard();
+  await approveTimecards(manager, [card]);
+
+  await voidTimecard(manager, card, 'Entered twice');
+
+  expect(await stored()).toMatchObject({
+    status: 'void',
+    reason: 'Entered twice',
+    crew: card.crew,
+  });
+});
+
+it('records who did what', async () => {
+  const { manager, card, resubmit } = await submittedCard();
+  await rejectTimecard(manager, card);
+  await approveTimecards(manager, [await resubmit()]);
+
+  const { rows } = await manager.get(`/api/history?recordId=${card.id}`);
+
+  expect(rows.map((event) => `${event.actorName} ${event.action}`)).toEqual([
+    'Omar Haddad approved',
+    'Dana Reyes resubmitted',
+    'Omar Haddad rejected',
+    'Dana Reyes submitted',
+  ]);
+});
+
+it('prints hours, absences and signatures in the PDF', async () => {
+  const { manager, card } = await submittedCard();
+
+  const response = await manager.request('GET', `/api/timecards/${card.id}/pdf`);
+  const { text } = await extractText(await response.bytes(), { mergePages: true });
+
+  expect(text).toMatch(/José Peña\s+Electrician\s+26-100\s+8\s+1.5/);
+  expect(text).toContain('Marcus Bell: Sick');
+  expect(text).toMatch(/Not signed\s+Irina Volkova/i);
+  expect(text).toMatch(/Signatures\s+José Peña/i);
+});
+
+describe('access', () => {
+  const requestsFor = ({ id, round }) => ({
+    list: ['GET', '/api/timecards'],
+    grid: ['GET', '/api/timecards/week?date=2027-01-07'],
+    card: ['GET', `/api/timecards/${id}`],
+    PDF: ['GET', `/api/timecards/${id}/pdf`],
+    approval: ['POST', '/api/timecards/approve', { cards: [{ id, round }] }],
+    rejection: ['POST', `/api/timecards/${id}/reject`, { round, reason: 'No' }],
+    voiding: ['POST', `/api/timecards/${id}/void`, { round, reason: 'No' }],
+  });
+
+  it.each(['list', 'grid', 'approval', 'rejection', 'voiding'])(
+    'refuses a field user the %s',
+    async (what) => {
+      const { foreman, card } = await submittedCard();
+
+      expect((await foreman.request(...requestsFor(card)[what])).status).toBe(403);
+    },
+  );
+
+  it.each(['card', 'PDF', 'approval', 'rejection', 'voiding'])(
+    'hides the %s from an office user who is not on the project',
+    async (what) => {
+      const { company, card } = await submittedCard();
+      const stranger = await company.addUser('Lee Park', 'office');
+
+      expect((await stranger.request(...requestsFor(card)[what])).status).toBe(404);
+    },
+  );
+
+  it('lets nobody decide on a draft', async () => {
+    const { admin, project, jose } = await submittedCard();
+    const crew = [working(jose)];
+    const draft = await sendTimecard(admin, { projectId: project.id, crew }, { intent: 'save' });
+
+    expect((await admin.request(...requestsFor(draft).approval)).status).toBe(404);
+  });
+});
