@@ -82,8 +82,8 @@ export function stackedRows({ columns, rows }: BlockOf<'table'>) {
   }));
 }
 
-/** Each column's width, as a CSS percentage. */
-export function columnWidths(columns: BlockOf<'table'>['columns']): string[] {
+/** Each column's width, in a table that is `whole` wide. */
+export function columnWidths(columns: BlockOf<'table'>['columns'], whole: number): number[] {
   const shares = columns.reduce((sum, { share = 1 }) => sum + share, 0);
-  return columns.map(({ share = 1 }) => `${(100 * share) / shares}%`);
+  return columns.map(({ share = 1 }) => (whole * share) / shares);
 }

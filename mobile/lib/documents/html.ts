@@ -17,11 +17,11 @@ function picture(src: string | undefined): Markup {
 }
 
 function table({ label, columns, rows }: BlockOf<'table'>): Markup[] {
-  const widths = columnWidths(columns);
+  const widths = columnWidths(columns, 100);
   const alignment = (index: number) => ({ class: columns[index]?.numeric ? 'numeric' : '' });
 
   const head = columns.map((column, index) =>
-    tag('th', { ...alignment(index), style: `width:${widths[index]}` }, column.label),
+    tag('th', { ...alignment(index), style: `width:${widths[index]}%` }, column.label),
   );
   const body = rows.map((row) =>
     tag('tr', {}, ...row.map((cell, index) => tag('td', alignment(index), cell))),

@@ -8,14 +8,18 @@ export interface LayoutJob {
   pictures: Pictures;
 }
 
-/** Left alone, V8 sizes a thread's heap by the machine's memory and is slow to give any back. */
-const resourceLimits = { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 512 };
+const options = {
+  // Left alone, V8 sizes a thread's heap by the machine's memory and is slow to give any back.
+  resourceLimits: { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 512 },
+  // React's development build is the slower one.
+  env: { ...process.env, NODE_ENV: 'production' },
+};
 
 let thread: Worker | undefined;
 
 /** Laying out pages would hold up every request, so another thread does it, one job at a time. */
 export async function layOutInThread(job: LayoutJob): Promise<Buffer> {
-  thread ??= new Worker(new URL('./layout/worker.ts', import.meta.url), { resourceLimits });
+  thread ??= new Worker(new URL('./layout/worker.ts', import.meta.url), options);
   thread.ref();
   thread.postMessage(job);
 

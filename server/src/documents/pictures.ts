@@ -7,7 +7,8 @@ import type { Services } from '../services.ts';
 
 /** Email makes a file a third larger, and many mail servers refuse a message over 10 MB. */
 const BYTES_FOR_ALL_PICTURES = 6_400_000;
-const LONGEST_SIDE = 1000;
+/** Over 200 dots an inch at the size that a photo is printed. */
+const LONGEST_SIDE = 800;
 const SHORTEST_LONG_SIDE = 250;
 const JPEG_QUALITY = 75;
 
@@ -24,7 +25,7 @@ export async function printable(
   side = LONGEST_SIDE,
 ): Promise<Buffer> {
   const jpeg = await sharp(original, { autoOrient: true, failOn: 'none' })
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
     .flatten({ background: 'white' })
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer();

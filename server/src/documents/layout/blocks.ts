@@ -1,52 +1,21 @@
-import { columnWidths, type Block, type BlockOf } from '@triplicate/domain/documents/document';
+import type { Block, BlockOf } from '@triplicate/domain/documents/document';
 import type { ReactElement } from 'react';
 import type { Pictures } from '../pictures.ts';
-import { image, text, view } from './elements.ts';
+import { image, text, title, view } from './elements.ts';
+import { isLong, passage } from './passage.ts';
 import { inRowsOf } from './rows.ts';
 import { styles } from './styles.ts';
+import { table } from './table.ts';
 
 const PHOTOS_IN_A_ROW = 2;
 const SIGNATURES_IN_A_ROW = 3;
-
-/** In points. A title with less room than this beneath it starts the next page. */
-const ROOM_UNDER_A_TITLE = 70;
-
-/** Rows with more text than this may be taller than a page, so they are allowed to break. */
-const SHORT_TEXT = { letters: 200, lines: 8 };
-
-function isLong(words: string): boolean {
-  return words.length > SHORT_TEXT.letters || words.split('\n').length > SHORT_TEXT.lines;
-}
-
-function title(element: ReactElement) {
-  return view({ wrap: false, minPresenceAhead: ROOM_UNDER_A_TITLE }, element);
-}
+const ROOM_UNDER_A_HEADING = 110;
 
 function answer(block: BlockOf<'answer'>) {
-  return view(
-    { style: styles.answer, wrap: isLong(block.text) },
-    text(styles.question, block.label),
-    text(styles.reply, block.text),
-  );
-}
+  if (isLong(block.text)) return passage(block);
 
-function table({ label, columns, rows }: BlockOf<'table'>) {
-  const widths = columnWidths(columns);
-
-  const cellsOf = (row: string[]) =>
-    columns.map(({ numeric }, index) => {
-      const textAlign = numeric ? 'right' : 'left';
-      return text([styles.cell, { width: widths[index], textAlign }], row[index] ?? '');
-    });
-
-  const labels = columns.map((column) => column.label);
-  // `fixed` repeats the head on each page that the table reaches.
-  const head = view({ style: styles.tableHead, fixed: true }, ...cellsOf(labels));
-  const body = rows.map((row) =>
-    view({ style: styles.tableRow, wrap: row.some(isLong) }, ...cellsOf(row)),
-  );
-
-  return [title(text(styles.label, label)), view({}, head, ...body)];
+  const cells = [text(styles.question, block.label), text(styles.reply, block.text)];
+  return [view({ style: styles.answer, wrap: false }, ...cells)];
 }
 
 function totals({ lines }: BlockOf<'totals'>) {
@@ -104,9 +73,9 @@ function signatures(block: BlockOf<'signatures'>, pictures: Pictures) {
 export function elementsOf(block: Block, pictures: Pictures): ReactElement[] {
   switch (block.type) {
     case 'heading':
-      return [title(text(styles.heading, block.text))];
+      return [title(styles.heading, block.text, ROOM_UNDER_A_HEADING)];
     case 'answer':
-      return [answer(block)];
+      return answer(block);
     case 'table':
       return table(block);
     case 'totals':

@@ -3,6 +3,9 @@ import { lightColors as colors } from '@triplicate/domain/look/tokens';
 import { BODY_FONT, TITLE_FONT } from './fonts.ts';
 
 const MARGIN = 44;
+const LETTER_WIDTH = 612;
+export const CONTENT_WIDTH = LETTER_WIDTH - 2 * MARGIN;
+
 const RULE = `0.75 solid ${colors.divider}`;
 const titleFont = { fontFamily: TITLE_FONT, fontWeight: 600 };
 
@@ -48,6 +51,8 @@ export const styles = StyleSheet.create({
   answer: { flexDirection: 'row', paddingVertical: 6, borderBottom: RULE },
   question: { width: '33.3%', paddingRight: 14, color: colors.secondary },
   reply: { width: '66.7%' },
+  passageLabel: { marginTop: 6, color: colors.secondary },
+  passage: { paddingTop: 2, paddingBottom: 6, borderBottom: RULE },
 
   tableHead: {
     flexDirection: 'row',
