@@ -65,7 +65,12 @@ function markupOf(block: Block, pictures: InlinePictures): Markup | Markup[] {
     case 'heading':
       return tag('h2', {}, block.text);
     case 'answer':
-      return tag('div', { class: 'answer' }, tag('span', {}, block.label), tag('p', {}, block.text));
+      return tag(
+        'div',
+        { class: 'answer' },
+        tag('span', {}, block.label),
+        tag('p', {}, block.text),
+      );
     case 'table':
       return table(block);
     case 'totals':

@@ -13,7 +13,11 @@ export function view(props: ViewProps, ...children: ReactNode[]): ReactElement {
 }
 
 /** Words stay whole unless they have more letters than a line. */
-export function text(style: Style, words: string, lettersInALine = LETTERS_IN_A_THIRD_OF_A_PAGE): ReactElement {
+export function text(
+  style: Style,
+  words: string,
+  lettersInALine = LETTERS_IN_A_THIRD_OF_A_PAGE,
+): ReactElement {
   const hyphenationCallback = (word: string) => piecesOf(word, lettersInALine);
   return createElement(Text, { style, hyphenationCallback }, inKnownCharacters(words));
 }

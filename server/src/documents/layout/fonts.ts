@@ -30,7 +30,9 @@ export async function loadFonts(): Promise<void> {
 
 function canPrint(character: string): boolean {
   const codePoint = character.codePointAt(0) ?? 0;
-  return BODY_FONT.some((fontFamily) => Font.getFont({ fontFamily }).data?.hasGlyphForCodePoint(codePoint));
+  return BODY_FONT.some((fontFamily) =>
+    Font.getFont({ fontFamily }).data?.hasGlyphForCodePoint(codePoint),
+  );
 }
 
 /** A character that no font has, such as an emoji, would print as other letters. This marks it instead. */

@@ -36,7 +36,10 @@ function rowWithItsPassages(columns: Columns, row: string[]) {
 export function table({ label, columns, rows }: BlockOf<'table'>): ReactElement[] {
   const labels = columns.map((column) => column.label);
   // `fixed` repeats the head on each page that the table reaches.
-  const head = view({ style: styles.tableHead, fixed: true, wrap: false }, ...cellsOf(columns, labels));
+  const head = view(
+    { style: styles.tableHead, fixed: true, wrap: false },
+    ...cellsOf(columns, labels),
+  );
   const body = rows.flatMap((row) => rowWithItsPassages(columns, row));
 
   return [title(styles.label, label, ROOM_FOR_HEAD_AND_A_ROW), view({}, head, ...body)];
