@@ -9,7 +9,7 @@ import type { ListKind } from '@triplicate/domain/lists/kinds';
 import type { listRoutes } from '@triplicate/server/lists/routes';
 import { hc, type InferRequestType } from 'hono/client';
 import { answerOf } from '@/lib/api';
-import { showFailure } from '@/store/toastStore';
+import { showFailure, showToast } from '@/store/toastStore';
 
 const client = hc<typeof listRoutes>('/api/lists');
 
@@ -58,7 +58,7 @@ export function useTradeChoices(projectId: string | undefined) {
   });
 }
 
-export function useMaterialsOnOffer(projectId: string, search: string) {
+export function useMaterialsOnOffer(projectId: string | undefined, search: string) {
   return useQuery({
     queryKey: ['materialsOnOffer', projectId, search],
     queryFn: ({ signal }) =>
@@ -97,10 +97,11 @@ export function useSaveMaterial(id: string | undefined) {
   });
 }
 
-export function useSetActive(kind: ListKind, id: string) {
+export function useSetActive(kind: ListKind, { id, name }: { id: string; name: string }) {
   return useMutation({
     mutationFn: (active: boolean) =>
       answerOf(client[':kind'][':id'].active.$put({ param: { kind, id }, json: { active } })),
+    onSuccess: (_, active) => showToast('success', active ? 'Reactivated' : 'Deactivated', name),
     onError: showFailure,
   });
 }

@@ -10,7 +10,9 @@ import * as z from 'zod';
 import { officeOnly } from '../auth/guards.ts';
 import type { MemberEnv } from '../http/env.ts';
 import { valid, validId } from '../http/validate.ts';
+import { formatSchema, spreadsheetResponse } from '../spreadsheets/export.ts';
 import { addEmployee, addPriced, editEmployee, editPriced, setActive } from './edit.ts';
+import { listSheet } from './export.ts';
 import { listFilterSchema, pageOfEmployees, pageOfMaterials, pageOfTrades } from './pages.ts';
 import { searchMaterialsOnOffer, tradesToChoose } from './queries.ts';
 import { scopeFor } from './scope.ts';
@@ -70,6 +72,17 @@ export const listRoutes = new Hono<MemberEnv>()
     return c.json(await editPriced(c.var, materials, c.req.valid('param').id, c.req.valid('json')));
   })
 
+  .get(
+    '/:kind/export',
+    valid('param', z.object({ kind: listKindSchema })),
+    valid('query', z.object({ projectId: z.uuid().optional(), format: formatSchema })),
+    async (c) => {
+      const { projectId, format } = c.req.valid('query');
+      const scope = scopeFor(c.var.viewer, projectId);
+      const sheet = await listSheet(c.var.services.db, c.req.valid('param').kind, scope);
+      return spreadsheetResponse(format, sheet);
+    },
+  )
   .put(
     '/:kind/:id/active',
     valid('param', z.object({ kind: listKindSchema, id: z.uuid() })),

@@ -45,7 +45,8 @@ function whyNoOptions({ error, isFetching }: { error: Error | null; isFetching: 
 }
 
 interface Props {
-  projectId: string;
+  /** Without one, it searches the company's list alone. */
+  projectId?: string;
   label?: string;
   onPick(material: Material): void;
 }

@@ -1,0 +1,34 @@
+import { Worker } from 'node:worker_threads';
+import type { Reading } from '@triplicate/domain/lists/import/reading';
+import { HTTPException } from 'hono/http-exception';
+import type { ListFile } from './read.ts';
+import { notSpreadsheet, tooMuchInside } from './refusals.ts';
+import type { WorkerAnswer } from './worker.ts';
+
+const WORKER_HEAP_MB = 512;
+
+/**
+ * Reads a file on a thread of its own. A large one takes seconds, during which phones must still
+ * be answered, and one that exhausts the memory ends only that thread.
+ */
+export function readInWorker(file: ListFile): Promise<Reading> {
+  const worker = new Worker(new URL('./worker.ts', import.meta.url), {
+    workerData: file,
+    execArgv: [],
+    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
+  });
+
+  const reading = new Promise<Reading>((resolve, reject) => {
+    worker.on('message', (answer: WorkerAnswer) => {
+      if ('reading' in answer) resolve(answer.reading);
+      else reject(new HTTPException(answer.status, { message: answer.message }));
+    });
+    worker.on('error', (error: NodeJS.ErrnoException) => {
+      reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooMuchInside() : error);
+    });
+    // A zip that is cut short leaves its reader waiting for the rest, and the thread just ends.
+    worker.on('exit', () => reject(notSpreadsheet()));
+  });
+
+  return reading.finally(() => void worker.terminate());
+}
