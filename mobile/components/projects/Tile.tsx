@@ -18,10 +18,13 @@ export function Tile({ label, art: Art, note, onPress }: Props) {
         role="button"
         aria-label={note ? `${label}, ${note}` : label}
         onPress={onPress}
-        className="aspect-[10/7] rounded-tile bg-tile shadow active:opacity-70"
+        className="aspect-[10/7] rounded-tile bg-tile shadow shadow-black/10 active:opacity-70"
       >
         <View className="flex-1 overflow-hidden rounded-tile border border-divider p-3.5">
-          <View className="absolute -bottom-3 -right-2 -rotate-12">
+          <View
+            className="absolute -bottom-3 -right-2"
+            style={{ transform: [{ rotate: '-12deg' }] }}
+          >
             <Art size={80} />
           </View>
           <Text variant="name" maxFontSizeMultiplier={1.4}>

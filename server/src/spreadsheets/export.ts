@@ -13,7 +13,8 @@ const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.s
 const XLSX_COLUMN_WIDTH = 22;
 /** Without it, Excel reads a CSV in the system's own encoding and garbles accents. */
 const BYTE_ORDER_MARK = '\uFEFF';
-const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
+/** Text that already has the apostrophe gets another, since the importer takes one off. */
+const STARTS_A_FORMULA = /^'*[=+\-@\t\r]/;
 
 export interface Spreadsheet {
   /** The file's name, without its ending. */
