@@ -1,6 +1,6 @@
 import { Image, Text, View, type Styles, type ViewProps } from '@react-pdf/renderer';
 import { createElement, type ReactElement, type ReactNode } from 'react';
-import { inKnownCharacters } from './fonts.ts';
+import { inKnownCharacters, piecesOf } from './fonts.ts';
 
 // Node runs the server's TypeScript as it is, without JSX. These stand in for its tags.
 
