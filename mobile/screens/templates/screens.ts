@@ -1,1 +1,7 @@
-export const templateScreens = {};
+import { TemplateBuilderScreen } from './TemplateBuilderScreen';
+import { TemplatesScreen } from './TemplatesScreen';
+
+export const templateScreens = {
+  Templates: TemplatesScreen,
+  TemplateBuilder: TemplateBuilderScreen,
+};

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Fact, Facts } from '@/components/Facts';
 import { ActivityList } from '@/components/history/ActivityList';
+import { ProjectListsCard } from '@/components/lists/ProjectListsCard';
 import { Loaded } from '@/components/Loaded';
 import { DetailColumns, Page } from '@/components/Page';
 import { Pill } from '@/components/Pill';
@@ -62,6 +63,7 @@ function ProjectDetail({ project }: { project: Project | undefined }) {
         }
       >
         <RecordLinks projectId={project.id} />
+        {canEdit && <ProjectListsCard projectId={project.id} />}
         <h2 className="-mb-2 font-dm text-lg font-medium">Activity</h2>
         <ActivityList projectId={project.id} />
       </DetailColumns>

@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+import { newPhone, tap, type } from '@/testing/app';
+
+async function openPickerAs(role) {
+  const phone = newPhone();
+  phone.server.viewer.user.role = role;
+  phone.server.addProject();
+  await phone.openSignedIn();
+  await tap(/Harbor View Clinic/, /^Forms/, 'New');
+  return phone;
+}
+
+async function startTemplate(...kinds) {
+  const phone = await openPickerAs('admin');
+  await tap('Build or edit templates', 'Start blank');
+  await type('Name', 'Hot work permit');
+  for (const kind of kinds) await tap('Add field', kind);
+  return phone;
+}
+
+function fieldNames() {
+  const bins = screen.getAllByRole('button', { name: /^Remove / });
+  return bins.map((bin) => bin.props.accessibilityLabel.replace('Remove ', ''));
+}
+
+it('offers the builder only to admins', async () => {
+  await openPickerAs('office');
+  await screen.findByText('Library');
+
+  expect(screen.queryByText('Build or edit templates')).toBeNull();
+});
+
+it('starts from a library template with its fields', async () => {
+  await openPickerAs('admin');
+
+  await tap('Build or edit templates', /Daily report/);
+
+  expect(fieldNames()).toContain('Work completed');
+});
+
+it('refuses an empty label beside its field', async () => {
+  await startTemplate('Number');
+
+  await tap('Save');
+
+  expect(screen.getByLabelText('Label')).toHaveProp('accessibilityHint', 'Enter a label');
+});
+
+it('unfolds a choice that has no options', async () => {
+  await startTemplate('Choice');
+  await type('Label', 'Result');
+
+  await tap('Collapse Result', 'Save');
+
+  expect(screen.getByText('Add at least one option')).toBeVisible();
+});
+
+it('keeps a choice’s options while another kind is tried', async () => {
+  await startTemplate('Choice');
+  await type('Options, one to a line', 'Pass');
+
+  await tap('Kind: Choice', 'Number', 'Kind: Number', 'Multiple choice');
+
+  expect(screen.getByLabelText('Options, one to a line')).toHaveDisplayValue('Pass');
+});
+
+it('moves a field with the arrows on its card', async () => {
+  await startTemplate('Date', 'Photos');
+
+  await tap('Move Date down');
+
+  expect(fieldNames()).toEqual(['Photos', 'Date']);
+});
+
+it('goes back from reordering to the reordered template', async () => {
+  await startTemplate('Date', 'Time', 'Photos');
+
+  await tap('Reorder', 'Move Photos up', 'Move Photos up', 'Back');
+
+  expect(fieldNames()).toEqual(['Photos', 'Date', 'Time']);
+});
+
+it('removes a field after asking', async () => {
+  await startTemplate('Date', 'Photos');
+
+  await tap('Remove Date', 'Remove');
+
+  expect(fieldNames()).toEqual(['Photos']);
+});
+
+it('asks before leaving unsaved changes', async () => {
+  await startTemplate();
+
+  await tap('Back');
+
+  expect(await screen.findByText('Leave without saving?')).toBeVisible();
+});
+
+describe('saving in airplane mode', () => {
+  async function saveOffline() {
+    const phone = await startTemplate('Short text');
+    await type('Label', 'Fire watch');
+    await phone.setOnline(false);
+    await tap('Save');
+    await screen.findByText('Couldn’t save the template');
+  }
+
+  it('says that it needs a connection', async () => {
+    await saveOffline();
+
+    expect(await screen.findByText('Saving a template needs a connection')).toBeVisible();
+  });
+
+  it('keeps what was typed', async () => {
+    await saveOffline();
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Fire watch');
+  });
+});

@@ -1,0 +1,73 @@
+import { describeDesign } from '@triplicate/domain/templates/builder';
+import type { Template } from '@triplicate/domain/templates/template';
+import { IoDuplicateOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
+import { buttonClasses } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Pill } from '@/components/Pill';
+import { Table, Td, Th } from '@/components/Table';
+import { TextLink } from '@/components/TextLink';
+import { ArchiveButton } from './ArchiveButton';
+
+function TemplateRow({ template }: { template: Template }) {
+  const { id, name, version, archived } = template;
+
+  return (
+    <tr>
+      <Td>
+        <TextLink to={`/templates/${id}`}>{name}</TextLink>
+        <p className="text-xs text-secondary">{describeDesign(template)}</p>
+      </Td>
+      <Td>{version}</Td>
+      <Td>
+        {archived ? <Pill tone="grey" label="Archived" /> : <Pill tone="violet" label="Active" />}
+      </Td>
+      <Td className="whitespace-nowrap text-right">
+        <Link
+          to={`/templates/new?from=${id}`}
+          aria-label={`Copy ${name}`}
+          className={buttonClasses('quiet')}
+        >
+          Copy
+        </Link>
+        <ArchiveButton template={template} variant="quiet" />
+      </Td>
+    </tr>
+  );
+}
+
+export function TemplateTable({ templates }: { templates: Template[] }) {
+  if (templates.length === 0) {
+    return (
+      <EmptyState
+        icon={IoDuplicateOutline}
+        title="No templates of your own yet"
+        message="Turn one of your paper forms into a template, or start from the library below."
+      />
+    );
+  }
+
+  const archivedLast = templates.toSorted(
+    (one, other) => Number(one.archived) - Number(other.archived),
+  );
+
+  return (
+    <Table
+      label="Your company’s templates"
+      head={
+        <>
+          <Th>Template</Th>
+          <Th>Version</Th>
+          <Th>Status</Th>
+          <Th>
+            <span className="sr-only">Actions</span>
+          </Th>
+        </>
+      }
+    >
+      {archivedLast.map((template) => (
+        <TemplateRow key={template.id} template={template} />
+      ))}
+    </Table>
+  );
+}

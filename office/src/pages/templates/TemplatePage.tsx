@@ -1,0 +1,61 @@
+import type { Template } from '@triplicate/domain/templates/template';
+import { useNavigate, useParams } from 'react-router';
+import { Select } from '@/components/Fields';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { ArchiveButton } from '@/components/templates/ArchiveButton';
+import { Builder } from '@/components/templates/Builder';
+import { useTemplateVersions } from '@/hooks/useTemplates';
+
+function TemplateDetail({ newest, versions }: { newest: Template; versions: Template[] }) {
+  const params = useParams();
+  const navigate = useNavigate();
+  const shown = versions.find(({ version }) => String(version) === params.version) ?? newest;
+
+  return (
+    <Page
+      title={newest.name}
+      back={{ to: '/templates', label: 'Templates' }}
+      actions={
+        <>
+          <Select
+            label="Version"
+            hideLabel
+            value={shown.version}
+            onChange={(event) => navigate(`/templates/${newest.id}/${event.target.value}`)}
+          >
+            {versions.map(({ version }) => (
+              <option key={version} value={version}>
+                Version {version}
+              </option>
+            ))}
+          </Select>
+          <ArchiveButton template={newest} variant="outline" />
+        </>
+      }
+    >
+      {newest.archived && (
+        <Notice tone="grey" title="This template is archived">
+          Phones don’t offer it for new forms. Forms that were started on it are not affected.
+        </Notice>
+      )}
+      {shown.version < newest.version && (
+        <Notice tone="orange" title={`This is version ${shown.version} of ${newest.version}`}>
+          Saving brings it back as a new version.
+        </Notice>
+      )}
+      <Builder key={`${params.id}/${params.version}`} source={shown} newest={newest} />
+    </Page>
+  );
+}
+
+export default function TemplatePage() {
+  const { id = '' } = useParams();
+
+  return (
+    <Loaded query={useTemplateVersions(id)}>
+      {(template) => <TemplateDetail {...template} />}
+    </Loaded>
+  );
+}

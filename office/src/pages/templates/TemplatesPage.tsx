@@ -1,0 +1,32 @@
+import { IoAdd } from 'react-icons/io5';
+import { Link } from 'react-router';
+import { buttonClasses } from '@/components/Button';
+import { Loaded } from '@/components/Loaded';
+import { Page } from '@/components/Page';
+import { LibraryCard } from '@/components/templates/LibraryCard';
+import { TemplateTable } from '@/components/templates/TemplateTable';
+import { useTemplates } from '@/hooks/useTemplates';
+
+export default function TemplatesPage() {
+  return (
+    <Page
+      title="Templates"
+      subtitle="The forms that the field can fill in."
+      actions={
+        <Link to="/templates/new" className={buttonClasses()}>
+          <IoAdd aria-hidden size={18} />
+          New template
+        </Link>
+      }
+    >
+      <Loaded query={useTemplates()}>
+        {(templates) => (
+          <>
+            <TemplateTable templates={templates.filter(({ companyId }) => companyId)} />
+            <LibraryCard templates={templates.filter(({ companyId }) => !companyId)} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
