@@ -6,8 +6,6 @@ import type { Field } from '../templates/template.ts';
 import type { CalendarDate } from '../values/dates.ts';
 import { longText, shortText, storable } from '../values/text.ts';
 
-export { completeAnswersSchema } from './complete-answers.ts';
-
 const SUMMARY_LENGTH = 120;
 
 /** An employee or a material, with the name that it had when it was picked. */

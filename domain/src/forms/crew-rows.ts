@@ -1,24 +1,14 @@
 import type { Field } from '../templates/template.ts';
-import type { Decimal } from '../values/decimal.ts';
+import type { CrewHours } from '../timecards/crew.ts';
 import type { AnswerRow } from './answers.ts';
-
-interface WorkedHours {
-  employeeId: string;
-  employeeName: string;
-  tradeName: string;
-  regHours: Decimal;
-  otHours: Decimal;
-}
 
 /** True for the daily report's crew and hours, also in a company's own copy of that template. */
 export function takesCrewHours({ columns }: Field): boolean {
-  return (
-    columns.some(({ key, kind }) => key === 'employee' && kind === 'employee') &&
-    columns.some(({ key, kind }) => key === 'regHours' && kind === 'number')
-  );
+  const keys = columns.map(({ key }) => key);
+  return keys.includes('employee') && keys.includes('regHours');
 }
 
-export function crewCellsOf(worked: WorkedHours): AnswerRow['cells'] {
+export function crewCellsOf(worked: CrewHours): AnswerRow['cells'] {
   return {
     employee: { id: worked.employeeId, name: worked.employeeName },
     trade: worked.tradeName,

@@ -26,6 +26,7 @@ export function AnswerFields({ form, template: { fields }, answers, saveDraft }:
           key={field.key}
           form={form}
           field={field}
+          fields={fields}
           control={answers.control}
           signed={signed}
           saveDraft={saveDraft}

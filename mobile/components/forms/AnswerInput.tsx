@@ -7,6 +7,7 @@ import {
   type Answer,
   type Answers,
 } from '@triplicate/domain/forms/answers';
+import { takesCrewHours } from '@triplicate/domain/forms/crew-rows';
 import type { Form } from '@triplicate/domain/forms/form';
 import type { Field } from '@triplicate/domain/templates/template';
 import { useController, type Control } from 'react-hook-form';
@@ -16,19 +17,22 @@ import { Text } from '@/components/Text';
 import type { SignedAnswers } from '@/hooks/useSignedAnswers';
 import { CellInput } from './CellInput';
 import { CrewSignOnField } from './CrewSignOnField';
+import { FillFromTimecard } from './FillFromTimecard';
 import { RowsField } from './RowsField';
 import { SignatureField } from './SignatureField';
 
 interface Props {
   form: Form;
   field: Field;
+  /** All of the template's. */
+  fields: Field[];
   control: Control<Answers>;
   signed: SignedAnswers;
   saveDraft(): void;
 }
 
 /** One field of the editor. It follows only its own answer, so typing re-renders no other field. */
-export function AnswerInput({ form, field, control, signed, saveDraft }: Props) {
+export function AnswerInput({ form, field, fields, control, signed, saveDraft }: Props) {
   const { projectId } = form;
   const { key, kind, label, required } = field;
   const {
@@ -82,7 +86,17 @@ export function AnswerInput({ form, field, control, signed, saveDraft }: Props) 
       );
     case 'rows':
       return (
-        <RowsField {...input} projectId={projectId} columns={field.columns} value={rowsOf(value)} />
+        <RowsField {...input} projectId={projectId} columns={field.columns} value={rowsOf(value)}>
+          {takesCrewHours(field) && (
+            <FillFromTimecard
+              form={form}
+              fields={fields}
+              control={control}
+              rows={rowsOf(value)}
+              onFill={onChange}
+            />
+          )}
+        </RowsField>
       );
     default:
       return (

@@ -1,15 +1,34 @@
 import type { Form, FormStatus } from '@triplicate/domain/forms/form';
 import type { Category } from '@triplicate/domain/templates/template';
-import { and, desc, eq, notInArray } from 'drizzle-orm';
+import { localNoonOf, type CalendarDate } from '@triplicate/domain/values/dates';
+import { searchWords } from '@triplicate/domain/values/search';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
+import { and, between, desc, eq, notInArray, sql } from 'drizzle-orm';
 import type { LocalDatabase } from '@/lib/device';
 import { outbox } from '@/lib/sync/tables';
 import { syncStateColumn } from '@/lib/sync/unsent';
 import { forms, type LocalForm } from './tables';
 
+/** Whole days, by this device's calendar. */
+export interface Period {
+  label: string;
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
 export interface FormFilter {
   projectId: string;
   category?: Category;
   status?: FormStatus;
+  period?: Period;
+  search?: string;
+}
+
+function startedIn({ from, to }: Period) {
+  const start = startOfDay(localNoonOf(from)).toISOString();
+  const end = endOfDay(localNoonOf(to)).toISOString();
+  return between(forms.createdAt, start, end);
 }
 
 export function listForms(db: LocalDatabase, filter: FormFilter, limit: number) {
@@ -34,6 +53,8 @@ export function listForms(db: LocalDatabase, filter: FormFilter, limit: number) 
         eq(forms.projectId, filter.projectId),
         filter.category && eq(forms.category, filter.category),
         filter.status && eq(status, filter.status),
+        filter.period && startedIn(filter.period),
+        ...searchWords(filter.search ?? '').map((word) => sql`instr(${forms.search}, ${word})`),
       ),
     )
     .orderBy(desc(createdAt))

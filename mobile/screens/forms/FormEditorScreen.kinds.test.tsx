@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { column, field } from '@triplicate/domain/templates/fields';
-import { tap, type } from '@/testing/app';
+import { passTime, tap, type } from '@/testing/app';
 import { choose, startFormOf, submittedAnswers, tick } from '@/testing/forms';
 
 const required = true;
@@ -63,6 +63,7 @@ it('offers the employee picked last at the top', async () => {
     field('employee', 'aider', 'First aider'),
   );
   await tap('Led by: Pick an employee', /^José Peña/);
+  await passTime(1000);
 
   await tap('First aider: Pick an employee');
 

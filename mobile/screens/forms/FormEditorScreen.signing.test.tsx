@@ -88,7 +88,7 @@ describe('changing an answer after signing', () => {
 describe('a crew sign-on', () => {
   it('brings up each signer in turn', async () => {
     const { server } = await startFilledForm();
-    await addToCrew('José Peña', 'Alex Kim');
+    await addToCrew(/José Peña/, /Alex Kim/);
 
     await tap('Sign as José Peña');
     await sign();
@@ -105,7 +105,7 @@ describe('a crew sign-on', () => {
     const { server } = await startFilledForm();
     await signAsForeman();
 
-    await addToCrew('Alex Kim');
+    await addToCrew(/Alex Kim/);
     await tap('Sign as Alex Kim');
     await sign();
 
@@ -117,7 +117,7 @@ describe('a crew sign-on', () => {
 
   it('blocks a submit while someone has yet to sign', async () => {
     await startFilledForm();
-    await addToCrew('Alex Kim');
+    await addToCrew(/Alex Kim/);
 
     await tap('Submit');
 

@@ -1,55 +1,61 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import {
-  formBadges,
-  formStatuses,
-  formTitle,
-  type FormStatus,
-} from '@triplicate/domain/forms/form';
-import { categories, categoryLabels, type Category } from '@triplicate/domain/templates/template';
+import { formBadges, formTitle } from '@triplicate/domain/forms/form';
 import { localDateOf } from '@triplicate/domain/values/dates';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { DatedList } from '@/components/DatedList';
 import { EmptyState } from '@/components/EmptyState';
-import { FilterChips } from '@/components/FilterChips';
 import { FloatingButton } from '@/components/FloatingButton';
+import { FormFilters } from '@/components/forms/FormFilters';
+import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { SearchInput } from '@/components/SearchInput';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { useFormList } from '@/hooks/useForms';
 import { useProject } from '@/hooks/useProjects';
+import type { FormFilter } from '@/lib/forms/queries';
 
 const NONE_YET = { title: 'No forms yet', message: 'Tap + to fill in the first one.' };
-const NONE_MATCH = { title: 'No forms match', message: 'Change the filters to see more.' };
+const NONE_KEPT = { title: 'No forms', message: 'This project closed without any.' };
+const NONE_MATCH = {
+  title: 'No forms match',
+  message: 'Change the search or the filters to see more.',
+};
 
 export function FormsScreen({ route }: StaticScreenProps<{ projectId: string }>) {
   const { projectId } = route.params;
   const navigation = useNavigation();
   const project = useProject(projectId);
-  const [category, setCategory] = useState<Category>();
-  const [status, setStatus] = useState<FormStatus>();
-  const list = useFormList({ projectId, category, status });
+  const [filter, setFilter] = useState<FormFilter>({ projectId });
+  const list = useFormList(filter);
+
+  const { category, status, period, search } = filter;
+  const setSearch = (typed: string | undefined) => setFilter({ ...filter, search: typed });
+  const isOpen = project?.status === 'active';
+  const noneAtAll = isOpen ? NONE_YET : NONE_KEPT;
+  const empty = category || status || period || search ? NONE_MATCH : noneAtAll;
+
+  const searchButton =
+    search === undefined ? (
+      <IconButton icon="search-outline" label="Search" onPress={() => setSearch('')} />
+    ) : (
+      <IconButton icon="close" label="Stop searching" onPress={() => setSearch(undefined)} />
+    );
 
   return (
-    <Screen title="Forms" subtitle={project?.name}>
-      <FilterChips
-        allLabel="All types"
-        options={categories}
-        labelOf={(option) => categoryLabels[option]}
-        value={category}
-        onChange={setCategory}
-      />
-      <FilterChips
-        allLabel="Any status"
-        options={formStatuses}
-        labelOf={(option) => formBadges[option].label}
-        value={status}
-        onChange={setStatus}
-      />
+    <Screen title="Forms" subtitle={project?.name} actions={searchButton}>
+      {search !== undefined && (
+        <View className="px-4 pb-1">
+          <SearchInput autoFocus label="Search forms" value={search} onChange={setSearch} />
+        </View>
+      )}
+      <FormFilters filter={filter} onChange={setFilter} />
       <DatedList
         list={list}
         dateOf={(form) => localDateOf(new Date(form.createdAt))}
-        empty={<EmptyState {...(category || status ? NONE_MATCH : NONE_YET)} />}
+        empty={<EmptyState {...empty} />}
         renderRow={(form) => (
           <Row
             title={formTitle(form)}
@@ -66,7 +72,7 @@ export function FormsScreen({ route }: StaticScreenProps<{ projectId: string }>)
           </Row>
         )}
       />
-      {project?.status === 'active' && (
+      {isOpen && (
         <FloatingButton
           label="New"
           onPress={() => navigation.navigate('TemplatePicker', { projectId })}

@@ -1,16 +1,38 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { formStatuses } from '@triplicate/domain/forms/form';
 import type { formListRoutes } from '@triplicate/server/forms/list-routes';
 import { hc } from 'hono/client';
 import { answerOf } from '@/lib/api';
 import { pagedByTime } from '@/lib/query-client';
+import { useFilter } from './useFilter';
 
 const client = hc<typeof formListRoutes>('/api/forms');
 
-export function useFormList(filter: { projectId?: string }) {
+/** The filters in the page's address, as the list and the export take them. */
+export function useFormFilter() {
+  const [projectId] = useFilter('project');
+  const [templateId] = useFilter('template');
+  const [status] = useFilter('status');
+  const [from] = useFilter('from');
+  const [to] = useFilter('to');
+  const [search] = useFilter('search');
+
+  return {
+    projectId,
+    templateId,
+    status: formStatuses.find((known) => known === status),
+    from,
+    to,
+    search,
+  };
+}
+
+export function useFormList(filter: ReturnType<typeof useFormFilter>) {
   return useInfiniteQuery({
     queryKey: ['forms', filter],
     queryFn: ({ pageParam }) =>
       answerOf(client.index.$get({ query: { ...filter, before: pageParam } })),
+    placeholderData: keepPreviousData,
     ...pagedByTime,
   });
 }
