@@ -4,15 +4,12 @@ import type { Signature } from '@triplicate/domain/signatures/signature';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { DocumentView } from '@/components/documents/DocumentView';
 import { Section } from '@/components/Section';
-import { Sheet } from '@/components/Sheet';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { SyncProblem } from '@/components/sync/SyncProblem';
-import { Text } from '@/components/Text';
 import { useAttachedSignatures, useAttachSignature } from '@/hooks/useAttachedSignatures';
 import { useUnsent } from '@/hooks/useSync';
-import { SignatureForm } from './SignatureForm';
+import { ReadAndSignSheet } from './ReadAndSignSheet';
 import { SignatureView } from './SignatureView';
 
 interface Props extends Pick<AttachedSignature, 'kind' | 'recordId' | 'projectId'> {
@@ -65,14 +62,7 @@ export function ClientSignature({ document, canSign, ...record }: Props) {
         />
       )}
       {signing && (
-        <Sheet title="Read and sign" onClose={() => setSigning(false)}>
-          <SignatureForm askName signerName="" signerRole="client" content={document} onSigned={finish}>
-            <DocumentView document={document} />
-            <Text variant="detail" color="secondary">
-              By signing, I confirm that I have read the above, and I agree to sign it electronically.
-            </Text>
-          </SignatureForm>
-        </Sheet>
+        <ReadAndSignSheet document={document} onSigned={finish} onClose={() => setSigning(false)} />
       )}
     </Section>
   );

@@ -12,8 +12,8 @@ const LONGEST_SIDE = 800;
 const SHORTEST_LONG_SIDE = 250;
 const JPEG_QUALITY = 75;
 
-/** Node has four threads for such work, and requests need them too. */
-const PICTURES_AT_ONCE = 2;
+/** Node has four threads for such work, and one is left for other requests. */
+const PICTURES_AT_ONCE = 3;
 
 /** JPEGs by key. A picture that can't be decoded is left out. */
 export type Pictures = Map<string, Uint8Array>;

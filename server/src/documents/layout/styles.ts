@@ -10,7 +10,13 @@ const RULE = `0.75 solid ${colors.divider}`;
 const titleFont = { fontFamily: TITLE_FONT, fontWeight: 600 };
 
 export const styles = StyleSheet.create({
-  page: { fontFamily: BODY_FONT, fontSize: 9.5, color: colors.ink },
+  page: {
+    fontFamily: BODY_FONT,
+    fontSize: 9.5,
+    color: colors.ink,
+    // With this feature, Noto Sans draws "ị" in two parts and its dot lands under the letter before.
+    fontFeatureSettings: { ccmp: false },
+  },
   band: { height: 8, backgroundColor: colors.accent },
   content: { flexGrow: 1, marginHorizontal: MARGIN, marginTop: 30, marginBottom: 12 },
   footer: {
