@@ -5,6 +5,7 @@ import { freeSpace } from '@/lib/media/storage';
 import { pictureUri } from '@/lib/media/transfer';
 import { listProjects } from '@/lib/projects/queries';
 import { staffedCompany } from '../dev/fixtures/company.ts';
+import { sitePicture } from '../dev/fixtures/pictures.ts';
 import { testServer } from '../server/testing/server.ts';
 import { phoneOf, submitReport, takePhotos } from './phone.ts';
 
@@ -103,4 +104,15 @@ it('downloads a freed photo when it is opened', async () => {
   freeSpace(phone.account);
 
   expect(await pictureUri(phone.account, photo.id)).toBe(original);
+});
+
+it('has the company’s logo once offline', async () => {
+  const { phone, company, admin } = await phoneWithSyncedReport();
+  const logoKey = await admin.upload(await sitePicture());
+  await company.change({ logoKey });
+  await phone.sync();
+
+  phone.setOnline(false);
+
+  expect(await pictureUri(phone.account, logoKey)).toMatch(/^data:image\/jpeg/);
 });

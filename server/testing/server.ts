@@ -1,5 +1,5 @@
 import { runOnce } from 'graphile-worker';
-import { afterAll, afterEach, beforeEach } from 'vitest';
+import { afterAll, afterEach, beforeEach, vi } from 'vitest';
 import { startScratchServer } from '../../dev/local-server.ts';
 import { createLog } from '../src/log.ts';
 import { mailWorkerOptions } from '../src/mail/worker.ts';
@@ -36,6 +36,14 @@ export async function testServer() {
       'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
     );
     await runOnce(mailWorkerOptions(services));
+
+    // The queue notes each job's outcome without waiting for that to be written.
+    const lockedJobs = () =>
+      services.pool.query('select from graphile_worker.jobs where locked_at is not null');
+    await vi.waitUntil(async () => (await lockedJobs()).rowCount === 0, {
+      timeout: 10_000,
+      interval: 5,
+    });
   }
 
   return { ...server, clock, logged, deliverMail };

@@ -1,9 +1,10 @@
 import { uploadedSchema } from '@triplicate/domain/media/photo';
 import { and, eq, inArray } from 'drizzle-orm';
 import * as z from 'zod';
-import { Refused } from '@/lib/api';
+import { Refused, Unreachable } from '@/lib/api';
 import type { Account } from '@/lib/auth/account';
 import type { LocalDatabase } from '@/lib/device';
+import { readState } from '@/lib/sync/state';
 import { media } from './tables';
 
 function pathOnDevice({ db, device }: Account, key: string): string | null {
@@ -57,4 +58,16 @@ export async function picturePath(account: Account, key: string): Promise<string
 
 export async function pictureUri(account: Account, key: string): Promise<string> {
   return account.device.files.uriOf(await picturePath(account, key));
+}
+
+/** Fetched ahead of need, so that a PDF made with no signal has the company's logo. */
+export async function fetchLogo(account: Account): Promise<void> {
+  const logoKey = readState(account.db).viewer?.company.logoKey;
+
+  try {
+    if (logoKey) await picturePath(account, logoKey);
+  } catch (error) {
+    // Records are what a sync is for. The next one tries the logo again.
+    if (!(error instanceof Unreachable)) throw error;
+  }
 }

@@ -1,5 +1,6 @@
 import { Refused, Unreachable } from '@/lib/api';
 import type { Account } from '@/lib/auth/account';
+import { fetchLogo } from '@/lib/media/transfer';
 import { readyToSend } from './batch';
 import { pullPage } from './pull';
 import { pushUnsent } from './push';
@@ -60,6 +61,7 @@ export async function syncOnce(
 
   try {
     await exchange(run);
+    await fetchLogo(account);
     return run.failedChangeIds.length > 0 ? 'failed' : 'done';
   } catch (error) {
     if (error instanceof Unreachable) return afterNoAnswer(run, error);
