@@ -1,0 +1,83 @@
+import * as z from 'zod';
+import { flags } from '../history/flags.ts';
+import { MAX_LINES } from '../limits.ts';
+import type { Badge } from '../look/tokens.ts';
+import { mediaKeysOfPhotos, photosSchema } from '../media/photo.ts';
+import { signatureSchema } from '../signatures/signature.ts';
+import { calendarDateSchema, instantSchema } from '../values/dates.ts';
+import { longText, shortText } from '../values/text.ts';
+import { labourLineSchema, materialLineSchema } from './lines.ts';
+import { referenceSchema } from './reference.ts';
+
+export const ticketStatuses = ['open', 'submitted', 'priced', 'void'] as const;
+export type TicketStatus = (typeof ticketStatuses)[number];
+
+export const ticketBadges: Record<TicketStatus, Badge> = {
+  open: { label: 'Open', tone: 'violet' },
+  submitted: { label: 'Submitted', tone: 'blue' },
+  priced: { label: 'Priced', tone: 'green' },
+  void: { label: 'Void', tone: 'grey' },
+};
+
+export function signedBadge(signed: boolean): Badge {
+  return signed ? { label: 'Signed', tone: 'green' } : { label: 'Unsigned', tone: 'orange' };
+}
+
+export const TOO_MANY_LINES = `Use at most ${MAX_LINES} lines`;
+
+/** What the author decides. The server sets everything else. */
+export const ticketContentSchema = z.object({
+  reference: referenceSchema,
+  workDate: calendarDateSchema,
+  orderedBy: shortText,
+  description: longText,
+  labour: z.array(labourLineSchema).max(MAX_LINES, TOO_MANY_LINES),
+  materials: z.array(materialLineSchema).max(MAX_LINES, TOO_MANY_LINES),
+  photos: photosSchema,
+  /** Made in person before the ticket was submitted. A later one is attached to the record. */
+  signature: signatureSchema.nullable(),
+  requestSignature: z.boolean(),
+  createdAt: instantSchema,
+});
+export type TicketContent = z.infer<typeof ticketContentSchema>;
+
+export const ticketSchema = ticketContentSchema.extend({
+  id: z.uuid(),
+  projectId: z.uuid(),
+  /** Counted per project. Null until the ticket first reaches the server. */
+  number: z.int().nullable(),
+  status: z.enum(ticketStatuses),
+  flags: z.array(z.enum(flags)),
+  costTotal: z.string(),
+  unpricedLines: z.int(),
+  /** In person or by link, before or after it was submitted. */
+  signed: z.boolean(),
+  voidReason: z.string().nullable(),
+  createdBy: z.uuid(),
+  authorName: z.string(),
+  submittedAt: instantSchema.nullable(),
+});
+export type Ticket = z.infer<typeof ticketSchema>;
+
+export const NO_WORK: Omit<TicketContent, 'reference' | 'workDate' | 'createdAt'> = {
+  orderedBy: '',
+  description: '',
+  labour: [],
+  materials: [],
+  photos: [],
+  signature: null,
+  requestSignature: false,
+};
+
+export function ticketTitle({ number, reference }: Pick<Ticket, 'number' | 'reference'>): string {
+  return number === null ? `T&M ticket ${reference}` : `T&M ticket #${number}`;
+}
+
+/** Submitted and not void: the client can sign it, and the office can price or void it. */
+export function isStanding(status: TicketStatus): boolean {
+  return status === 'submitted' || status === 'priced';
+}
+
+export function mediaKeysOfTicket({ photos, signature }: TicketContent): string[] {
+  return [...mediaKeysOfPhotos(photos), ...(signature ? [signature.id] : [])];
+}
