@@ -1,0 +1,39 @@
+import { DateField } from '@/components/fields/DateField';
+import { DictatedField } from '@/components/fields/DictatedField';
+import { TextField } from '@/components/fields/TextField';
+import type { TicketForm } from '@/hooks/useTicketEditor';
+import { useTicketInput } from '@/hooks/useTicketInput';
+import { LabourSection } from './LabourSection';
+import { MaterialSection } from './MaterialSection';
+import { RunningCost } from './RunningCost';
+
+/** The inputs for all that a client's signature would cover. */
+export function TicketFields({ form, projectId }: { form: TicketForm; projectId: string }) {
+  const workDate = useTicketInput(form, 'workDate');
+  const orderedBy = useTicketInput(form, 'orderedBy');
+  const description = useTicketInput(form, 'description');
+
+  return (
+    <>
+      <DateField label="Work date" required {...workDate} />
+      <TextField
+        label="Ordered by"
+        required
+        placeholder="Who asked for this work"
+        autoCapitalize="words"
+        autoCorrect={false}
+        {...orderedBy}
+      />
+      <DictatedField
+        label="Extra work"
+        required
+        multiline
+        placeholder="What changed, where, and why"
+        {...description}
+      />
+      <RunningCost form={form} />
+      <LabourSection form={form} projectId={projectId} />
+      <MaterialSection form={form} projectId={projectId} />
+    </>
+  );
+}

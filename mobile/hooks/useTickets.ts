@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Ticket } from '@triplicate/domain/tickets/ticket';
+import { useAccount } from '@/context/AccountContext';
+import { useViewer } from '@/context/ViewerContext';
+import { startTicket } from '@/lib/tickets/drafts';
+import {
+  countOpenTickets,
+  findTicket,
+  listTickets,
+  type TicketFilter,
+} from '@/lib/tickets/queries';
+import { useLocal, useLocalList } from './useLocal';
+import { useProject } from './useProjects';
+import { useShowFailure } from './useShowFailure';
+import { useUnsent } from './useSync';
+
+export function useTicketList(filter: TicketFilter) {
+  return useLocalList(['ticket'], ['tickets', filter], (db, limit) =>
+    listTickets(db, filter, limit),
+  );
+}
+
+export function useTicket(id: string) {
+  return useLocal(['ticket'], ['ticket', id], (db) => findTicket(db, id));
+}
+
+export function useOpenTicketCount(projectId: string) {
+  return useLocal(['ticket'], ['openTickets', projectId], (db) => countOpenTickets(db, projectId));
+}
+
+export function useCanEditTicket(
+  ticket: Pick<Ticket, 'id' | 'projectId' | 'status' | 'createdBy'>,
+): boolean {
+  const { user } = useViewer();
+  const project = useProject(ticket.projectId);
+  const unsent = useUnsent(ticket.id);
+
+  if (ticket.createdBy !== user.id) return false;
+  // A submit that the server refused never happened, so its author can still correct it.
+  if (unsent?.refused) return true;
+  return ticket.status === 'open' && project?.status !== 'closed';
+}
+
+/** Makes an open ticket, and opens its editor. */
+export function useStartTicket(projectId: string) {
+  const account = useAccount();
+  const navigation = useNavigation();
+  const showFailure = useShowFailure();
+
+  return () => {
+    // A second tap can land while the editor is on its way in.
+    if (!navigation.isFocused()) return;
+
+    try {
+      navigation.navigate('TicketEditor', { ticketId: startTicket(account, projectId).id });
+    } catch (error) {
+      showFailure('Couldn’t start the ticket', error);
+    }
+  };
+}

@@ -1,0 +1,109 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { Signature } from '@triplicate/domain/signatures/signature';
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { PhotoField } from '@/components/fields/PhotoField';
+import { Gone } from '@/components/Gone';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { SyncProblem } from '@/components/sync/SyncProblem';
+import { ClientView } from '@/components/tickets/ClientView';
+import { SignatureChoices } from '@/components/tickets/SignatureChoices';
+import { TicketCosts } from '@/components/tickets/TicketCosts';
+import { TicketFields } from '@/components/tickets/TicketFields';
+import { TicketSignature } from '@/components/tickets/TicketSignature';
+import { TicketWork } from '@/components/tickets/TicketWork';
+import { useProject } from '@/hooks/useProjects';
+import { useTicketEditor } from '@/hooks/useTicketEditor';
+import { useTicketInput } from '@/hooks/useTicketInput';
+import { useTicket } from '@/hooks/useTickets';
+import type { LocalTicket } from '@/lib/tickets/tables';
+
+function Editor({ opened }: { opened: LocalTicket }) {
+  const navigation = useNavigation();
+  const project = useProject(opened.projectId);
+  const { form, signature, ...editor } = useTicketEditor(opened);
+  const photos = useTicketInput(form, 'photos');
+  const [withClient, setWithClient] = useState(false);
+
+  const ticket = { ...opened, ...form.getValues() };
+
+  function saveAndLeave() {
+    if (editor.saveNow()) navigation.goBack();
+  }
+
+  function keepSignature(signed: Signature) {
+    editor.setSignature(signed);
+    setWithClient(false);
+  }
+
+  if (withClient) {
+    return (
+      <ClientView ticket={ticket} onSigned={keepSignature} onCancel={() => setWithClient(false)} />
+    );
+  }
+
+  return (
+    <ScrollScreen
+      title={`T&M ticket ${ticket.reference}`}
+      subtitle={project?.name}
+      actions={<IconButton icon="trash-outline" label="Delete ticket" onPress={editor.remove} />}
+      submitCount={form.formState.submitCount}
+      footer={
+        <>
+          <Button grow variant="outline" label="Keep open" onPress={saveAndLeave} />
+          <Button grow label="Submit" onPress={editor.submit} />
+        </>
+      }
+    >
+      <SyncProblem recordId={ticket.id} />
+      {ticket.recovered && (
+        <Notice
+          tone="violet"
+          title="Recovered draft"
+          message="This ticket was changed on another device. This copy keeps what you had entered here."
+        />
+      )}
+
+      {signature ? (
+        <>
+          <TicketWork ticket={ticket} />
+          <TicketSignature signature={signature}>
+            <Button
+              variant="grey"
+              icon="create-outline"
+              label="Change the ticket"
+              onPress={editor.removeSignature}
+            />
+            <TicketCosts ticket={ticket} />
+          </TicketSignature>
+        </>
+      ) : (
+        <TicketFields form={form} projectId={ticket.projectId} />
+      )}
+
+      <PhotoField
+        label="Photos"
+        place={`${ticket.id} photos`}
+        saveDraft={editor.saveNow}
+        {...photos}
+      />
+
+      {!signature && (
+        <SignatureChoices
+          form={form}
+          clientEmail={project?.clientEmail}
+          onSignInPerson={form.handleSubmit(() => setWithClient(true))}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+export function TicketEditorScreen({ route }: StaticScreenProps<{ ticketId: string }>) {
+  // The editor keeps the ticket as it opened, so that no sync can change it under the user's hands.
+  const [opened] = useState(useTicket(route.params.ticketId));
+
+  return opened ? <Editor opened={opened} /> : <Gone what="ticket" />;
+}
