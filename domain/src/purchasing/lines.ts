@@ -1,0 +1,58 @@
+import Big from 'big.js';
+import * as z from 'zod';
+import { MAX_LINES } from '../limits.ts';
+import { quantitySchema, type Decimal } from '../values/decimal.ts';
+import { shortText } from '../values/text.ts';
+
+/** A line's place on its request or order, from 1. Lines never change, so this names one for good. */
+export const lineNumberSchema = z.int().min(1).max(MAX_LINES);
+
+export const positiveQuantitySchema = quantitySchema.refine(
+  (qty) => Big(qty).gt(0),
+  'Enter more than 0',
+);
+
+export const zeroIfBlank = z.string().transform((typed) => typed.trim() || '0');
+
+/** So much of one thing. */
+export const goodsSchema = z.object({
+  /** Null for something that is not on the list. */
+  materialId: z.uuid().nullable(),
+  name: shortText.min(1, 'Say what is needed'),
+  unit: shortText,
+  qty: z.string().trim().min(1, 'Enter a quantity').pipe(positiveQuantitySchema),
+});
+export type Goods = z.infer<typeof goodsSchema>;
+
+export function linesSchema<Line extends z.ZodType>(line: Line) {
+  return z
+    .array(line)
+    .min(1, 'Add at least one material')
+    .max(MAX_LINES, `Use at most ${MAX_LINES} lines`);
+}
+
+export function numbered<Line>(lines: Line[]): (Line & { number: number })[] {
+  return lines.map((line, index) => ({ ...line, number: index + 1 }));
+}
+
+const quantityFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 4 });
+
+/** Such as "2,500 ft". */
+export function formatQuantity(qty: Decimal, unit: string): string {
+  return `${quantityFormat.format(Number(qty))} ${unit}`.trim();
+}
+
+type Described = Omit<Goods, 'materialId'>;
+
+export function describeLine({ qty, unit, name }: Described): string {
+  return `${formatQuantity(qty, unit)} ${name}`;
+}
+
+/** The first line, and how many follow it. */
+export function summarizeLines([first, ...others]: Described[]): string {
+  if (!first) return '';
+
+  return others.length === 0
+    ? describeLine(first)
+    : `${describeLine(first)} and ${others.length} more`;
+}
