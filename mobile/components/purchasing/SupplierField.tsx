@@ -1,0 +1,80 @@
+import type { Supplier } from '@triplicate/domain/purchasing/supplier';
+import { matchesSearch } from '@triplicate/domain/values/search';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { PressField } from '@/components/fields/PressField';
+import { PickerSheet } from '@/components/PickerSheet';
+import { useFormInput } from '@/hooks/useFormInput';
+import type { OrderControl } from '@/hooks/useOrderEditor';
+import { useSuppliers } from '@/hooks/usePurchasing';
+import { NewSupplierCard } from './NewSupplierCard';
+
+export function SupplierField({ control }: { control: OrderControl }) {
+  const suppliers = useSuppliers();
+  const supplierId = useFormInput(control, 'supplierId');
+  const emailing = useFormInput(control, 'emailSupplier');
+  const [step, setStep] = useState<'closed' | 'picking' | 'adding'>('closed');
+  const [search, setSearch] = useState('');
+
+  const supplier = suppliers.find(({ id }) => id === supplierId.value);
+
+  function close() {
+    setStep('closed');
+    setSearch('');
+  }
+
+  function pick({ id }: Supplier) {
+    close();
+    supplierId.onChange(id);
+  }
+
+  return (
+    <View className="gap-2">
+      <PressField
+        required
+        label="Supplier"
+        icon="storefront-outline"
+        text={supplier?.name ?? ''}
+        placeholder="Pick a supplier"
+        error={supplierId.error}
+        onPress={() => setStep('picking')}
+      />
+      {supplier?.email ? (
+        <View className="items-start">
+          <Chip
+            role="checkbox"
+            label="Email them the PDF"
+            icon={emailing.value ? 'checkmark' : undefined}
+            selected={emailing.value}
+            onPress={() => emailing.onChange(!emailing.value)}
+          />
+        </View>
+      ) : null}
+
+      {step === 'adding' && (
+        <NewSupplierCard startingName={search} onAdded={pick} onCancel={close} />
+      )}
+      {step === 'picking' && (
+        <PickerSheet
+          title="Suppliers"
+          search={search}
+          onSearch={setSearch}
+          items={suppliers.filter(({ name, contact }) => matchesSearch(search, name, contact))}
+          describe={({ name, contact, email }) => ({ label: name, detail: contact || email })}
+          emptyMessage="There are no suppliers yet. Add the first one."
+          onPick={pick}
+          onClose={close}
+        >
+          <Button
+            variant="outline"
+            icon="add"
+            label="New supplier"
+            onPress={() => setStep('adding')}
+          />
+        </PickerSheet>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { useUnfinishedWork } from '@/hooks/useUnfinishedWork';
+import type { Editor } from '@/lib/purchasing/tables';
+
+/** Half-filled requests, receipts and orders, of one project or of all. Each opens where it was left. */
+export function UnfinishedWork({ projectId }: { projectId?: string }) {
+  const navigation = useNavigation();
+  const { entries, discard } = useUnfinishedWork();
+  const shown = entries.filter(({ editor }) => !projectId || editor.projectId === projectId);
+
+  function open(editor: Editor) {
+    if (editor.kind === 'materialRequest') navigation.navigate('RequestEditor', editor);
+    if (editor.kind === 'receipt') navigation.navigate('Receive', editor);
+    if (editor.kind === 'purchaseOrder') navigation.navigate('IssueOrder', editor);
+  }
+
+  return shown.map(({ id, editor, title }) => (
+    <View key={id} className="flex-row items-center rounded-card bg-violet-tint pr-1">
+      <Pressable
+        role="button"
+        onPress={() => open(editor)}
+        className="min-h-touch flex-1 flex-row items-center gap-2 py-2 pl-4 active:opacity-60"
+      >
+        <Icon name="create-outline" color="violet" />
+        <Text variant="label" color="violet" className="flex-1">{`Draft: ${title}`}</Text>
+      </Pressable>
+      <IconButton
+        icon="trash-outline"
+        color="violet"
+        label={`Discard ${title}`}
+        onPress={() => discard(editor)}
+      />
+    </View>
+  ));
+}

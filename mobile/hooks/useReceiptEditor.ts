@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatQuantity } from '@triplicate/domain/purchasing/lines';
+import type { OrderLine } from '@triplicate/domain/purchasing/order';
+import { surplusesAfter, type OrderProgress } from '@triplicate/domain/purchasing/progress';
+import {
+  NOTHING_RECEIVED,
+  receiptTitle,
+  typedReceiptOf,
+  typedReceiptSchema,
+  type ReceiptContent,
+} from '@triplicate/domain/purchasing/receipt';
+import { showToast } from '@/components/Toasts';
+import { useAccount } from '@/context/AccountContext';
+import { submitReceipt } from '@/lib/purchasing/receipts';
+import { unfinishedIdOf } from '@/lib/purchasing/unfinished';
+import { confirm } from '@/store/dialogStore';
+import { useReceipt } from './usePurchasing';
+import { useKeptForm } from './useUnfinishedWork';
+
+function confirmOverReceipt(surpluses: OrderLine[]): Promise<boolean> {
+  const lines = surpluses.map(
+    ({ name, qty, unit }) => `${name}: ${formatQuantity(qty, unit)} over`,
+  );
+
+  return confirm({
+    icon: 'warning-outline',
+    title: 'Receive more than was ordered?',
+    message: `${lines.join('\n')}\n\nThe office will see this PO as over-received.`,
+    confirmLabel: 'Receive anyway',
+  });
+}
+
+function confirmUnsigning(): Promise<boolean> {
+  return confirm({
+    icon: 'create-outline',
+    title: 'Change a signed receipt?',
+    message: 'The signature will be removed, and the receipt can be signed again.',
+    confirmLabel: 'Change',
+    danger: true,
+  });
+}
+
+function confirmReplacing(): Promise<boolean> {
+  return confirm({
+    icon: 'checkmark-done-outline',
+    title: 'Replace your quantities?',
+    message: 'Each line will be set to what is still to come.',
+    confirmLabel: 'Replace',
+  });
+}
+
+/** `receiptId` is given to correct a receipt that the server refused. `order` doesn't count that one. */
+export function useReceiptEditor(order: OrderProgress, receiptId: string | undefined) {
+  const account = useAccount();
+  const refused = useReceipt(receiptId);
+  const editor = {
+    kind: 'receipt',
+    projectId: order.projectId,
+    orderId: order.id,
+    receiptId,
+  } as const;
+
+  const { form, finish, ...kept } = useKeptForm({
+    editor,
+    title: receiptTitle({ number: null, orderNumber: order.number }),
+    resolver: zodResolver(typedReceiptSchema),
+    start: () => typedReceiptOf(order, refused),
+  });
+
+  /** Removes the signature if the user agrees, and gives whether they did. */
+  async function unsign(): Promise<boolean> {
+    const confirmed = await confirmUnsigning();
+    if (confirmed) form.setValue('signature', null);
+    return confirmed;
+  }
+
+  /** Makes a change to what a signature covers, which costs the signature if there is one. */
+  async function amend(change: () => void) {
+    if (form.getValues('signature') === null || (await unsign())) change();
+  }
+
+  async function receiveAllLeft() {
+    const left = order.lines.map((line) => line.toCome ?? '');
+    const differs = form
+      .getValues('quantities')
+      .some((typed, index) => typed !== '' && typed !== left[index]);
+    if (differs && !(await confirmReplacing())) return;
+
+    await amend(() => form.setValue('quantities', left, { shouldValidate: true }));
+  }
+
+  /** An action that runs only on a receipt that the server would take. */
+  function onceComplete(action: (content: ReceiptContent) => unknown) {
+    return form.handleSubmit((content) => {
+      if (content.lines.length === 0) showToast('error', 'Nothing to receive', NOTHING_RECEIVED);
+      else action(content);
+    });
+  }
+
+  const submit = onceComplete(async (content) => {
+    const surpluses = surplusesAfter(order, content.lines);
+    if (surpluses.length > 0 && !(await confirmOverReceipt(surpluses))) return;
+    if (!finish(() => submitReceipt(account, editor, order, content))) return;
+
+    account.device.haptics.success();
+    showToast('success', 'Delivery received', 'It is saved on this device and syncs by itself.');
+  });
+
+  return {
+    ...kept,
+    control: form.control,
+    photoPlace: unfinishedIdOf(editor),
+    unsign,
+    amend,
+    receiveAllLeft,
+    onceComplete,
+    submit,
+  };
+}
+
+export type ReceiptEditor = ReturnType<typeof useReceiptEditor>;

@@ -1,0 +1,75 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { formatQuantity } from '@triplicate/domain/purchasing/lines';
+import { receiptTitle } from '@triplicate/domain/purchasing/receipt';
+import { formatInstant } from '@triplicate/domain/values/dates';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Fact } from '@/components/Fact';
+import { Gone } from '@/components/Gone';
+import { HistorySection } from '@/components/HistorySection';
+import { PhotoGrid } from '@/components/media/PhotoGrid';
+import { Notice } from '@/components/Notice';
+import { ReceiptPills } from '@/components/purchasing/Pills';
+import { Row } from '@/components/Row';
+import { Rows } from '@/components/Rows';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { SignatureView } from '@/components/signatures/SignatureView';
+import { SyncPill } from '@/components/sync/SyncPill';
+import { SyncProblem } from '@/components/sync/SyncProblem';
+import { useViewer } from '@/context/ViewerContext';
+import { useReceipt } from '@/hooks/usePurchasing';
+import { useUnsent } from '@/hooks/useSync';
+
+export function ReceiptScreen({ route }: StaticScreenProps<{ receiptId: string }>) {
+  const { receiptId } = route.params;
+  const navigation = useNavigation();
+  const { timeZone } = useViewer().company;
+  const unsent = useUnsent(receiptId);
+  const receipt = useReceipt(receiptId);
+  if (!receipt) return <Gone what="receipt" />;
+
+  const edit = () => navigation.navigate('Receive', { orderId: receipt.orderId, receiptId });
+
+  return (
+    <ScrollScreen
+      title={receiptTitle(receipt)}
+      subtitle={receipt.receiverName}
+      footer={unsent?.refused && <Button grow label="Edit" onPress={edit} />}
+    >
+      <View className="flex-row flex-wrap gap-2">
+        <ReceiptPills receipt={receipt} />
+        <SyncPill state={unsent?.state ?? 'synced'} />
+      </View>
+      <SyncProblem recordId={receiptId} />
+      {receipt.voidReason !== null && (
+        <Notice tone="grey" title="The office voided this receipt" message={receipt.voidReason} />
+      )}
+
+      <Rows>
+        {receipt.lines.map((line) => (
+          <Row
+            key={line.orderLine}
+            title={line.name}
+            summary={`Line ${line.orderLine}`}
+            value={formatQuantity(line.qty, line.unit)}
+          />
+        ))}
+      </Rows>
+      <Rows>
+        <Fact label="Received">{formatInstant(receipt.receivedAt, timeZone)}</Fact>
+        {receipt.note !== '' && <Fact label="Damaged or wrong goods">{receipt.note}</Fact>}
+        {receipt.photos.length > 0 && (
+          <Fact label="Delivery ticket">
+            <PhotoGrid photos={receipt.photos} />
+          </Fact>
+        )}
+        {receipt.signature && (
+          <Fact label="Signature">
+            <SignatureView signature={receipt.signature} />
+          </Fact>
+        )}
+      </Rows>
+      <HistorySection recordId={receipt.orderId} />
+    </ScrollScreen>
+  );
+}
