@@ -57,9 +57,9 @@ test('following up', async ({ server, openBrowser, openOffice }) => {
   await shootLink(page, linkIn(email), 'link-expired');
   await shootLink(page, linkIn(email).slice(0, -1), 'link-incomplete');
 
+  const office = await openOffice(manager.email);
   server.inbox.switches.down = true;
   await foreman.send(reportToSignChange(project.id));
-  const office = await openOffice(manager.email);
   await office.goto(`/forms/${form.id}`);
   await office.getByText('Link expired').waitFor();
   await shoot(office, 'office/client-signature');
