@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Employee, Material, Trade } from '@triplicate/domain/lists/entries';
-import { planImport, type Plan } from '@triplicate/domain/lists/import/plan';
+import { planImport, updatedBy, type Plan } from '@triplicate/domain/lists/import/plan';
 import type { ReadRow } from '@triplicate/domain/lists/import/reading';
 import { blankValues, type RowValues } from '@triplicate/domain/lists/import/values';
-import { describeKey, keyOf, nameOf } from '@triplicate/domain/lists/matching';
+import { describeKey, keyOf, matcherOf, nameOf } from '@triplicate/domain/lists/matching';
 import type { Database } from '../database/connect.ts';
 import { selectEmployees, selectMaterials, selectTrades, tradesToChoose } from './queries.ts';
 import { companyScope, inScope, type Scope } from './scope.ts';
@@ -27,13 +27,42 @@ function entriesOf<Entry, Blank>(scope: Scope, { added, updated }: Plan<Entry>, 
   ];
 }
 
+/** A project's new override starts as a copy of the company's entry, so it keeps its unit and per. */
+async function planPriced<Entry extends Trade | Material>(
+  scope: Scope,
+  rows: ReadRow[],
+  entriesIn: (scope: Scope) => Promise<Entry[]>,
+): Promise<Plan<Entry>> {
+  const stored = await entriesIn(scope);
+  const plan = planImport(rows, stored);
+  if (!scope.projectId) return plan;
+
+  const overridden = new Set(stored.map((entry) => entry.overridesId));
+  const matchesOf = matcherOf(
+    (await entriesIn(companyScope(scope))).filter(({ id }) => !overridden.has(id)),
+    rows.map(({ values }) => values),
+  );
+
+  function asOverride({ row, values }: ReadRow): ReadRow {
+    const [match, another] = matchesOf(values);
+    if (!match || another) return { row, values };
+
+    const { id, projectId, active, ...ofCompany }: Trade | Material = match;
+    return { row, values: updatedBy(values, ofCompany) };
+  }
+
+  return { ...plan, added: plan.added.map(asOverride) };
+}
+
 async function planTrades(db: Database, scope: Scope, rows: ReadRow[]): Promise<ListPlan> {
-  const plan = planImport(rows, await selectTrades(db, inScope(trades, scope)));
+  const plan = await planPriced(scope, rows, (owner) => selectTrades(db, inScope(trades, owner)));
   return { ...plan, entries: entriesOf(scope, plan, blankValues.trades), newTrades: [] };
 }
 
 async function planMaterials(db: Database, scope: Scope, rows: ReadRow[]): Promise<ListPlan> {
-  const plan = planImport(rows, await selectMaterials(db, inScope(materials, scope)));
+  const plan = await planPriced(scope, rows, (owner) =>
+    selectMaterials(db, inScope(materials, owner)),
+  );
   return { ...plan, entries: entriesOf(scope, plan, blankValues.materials), newTrades: [] };
 }
 

@@ -12,7 +12,7 @@ export interface Plan<Entry> {
 }
 
 /** A stored code stays, since the file's differs at most by case or by zeros that Excel dropped. */
-function updatedBy<Entry extends RowValues>(values: RowValues, entry: Entry): Entry {
+export function updatedBy<Entry extends RowValues>(values: RowValues, entry: Entry): Entry {
   const { code, number } = entry;
   return { ...entry, ...values, ...(code && { code }), ...(number && { number }) };
 }

@@ -34,9 +34,6 @@ export function storedFieldsOf(kind: ListKind) {
   return importFields[kind].filter((field) => field !== 'firstName' && field !== 'lastName');
 }
 
-const PLAIN_UNIT =
-  /^(ft|foot|lf|sf|yd|lb|kg|gal|pc|box|bag|roll|reel|coil|hr|hour|day|week|month)$/;
-
 function checkedName(name: string | undefined): string {
   if (!name) throw new RowProblem('It has no name.');
   if (name.length > MAX_NAME_LENGTH) throw new RowProblem('Its name is too long.');
@@ -45,14 +42,15 @@ function checkedName(name: string | undefined): string {
 
 /** Beside a column of last names, one called "Name" may hold whole names or first names. */
 function fullName(cells: Cells): string {
-  const name = cells.text('name');
-  const lastName = cells.text('lastName') ?? '';
-  const firstName = cells.text('firstName') ?? '';
-  if (name === undefined) return `${firstName} ${lastName}`.trim();
+  const name = cells.text('name') ?? '';
+  const wordsOfName = ` ${plainWords(name)} `;
 
-  const missing = (part: string) =>
-    ` ${name} `.replaceAll(',', ' ').includes(` ${part} `) ? '' : part;
-  return firstName && lastName ? name : `${missing(firstName)} ${name} ${missing(lastName)}`.trim();
+  function unlessInName(part = '') {
+    return wordsOfName.includes(` ${plainWords(part)} `) ? '' : part;
+  }
+
+  const parts = [unlessInName(cells.text('firstName')), name, unlessInName(cells.text('lastName'))];
+  return parts.filter(Boolean).join(' ');
 }
 
 function readEmployee(cells: Cells): RowValues {
@@ -85,14 +83,11 @@ function readQuantity(cells: Cells): Pick<RowValues, 'per' | 'unit'> {
   }
 
   const quantity = readPer(text);
-  if (quantity) return { per: quantity.per, unit: unit ?? quantity.unit };
+  if (!quantity) throw cells.problem('per', 'should be 1, 100 or 1,000, or else E, C or M.');
 
-  const namesUnit = unit
-    ? plainWords(unit) === plainWords(text)
-    : PLAIN_UNIT.test(plainWords(text));
-  if (namesUnit) return { per: 1, unit: unit ?? text };
-
-  throw cells.problem('per', 'should be 1, 100 or 1,000, or else E, C or M.');
+  // A price per roll is for a roll, even where the unit column says ft.
+  const namesOtherUnit = quantity.unit && quantity.unit !== plainWords(unit ?? '');
+  return { per: quantity.per, unit: namesOtherUnit ? quantity.unit : unit };
 }
 
 function readMaterial(cells: Cells): RowValues {

@@ -20,24 +20,31 @@ export function readYesOrNo(text: string): boolean | undefined {
 
 /** Suppliers write E for each, and the Roman numerals C and M. */
 const PER_SPELLINGS: [Per, RegExp][] = [
-  [1000, /^(?:m|thousand|1 ?000)(?: (\D+))?$|^(?:m|1 ?000)(ft|lf)$/],
-  [100, /^(?:c|hundred|100)(?: (\D+))?$|^100(ft|lf)$/],
-  [1, /^(?:e|ea|each|1)(?: (\D+))?$/],
+  [1000, /^(1 ?000|thousand|m)/],
+  [100, /^(100|hundred|c\b)/],
+  [1, /^(each|ea|e|1)?/],
 ];
 
-/** Reads "C", "per 1,000" or "100 ft". */
+/** Only these may follow, since "dozen" or "pack of 50" would change what the price means. */
+const UNIT =
+  /^(ea|each|pc|piece|unit|ft|foot|feet|lf|sf|yd|m|meter|metre|lb|kg|gal|box|bag|roll|reel|coil|hr|hour|day|week|month)s?$/;
+
+/** Reads "C", "per 1,000", "100 ft" or "roll". */
 export function readPer(text: string): { per: Per; unit?: string } | undefined {
   const words = plainWords(text.replace(/[.,]0{1,2}$/, '')).replace(/^per /, '');
 
   for (const [per, spelling] of PER_SPELLINGS) {
-    const match = spelling.exec(words);
-    if (match) return { per, unit: match[1] ?? match[2] };
+    if (!spelling.test(words)) continue;
+
+    const unit = words.replace(spelling, '').trim();
+    if (unit === '') return { per };
+    if (UNIT.test(unit)) return { per, unit };
   }
   return undefined;
 }
 
 /** Reads the header "Price per 100" or "Net/M". A small m there is a metre. */
 export function perInHeader(header: string): Per | undefined {
-  const [, quantity = ''] = /(?:\/|\bper\b) ?([^()]+)/i.exec(header) ?? [];
-  return quantity.trim() === 'm' ? undefined : readPer(quantity)?.per;
+  const quantity = /(?:\/|\bper\b) ?([^()]+)/i.exec(header)?.[1]?.trim();
+  return quantity && quantity !== 'm' ? readPer(quantity)?.per : undefined;
 }
