@@ -73,6 +73,8 @@ function toLine(row: typeof lines.$inferSelect): Line {
 
 /** Reads the crews of these cards, and gives a way to look each one up. */
 export async function readCrews(db: Database, ids: string[]): Promise<(id: string) => Worker[]> {
+  if (ids.length === 0) return () => [];
+
   const [workerRows, lineRows, signatures] = await Promise.all([
     db.select().from(workers).where(inArray(workers.timecardId, ids)).orderBy(workers.position),
     db.select().from(lines).where(inArray(lines.timecardId, ids)).orderBy(lines.position),

@@ -43,7 +43,7 @@ async function decide(
     if (problem) throw refusal(409, problem);
   }
 
-  await tx.update(timecards).set({ status, reason, stamp }).where(named);
+  await tx.update(timecards).set({ status, reason, rework: null, stamp }).where(named);
 
   const event = { actorName: user.name, action: ACTIONS[status], detail: reason };
   await addHistory(

@@ -1,6 +1,6 @@
 import type { Viewer } from '@triplicate/domain/auth/access';
 import type { Period } from '@triplicate/domain/timecards/days';
-import { countedStatuses, type Timecard } from '@triplicate/domain/timecards/timecard';
+import { countedStatuses, type Timecard, type Worker } from '@triplicate/domain/timecards/timecard';
 import { and, between, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect.ts';
 import { found } from '../http/refusals.ts';
@@ -24,49 +24,37 @@ export function countedIn(companyId: string, period?: Period) {
   );
 }
 
-export async function toTimecards(db: Database, rows: TimecardRow[]): Promise<Timecard[]> {
-  if (rows.length === 0) return [];
-
-  const ids = rows.map((row) => row.id);
-  const crewOf = await readCrews(db, ids);
-
-  return rows.map((row) => {
-    const { companyId, regHours, otHours, deviceId, revision, updatedAt, deleted, stamp, ...card } =
-      row;
-
-    return {
-      ...card,
-      crew: crewOf(row.id),
-      createdAt: row.createdAt.toISOString(),
-      submittedAt: row.submittedAt?.toISOString() ?? null,
-    };
-  });
+export function timecardsVisibleTo(viewer: Viewer) {
+  return and(
+    inArray(timecards.projectId, viewer.user.projectIds),
+    notOthersDrafts(viewer),
+    eq(timecards.deleted, false),
+  );
 }
 
-/** Those of the cards that the viewer may see. */
-export async function findTimecards(db: Database, viewer: Viewer, ids: string[]) {
-  const rows = await db
-    .select()
-    .from(timecards)
-    .where(
-      and(
-        inArray(timecards.id, ids),
-        inArray(timecards.projectId, viewer.user.projectIds),
-        notOthersDrafts(viewer),
-        eq(timecards.deleted, false),
-      ),
-    );
+export function toTimecard(row: TimecardRow, crew: Worker[]): Timecard {
+  const { id, projectId, date, status, reason, round, flags, createdBy, authorName } = row;
+  const card = { id, projectId, date, status, reason, round, flags, createdBy, authorName };
 
-  return toTimecards(db, rows);
+  return {
+    ...card,
+    crew,
+    createdAt: row.createdAt.toISOString(),
+    submittedAt: row.submittedAt?.toISOString() ?? null,
+  };
 }
 
 export async function getTimecardDetail(db: Database, viewer: Viewer, id: string) {
-  const [visible] = await findTimecards(db, viewer, [id]);
-  const timecard = found(visible, 'timecard');
+  const [visible] = await db
+    .select()
+    .from(timecards)
+    .where(and(eq(timecards.id, id), timecardsVisibleTo(viewer)));
+  const row = found(visible, 'timecard');
 
-  const [project, signatures] = await Promise.all([
-    getProject(db, timecard.projectId),
-    witnessedSignatures(db, [id]),
+  const [crewOf, project, signatures] = await Promise.all([
+    readCrews(db, [row.id]),
+    getProject(db, row.projectId),
+    witnessedSignatures(db, [row.id]),
   ]);
-  return { timecard, project, signatures };
+  return { timecard: toTimecard(row, crewOf(row.id)), project, signatures };
 }

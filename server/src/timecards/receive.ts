@@ -10,9 +10,8 @@ import {
   timecardContentSchema,
   type Timecard,
 } from '@triplicate/domain/timecards/timecard';
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Write } from '../company/write.ts';
-import type { Database } from '../database/connect.ts';
 import { incomingRow } from '../database/upsert.ts';
 import { addHistory } from '../history/record.ts';
 import { refusal } from '../http/refusals.ts';
@@ -62,28 +61,26 @@ function checkAgainstStored(push: Push, change: Change, stored: TimecardRow): vo
   checkNoConflict(push, change, { ...stored, editable });
 }
 
-type Standing = Pick<TimecardRow, 'round' | 'reason' | 'flags' | 'submittedAt'>;
-const NEVER_SUBMITTED: Standing = { round: 0, reason: null, flags: [], submittedAt: null };
-
-/** A submit starts a new round. A save leaves the card standing where it was. */
 function accept(
   { viewer, sender }: Push,
   { change, ...sent }: SentCard,
-  { round, reason, flags, submittedAt }: Standing,
-  flagsOnArrival: Flag[],
+  round: number,
+  flags: Flag[],
 ): AcceptedCard {
   const edit = editOf(change, sender);
-  const standing =
+  const submission =
     change.intent === 'submit'
-      ? { round: round + 1, reason: null, flags: flagsOnArrival, submittedAt: edit.updatedAt }
-      : { round, reason, flags, submittedAt };
+      ? { round: round + 1, flags, submittedAt: edit.updatedAt }
+      : { round, flags: [], submittedAt: null };
 
   return {
     ...sent,
     ...fillIn(sent, change.intent, round),
     ...hoursOf(sent.crew),
-    ...standing,
+    ...submission,
     ...edit,
+    reason: null,
+    rework: null,
     companyId: viewer.company.id,
     createdBy: viewer.user.id,
     authorName: viewer.user.name,
@@ -92,20 +89,14 @@ function accept(
   };
 }
 
-async function acceptAll(push: Push, tx: Database, sent: SentCard[], storedCards: TimecardRow[]) {
-  const accepted: AcceptedCard[] = [];
+/** Until the resubmit, everyone else goes on seeing the card as it was rejected. */
+async function storeRework({ sender }: Push, { tx, stamp }: Write, card: SentCard) {
+  const { id, date, crew, change } = card;
 
-  for (const [projectId, ofProject] of Map.groupBy(sent, (card) => card.projectId)) {
-    const flags = await arrivalFlags(tx, projectId);
-
-    for (const card of ofProject) {
-      const stored = storedCards.find(({ id }) => id === card.id);
-      if (stored) checkAgainstStored(push, card.change, stored);
-      accepted.push(accept(push, card, stored ?? NEVER_SUBMITTED, flags));
-    }
-  }
-
-  return accepted;
+  await tx
+    .update(timecards)
+    .set({ rework: { date, crew }, ...editOf(change, sender), stamp })
+    .where(eq(timecards.id, id));
 }
 
 function submissionEvent(card: AcceptedCard) {
@@ -117,25 +108,40 @@ function submissionEvent(card: AcceptedCard) {
   };
 }
 
-export async function storeTimecards(push: Push, write: Write, sent: SentCard[]): Promise<void> {
-  const { tx, stamp } = write;
-  const ids = sent.map((card) => card.id);
-  const stored = await tx.select().from(timecards).where(inArray(timecards.id, ids));
-  const cards = await acceptAll(push, tx, sent, stored);
+async function storeAccepted(push: Push, write: Write, cards: AcceptedCard[]) {
+  if (cards.length === 0) return;
 
-  await tx
+  await write.tx
     .insert(timecards)
-    .values(cards.map(({ crew, ...row }) => ({ ...row, stamp })))
+    .values(cards.map(({ crew, ...row }) => ({ ...row, stamp: write.stamp })))
     .onConflictDoUpdate({ target: timecards.id, set: incomingRow(timecards) });
   await writeCrews(push, write, cards);
 
-  // A correction may have moved a card, so the date that it left is looked at too.
-  const counted = [...stored, ...cards].filter((card) => card.status !== 'draft');
-  await flagLongDays(
-    write,
-    counted.map((card) => card.date),
-  );
-
   const submitted = cards.filter((card) => card.status === 'submitted');
   await addHistory(write, submitted.map(submissionEvent));
+}
+
+export async function storeTimecards(push: Push, write: Write, sent: SentCard[]): Promise<void> {
+  const ids = sent.map((card) => card.id);
+  const storedCards = await write.tx.select().from(timecards).where(inArray(timecards.id, ids));
+  const accepted: AcceptedCard[] = [];
+
+  for (const [projectId, ofProject] of Map.groupBy(sent, (card) => card.projectId)) {
+    const flags = await arrivalFlags(write.tx, projectId);
+
+    for (const card of ofProject) {
+      const stored = storedCards.find(({ id }) => id === card.id);
+      if (stored) checkAgainstStored(push, card.change, stored);
+
+      const isRework = stored?.status === 'rejected' && card.change.intent === 'save';
+      if (isRework) await storeRework(push, write, card);
+      else accepted.push(accept(push, card, stored?.round ?? 0, flags));
+    }
+  }
+  await storeAccepted(push, write, accepted);
+
+  // A correction may have moved a card, so the date that it left is looked at too.
+  const counted = [...storedCards, ...accepted].filter((card) => card.status !== 'draft');
+  const dates = counted.map((card) => card.date);
+  await flagLongDays(write, dates);
 }

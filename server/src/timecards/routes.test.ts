@@ -105,13 +105,36 @@ it('emails the reason for a rejection to the author', async () => {
   ]);
 });
 
-it('keeps a card rejected while its author saves corrections', async () => {
-  const { foreman, manager, card } = await submittedCard();
-  await rejectTimecard(manager, card, 'Irina left at noon');
+describe('a correction that is saved but not resubmitted', () => {
+  async function halfCorrected() {
+    const submitted = await submittedCard();
+    const { foreman, manager, card } = submitted;
+    await rejectTimecard(manager, card, 'Irina was not there');
 
-  const saved = await sendTimecard(foreman, card, { recordId: card.id, intent: 'save' });
+    const crew = card.crew.slice(0, 1);
+    await sendTimecard(foreman, { ...card, crew }, { recordId: card.id, intent: 'save' });
+    return { ...submitted, crew };
+  }
 
-  expect(saved).toMatchObject({ status: 'rejected', reason: 'Irina left at noon', round: 1 });
+  it('reaches its author’s devices', async () => {
+    const { foreman, crew } = await halfCorrected();
+
+    expect((await foreman.pull()).recordsOf('timecard')).toMatchObject([
+      { status: 'rejected', reason: 'Irina was not there', crew },
+    ]);
+  });
+
+  it('reaches nobody else’s', async () => {
+    const { manager, card } = await halfCorrected();
+
+    expect((await manager.pull()).recordsOf('timecard')).toMatchObject([{ crew: card.crew }]);
+  });
+
+  it('leaves the office’s copy as it was', async () => {
+    const { stored, card } = await halfCorrected();
+
+    expect((await stored()).crew).toEqual(card.crew);
+  });
 });
 
 it('keeps the crew of a voided card', async () => {

@@ -1,9 +1,28 @@
-import { and } from 'drizzle-orm';
+import type { Viewer } from '@triplicate/domain/auth/access';
+import type { Timecard } from '@triplicate/domain/timecards/timecard';
+import { and, inArray } from 'drizzle-orm';
+import type { Database } from '../database/connect.ts';
 import { projectRowsIn, type Feed } from '../sync/feed.ts';
 import type { Receiver } from '../sync/receiver.ts';
-import { findTimecards, notOthersDrafts, toTimecards } from './queries.ts';
+import { readCrews } from './crews.ts';
+import { notOthersDrafts, timecardsVisibleTo, toTimecard } from './queries.ts';
 import { readTimecards, storeTimecards } from './receive.ts';
-import { timecards } from './tables.ts';
+import { timecards, type TimecardRow } from './tables.ts';
+
+/** An author's own copy of a rejected card holds their corrections so far. */
+async function phoneCopies(
+  db: Database,
+  { user }: Viewer,
+  rows: TimecardRow[],
+): Promise<Timecard[]> {
+  const ids = rows.map((row) => row.id);
+  const crewOf = await readCrews(db, ids);
+
+  return rows.map((row) => {
+    const card = toTimecard(row, crewOf(row.id));
+    return row.createdBy === user.id ? { ...card, ...row.rework } : card;
+  });
+}
 
 const timecardFeed: Feed = {
   kind: 'timecard',
@@ -15,10 +34,9 @@ const timecardFeed: Feed = {
       .where(and(projectRowsIn(window, timecards), notOthersDrafts(window.viewer)))
       .orderBy(timecards.stamp, timecards.id)
       .limit(window.limit);
-    const cards = await toTimecards(
-      db,
-      rows.filter((row) => !row.deleted),
-    );
+
+    const kept = rows.filter((row) => !row.deleted);
+    const cards = await phoneCopies(db, window.viewer, kept);
 
     return rows.map(({ id, stamp }) => ({
       id,
@@ -36,7 +54,10 @@ const timecardReceiver: Receiver = {
     return (write) => storeTimecards(push, write, sent);
   },
 
-  copies: findTimecards,
+  async copies(db, viewer, ids) {
+    const visible = and(inArray(timecards.id, ids), timecardsVisibleTo(viewer));
+    return phoneCopies(db, viewer, await db.select().from(timecards).where(visible));
+  },
 };
 
 export const timecardFeeds = [timecardFeed];

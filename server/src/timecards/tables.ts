@@ -1,4 +1,4 @@
-import { timecardStatuses } from '@triplicate/domain/timecards/timecard';
+import { timecardStatuses, type CrewDay } from '@triplicate/domain/timecards/timecard';
 import { sql } from 'drizzle-orm';
 import {
   check,
@@ -6,6 +6,7 @@ import {
   foreignKey,
   index,
   integer,
+  jsonb,
   numeric,
   pgEnum,
   pgTable,
@@ -34,6 +35,8 @@ export const timecards = pgTable(
     date: date().notNull(),
     status: timecardStatus().notNull(),
     reason: text(),
+    /** Edits of a rejected card that are not resubmitted yet. Only its author's devices get them. */
+    rework: jsonb().$type<CrewDay>(),
     round: integer().notNull(),
     ...totalColumns(),
     flags: flagsColumn(),
@@ -95,7 +98,7 @@ export const lines = pgTable(
     tradeId: uuid().references(() => trades.id),
     tradeName: text().notNull(),
     costCode: text().notNull(),
-    /** Null where the author has yet to type them. */
+    /** Null in a draft, until they are typed. */
     regHours: numeric(),
     otHours: numeric(),
   },
