@@ -5,6 +5,9 @@ export const MAX_CARDS_PER_APPROVAL = 5000;
 
 export type Decision = Extract<TimecardStatus, 'approved' | 'rejected' | 'void'>;
 
+/** What stands above the reason that the office gave. */
+export const decisionTitles = { rejected: 'Rejected by the office', void: 'Voided by the office' };
+
 /** One submission of a card: the one that the office was looking at. */
 export const submissionSchema = z.object({ id: z.uuid(), round: z.int() });
 export type Submission = z.infer<typeof submissionSchema>;

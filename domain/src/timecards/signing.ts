@@ -1,3 +1,4 @@
+import type { Badge } from '../look/tokens.ts';
 import { covers, snapshotOf, type Signature } from '../signatures/signature.ts';
 import { workedLines } from './hours.ts';
 import { isPresent, workerSchema, type Timecard, type Worker } from './timecard.ts';
@@ -22,6 +23,14 @@ export function withoutStaleSignatures(card: Signed): Worker[] {
   );
 }
 
+/** Those who had signed before an edit, and are still on the card without that signature. */
+export function losingSignatures(before: Worker[], after: Worker[]): Worker[] {
+  const signerIds = new Set(
+    before.flatMap((worker) => (worker.signature ? worker.employeeId : [])),
+  );
+  return after.filter((worker) => worker.signature === null && signerIds.has(worker.employeeId));
+}
+
 export function signaturesOf(crew: Worker[]): Signature[] {
   return crew.flatMap((worker) => worker.signature ?? []);
 }
@@ -33,6 +42,12 @@ export function signatureKeysOf(crew: Worker[]): string[] {
 /** Absentees have no hours to sign for. */
 export function yetToSign(crew: Worker[]): Worker[] {
   return crew.filter((worker) => isPresent(worker) && worker.signature === null);
+}
+
+export function workerBadge(worker: Worker): Badge {
+  if (!isPresent(worker)) return { label: 'Absent', tone: 'grey' };
+  if (worker.signature) return { label: 'Signed', tone: 'green' };
+  return { label: 'Not signed', tone: 'orange' };
 }
 
 /** Whether dropping `mine` in favour of `kept` would lose hours, an absence or a signature. */

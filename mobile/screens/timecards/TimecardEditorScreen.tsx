@@ -1,0 +1,96 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { DateField } from '@/components/fields/DateField';
+import { Gone } from '@/components/Gone';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { SyncProblem } from '@/components/sync/SyncProblem';
+import { CrewEditor } from '@/components/timecards/CrewEditor';
+import { DecisionNotice } from '@/components/timecards/DecisionNotice';
+import { SigningSheet } from '@/components/timecards/SigningSheet';
+import { useAccount } from '@/context/AccountContext';
+import { useProject } from '@/hooks/useProjects';
+import { useTimecardEditor } from '@/hooks/useTimecardEditor';
+import { useEarlierCostCodes, useTimecard } from '@/hooks/useTimecards';
+import { blankTimecard } from '@/lib/timecards/drafts';
+import type { LocalTimecard } from '@/lib/timecards/tables';
+
+function Editor({ card }: { card: LocalTimecard }) {
+  const { projectId } = card;
+  const navigation = useNavigation();
+  const project = useProject(projectId);
+  const earlierCodes = useEarlierCostCodes(card);
+  const editor = useTimecardEditor(card);
+  const signing = editor.signers.length > 0;
+
+  function saveAndLeave() {
+    if (editor.saveNow()) navigation.goBack();
+  }
+
+  return (
+    <ScrollScreen
+      title="Timecard"
+      subtitle={project?.name}
+      actions={
+        card.round === 0 && (
+          <IconButton icon="trash-outline" label="Delete draft" onPress={editor.remove} />
+        )
+      }
+      submitCount={editor.submitCount}
+      footer={
+        <>
+          <Button grow variant="outline" label="Save draft" onPress={saveAndLeave} />
+          <Button grow label="Submit" onPress={editor.submit} />
+        </>
+      }
+    >
+      <SyncProblem recordId={card.id} />
+      {card.recovered && (
+        <Notice
+          tone="violet"
+          title="Recovered draft"
+          message="This timecard was changed on another device. Compare the two, so that no hours are sent twice."
+        />
+      )}
+
+      {/* A signer mustn't be able to read the others' hours behind the sheet. */}
+      <View aria-hidden={signing} style={{ opacity: signing ? 0 : 1 }} className="gap-5">
+        <DecisionNotice card={card} />
+        <DateField
+          label="Date"
+          required
+          value={editor.date}
+          onChange={(date) => editor.change({ date })}
+        />
+        <CrewEditor projectId={projectId} editor={editor} earlierCodes={earlierCodes} />
+      </View>
+
+      {signing && (
+        <SigningSheet
+          projectId={projectId}
+          date={editor.date}
+          signers={editor.signers}
+          onSigned={editor.keepSigned}
+          onClose={editor.stopSigning}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+export function NewTimecardScreen({ route }: StaticScreenProps<{ projectId: string }>) {
+  const account = useAccount();
+  const [blank] = useState(() => blankTimecard(account, route.params.projectId));
+
+  return <Editor card={blank} />;
+}
+
+export function TimecardEditorScreen({ route }: StaticScreenProps<{ timecardId: string }>) {
+  // The editor keeps the card as it opened, so that no sync can change it under the user's hands.
+  const [opened] = useState(useTimecard(route.params.timecardId));
+
+  return opened ? <Editor card={opened} /> : <Gone what="timecard" />;
+}

@@ -1,0 +1,61 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { flagBadges } from '@triplicate/domain/history/flags';
+import { timecardDocument } from '@triplicate/domain/timecards/printed';
+import { isEditable, timecardBadges } from '@triplicate/domain/timecards/timecard';
+import { formatDate } from '@triplicate/domain/values/dates';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { DocumentActions } from '@/components/documents/DocumentActions';
+import { Gone } from '@/components/Gone';
+import { HistorySection } from '@/components/HistorySection';
+import { Pill } from '@/components/Pill';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { SyncPill } from '@/components/sync/SyncPill';
+import { SyncProblem } from '@/components/sync/SyncProblem';
+import { CrewList } from '@/components/timecards/CrewList';
+import { DecisionNotice } from '@/components/timecards/DecisionNotice';
+import { useViewer } from '@/context/ViewerContext';
+import { useProject } from '@/hooks/useProjects';
+import { useUnsent } from '@/hooks/useSync';
+import { useTimecard } from '@/hooks/useTimecards';
+import type { LocalTimecard } from '@/lib/timecards/tables';
+
+function Card({ card }: { card: LocalTimecard }) {
+  const navigation = useNavigation();
+  const { user, company } = useViewer();
+  const project = useProject(card.projectId);
+  const unsent = useUnsent(card.id);
+
+  const isUnfinished = isEditable(card.status) && project?.status === 'active';
+  // A submit that the server refused never happened, so its author can still correct it.
+  const canEdit = card.createdBy === user.id && (isUnfinished || unsent?.refused);
+  const edit = () =>
+    navigation.dispatch(StackActions.replace('TimecardEditor', { timecardId: card.id }));
+
+  return (
+    <ScrollScreen
+      title={formatDate(card.date)}
+      subtitle={`Timecard by ${card.authorName}`}
+      actions={<DocumentActions document={timecardDocument(card, project, company)} />}
+      footer={canEdit && <Button grow label="Edit" onPress={edit} />}
+    >
+      <View className="flex-row flex-wrap gap-2">
+        <Pill {...timecardBadges[card.status]} />
+        <SyncPill state={unsent?.state ?? 'synced'} />
+        {card.flags.map((flag) => (
+          <Pill key={flag} {...flagBadges[flag]} />
+        ))}
+      </View>
+      <SyncProblem recordId={card.id} />
+      <DecisionNotice card={card} />
+      <CrewList crew={card.crew} />
+      <HistorySection recordId={card.id} />
+    </ScrollScreen>
+  );
+}
+
+export function TimecardScreen({ route }: StaticScreenProps<{ timecardId: string }>) {
+  const card = useTimecard(route.params.timecardId);
+
+  return card ? <Card card={card} /> : <Gone what="timecard" />;
+}

@@ -1,0 +1,51 @@
+import { payPeriodSchema, type PayPeriod } from '@triplicate/domain/timecards/payroll';
+import { useState } from 'react';
+import { Input } from '@/components/Fields';
+import { Loaded } from '@/components/Loaded';
+import { EarlierExports } from '@/components/timecards/EarlierExports';
+import { PayrollRun } from '@/components/timecards/PayrollRun';
+import { TimecardsFrame } from '@/components/timecards/TimecardsFrame';
+import { useFilter } from '@/hooks/useFilter';
+import { usePayrollPreview } from '@/hooks/usePayroll';
+import { useChosenWeek } from '@/hooks/useTimecards';
+
+function Payroll({ period }: { period: PayPeriod }) {
+  return (
+    <Loaded query={usePayrollPreview(period)}>
+      {(preview) => (
+        <>
+          <PayrollRun period={period} preview={preview} />
+          <EarlierExports exports={preview.exports} />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+export default function PayrollPage() {
+  const [projectId] = useFilter('project');
+  const [week] = useChosenWeek();
+  const [days, setDays] = useState(week);
+  const { data: period, error } = payPeriodSchema.safeParse({ ...days, projectId });
+
+  const dayInput = (end: 'from' | 'to', label: string) => (
+    <Input
+      type="date"
+      label={label}
+      className="w-48"
+      value={days[end]}
+      error={error?.issues.find((issue) => issue.path[0] === end)?.message}
+      onChange={(event) => setDays({ ...days, [end]: event.target.value })}
+    />
+  );
+
+  return (
+    <TimecardsFrame>
+      <div className="flex flex-wrap gap-3">
+        {dayInput('from', 'First day')}
+        {dayInput('to', 'Last day')}
+      </div>
+      {period && <Payroll period={period} />}
+    </TimecardsFrame>
+  );
+}
