@@ -24,13 +24,14 @@ export function useFormView(form: Form, template: Template) {
   const projectIsOpen = project?.status === 'active';
   // A submit that the server refused never happened, so its author can still correct it.
   const refused = unsent?.refused ?? false;
+  const editable = projectIsOpen ? isEditable(form.status) : form.status === 'draft';
 
   return {
     syncState,
     approvals,
     document: formDocument({ form, template, project, company, approvals, clientSignatures }),
     approvalToDecide: projectIsOpen ? waitingOn(user.id, approvals) : undefined,
-    canEdit: form.createdBy === user.id && (refused || (projectIsOpen && isEditable(form.status))),
+    canEdit: form.createdBy === user.id && (editable || refused),
     canBeSigned: projectIsOpen && isComplete(form.status) && !refused,
   };
 }

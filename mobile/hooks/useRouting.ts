@@ -6,6 +6,7 @@ import { emailSchema } from '@triplicate/domain/values/text';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { useApproverChoices } from './useApprovals';
+import { useProject } from './useProjects';
 
 const isAddress = (typed: string) => emailSchema.safeParse(typed).success;
 
@@ -21,6 +22,7 @@ const openRoutingSchema = routingSchema.required().extend({
 
 /** The approvers, copies and client options in an open editor. */
 export function useRouting(form: Form) {
+  const project = useProject(form.projectId);
   const { defaultIds, possible } = useApproverChoices(form);
   const defaults = approversOf({ ...form, approverIds: [] }, defaultIds, possible);
   const addable = possible.filter(
@@ -32,6 +34,9 @@ export function useRouting(form: Form) {
     resolver: zodResolver(openRoutingSchema),
   });
 
+  // A phone that has lost the project can't tell who is on it.
+  const hasLeft = (id: string) => project !== null && !possible.some((person) => person.id === id);
+
   /** What the editor shows, which leaves out an approver who has left the project since. */
   function read(): Routing {
     const { typedEmail, approverIds, copyEmails, ...others } = getValues();
@@ -39,7 +44,7 @@ export function useRouting(form: Form) {
 
     return {
       ...others,
-      approverIds: approverIds.filter((id) => possible.some((person) => person.id === id)),
+      approverIds: approverIds.filter((id) => !hasLeft(id)),
       copyEmails: [...new Set([...copyEmails, ...typed])],
     };
   }

@@ -2,6 +2,7 @@ import type { Project } from '@triplicate/domain/projects/project';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Section } from '@/components/Section';
+import { useViewer } from '@/context/ViewerContext';
 import { usePeople } from '@/hooks/useProjects';
 import type { OpenRouting } from '@/hooks/useRouting';
 import { ClientOptions } from './ClientOptions';
@@ -12,7 +13,8 @@ export function RoutingFields({ project, routing }: { project: Project; routing:
   const { control } = routing;
   const approverIds = useController({ control, name: 'approverIds' }).field;
   const copyUserIds = useController({ control, name: 'copyUserIds' }).field;
-  const offTeam = usePeople().filter(({ id }) => !project.teamIds.includes(id));
+  const { user } = useViewer();
+  const colleagues = usePeople().filter(({ id }) => id !== user.id);
 
   return (
     <Section title="Approval and copies">
@@ -31,8 +33,8 @@ export function RoutingFields({ project, routing }: { project: Project; routing:
           label="Copy colleagues"
           hint="The project’s team always gets the completed form."
           addLabel="Add colleague"
-          emptyMessage="Everyone in your company is on this project’s team already."
-          options={offTeam}
+          emptyMessage="There is nobody else in your company yet."
+          options={colleagues}
           value={copyUserIds.value}
           onChange={copyUserIds.onChange}
         />

@@ -55,8 +55,7 @@ export default function ApprovalsPage() {
               <>
                 <Th>Form</Th>
                 <Th>Project</Th>
-                <Th>By</Th>
-                <Th>Waiting since</Th>
+                <Th>Sent</Th>
                 <Th>Approver</Th>
               </>
             }
@@ -67,8 +66,12 @@ export default function ApprovalsPage() {
                   {approval.round > 1 && <Pill tone="violet" label="Resubmitted" />}
                 </FormCell>
                 <Td>{projectName(approval.projectId)}</Td>
-                <Td>{approval.form.authorName}</Td>
-                <Td>{formats.instant(approval.requestedAt)}</Td>
+                <Td>
+                  {approval.form.authorName}
+                  <p className="whitespace-nowrap text-xs text-secondary">
+                    {formats.instant(approval.requestedAt)}
+                  </p>
+                </Td>
                 <Td>
                   <div className="flex items-center justify-between gap-2">
                     {approval.approverName}
