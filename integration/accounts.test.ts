@@ -4,6 +4,7 @@ import { forms } from '@/lib/forms/tables';
 import { freeSpace } from '@/lib/media/storage';
 import { pictureUri } from '@/lib/media/transfer';
 import { listProjects } from '@/lib/projects/queries';
+import { findUnfinished, keepUnfinished } from '@/lib/purchasing/unfinished';
 import { staffedCompany } from '../dev/fixtures/company.ts';
 import { sitePicture } from '../dev/fixtures/pictures.ts';
 import { testServer } from '../server/testing/server.ts';
@@ -115,4 +116,15 @@ it('has the company’s logo once offline', async () => {
   phone.setOnline(false);
 
   expect(await pictureUri(phone.account, logoKey)).toMatch(/^data:image\/jpeg/);
+});
+
+it('keeps a half-filled material request over a sign-out', async () => {
+  const { phone, project } = await phoneWithSyncedReport();
+  const editor = { kind: 'materialRequest', projectId: project.id };
+  keepUnfinished(phone.account, editor, 'Material request', { note: 'For level 2' });
+
+  await signOut(phone.account);
+  await phone.restart();
+
+  expect(findUnfinished(phone.account.db, editor)).toEqual({ note: 'For level 2' });
 });

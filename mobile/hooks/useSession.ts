@@ -3,8 +3,7 @@ import { countOf } from '@triplicate/domain/values/text';
 import { useCallback, useEffect } from 'react';
 import { useAccount } from '@/context/AccountContext';
 import { useDevice } from '@/context/DeviceContext';
-import { requestCode, resume, signIn, signOut } from '@/lib/auth/sign-in';
-import { countUnsent } from '@/lib/sync/unsent';
+import { countOnlyOnDevice, requestCode, resume, signIn, signOut } from '@/lib/auth/sign-in';
 import { confirm } from '@/store/dialogStore';
 import { setSession, useSessionStore } from '@/store/sessionStore';
 import { useAppState } from './useAppState';
@@ -50,7 +49,7 @@ export function useSignOut() {
   const showFailure = useShowFailure();
 
   function unsentWarning(): string | null {
-    const { total } = countUnsent(account.db);
+    const total = countOnlyOnDevice(account);
     if (total === 0) return null;
 
     return `You have ${countOf(total, 'unsynced item')}. Unsynced work stays on this device, and is sent when you sign in here again as ${account.email}.`;

@@ -2,6 +2,7 @@ import { signedInSchema, type SignIn } from '@triplicate/domain/auth/sign-in';
 import * as z from 'zod';
 import { createApi, Refused, Unreachable } from '@/lib/api';
 import type { Device } from '@/lib/device';
+import { countUnfinished } from '@/lib/purchasing/unfinished';
 import { countUnsent } from '@/lib/sync/unsent';
 import { openAccount, type Account } from './account';
 
@@ -31,6 +32,11 @@ async function revoke(device: Device, token: string): Promise<void> {
   });
 }
 
+/** How many pieces of work have no copy anywhere else. */
+export function countOnlyOnDevice({ db }: Account): number {
+  return countUnsent(db).total + countUnfinished(db);
+}
+
 /** Unsent work stays on the device for this user's next sign-in. Otherwise nothing does. */
 export async function signOut(account: Account): Promise<void> {
   const { device } = account;
@@ -38,7 +44,7 @@ export async function signOut(account: Account): Promise<void> {
   await device.tokenStore.clear();
 
   account.closing.emit();
-  const hasUnsentWork = countUnsent(account.db).total > 0;
+  const hasUnsentWork = countOnlyOnDevice(account) > 0;
   account.close();
 
   if (!hasUnsentWork) {

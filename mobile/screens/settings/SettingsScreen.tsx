@@ -2,6 +2,7 @@ import { roleLabels } from '@triplicate/domain/company/person';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { UnfinishedWork } from '@/components/purchasing/UnfinishedWork';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Section } from '@/components/Section';
 import { StorageSection } from '@/components/settings/StorageSection';
@@ -47,6 +48,7 @@ export function SettingsScreen() {
         />
       </Section>
       <UnsentSection />
+      <UnfinishedWork />
       <StorageSection />
 
       <Button

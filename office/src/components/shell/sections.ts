@@ -76,8 +76,13 @@ export const sectionGroups: { title: string; sections: Section[] }[] = [
   },
 ];
 
+const ENDS_IN_AN_ID = /\/[0-9a-f-]{36}$/;
+
 /** Whether the viewer's role and modules allow the section that an address belongs to. */
 export function mayVisit(viewer: Viewer, pathname: string): boolean {
+  // Who may open one record is for the server to say.
+  if (ENDS_IN_AN_ID.test(pathname)) return true;
+
   const sections = sectionGroups.flatMap((group) => group.sections);
   const section = sections.find(({ to }) => `${pathname}/`.startsWith(`${to}/`));
 
