@@ -1,4 +1,6 @@
+import { field } from '@triplicate/domain/templates/fields';
 import { emptyCompany, staffedCompany } from '../dev/fixtures/company.ts';
+import { firstVersion, publish } from '../dev/fixtures/templates.ts';
 import { chooseLogo, fillIn, openSection } from './support/company.ts';
 import { csvUpload, importList } from './support/lists.ts';
 import { shown, tap } from './support/phone.ts';
@@ -67,12 +69,15 @@ test('a new company gets as far as a foreman’s phone with its project and list
   });
 
   await test.step('the foreman’s phone has the project and its lists', async () => {
-    await tap(phone, 'Check again', /Ferry Terminal/, /^Forms/, 'New', /Daily report/);
-    await tap(phone, 'Add a row to Crew and hours', /Pick an employee/);
+    const fields = [field('employee', 'who', 'Who'), field('material', 'what', 'What')];
+    await publish(admin, firstVersion({ name: 'Stock sign-out', fields }));
+
+    await tap(phone, 'Check again', /Ferry Terminal/, /^Forms/, 'New', /Stock sign-out/);
+    await tap(phone, /Pick an employee/);
     await expect(shown(phone, 'Journeyman · 007')).toBeVisible();
 
-    await tap(phone, /José Peña/, 'Save draft', 'Back');
-    // MATERIALS
+    await tap(phone, /José Peña/, /Pick a material/);
+    await expect(shown(phone, 'EMT conduit 3/4 in')).toBeVisible();
   });
 });
 

@@ -2,6 +2,7 @@ import { NOT_ON_PROJECT, worksInOffice } from '@triplicate/domain/auth/access';
 import { projectBadges, type Project } from '@triplicate/domain/projects/project';
 import { IoBusinessOutline } from 'react-icons/io5';
 import { useParams } from 'react-router';
+import { DefaultApproversCard } from '@/components/approvals/DefaultApproversCard';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Fact, Facts } from '@/components/Facts';
@@ -59,6 +60,7 @@ function ProjectDetail({ project }: { project: Project | undefined }) {
           <>
             <DetailsCard project={project} />
             <TeamCard project={project} />
+            {canEdit && <DefaultApproversCard project={project} />}
           </>
         }
       >
