@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { formatDate, type CalendarDate } from '@triplicate/domain/values/dates';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PagedList } from '@/hooks/useLocal';
 import { useHasSynced, usePullToSync } from '@/hooks/useSync';
@@ -37,13 +36,11 @@ export function DatedList<Item extends { id: string }>({
   }));
 
   return (
-    <FlashList
+    <FlatList
       {...pullToSync}
       data={entries}
       keyExtractor={({ row }) => row.id}
       onEndReached={list.showMore}
-      // New records arrive at the top, and should come into view there.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: 16,

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { FlatList, Pressable, View } from 'react-native';
 import { Icon } from './Icon';
 import { SearchInput } from './SearchInput';
 import { Sheet } from './Sheet';
@@ -75,11 +74,10 @@ export function PickerSheet<Item extends { id: string }>(props: Props<Item>) {
   return (
     <Sheet tall title={title} onClose={onClose}>
       <SearchInput label="Search" value={search} onChange={onSearch} />
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={(item) => item.id}
         onEndReached={onEndReached}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <Text variant="detail" color="secondary" className="p-6 text-center">

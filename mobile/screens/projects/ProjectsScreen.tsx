@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { matchesSearch } from '@triplicate/domain/values/search';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HardHatArt } from '@/components/Artwork';
 import { EmptyState } from '@/components/EmptyState';
@@ -52,6 +51,7 @@ export function ProjectsScreen() {
   const matching = projects.filter(({ name, number, clientName }) =>
     matchesSearch(search, name, number, clientName),
   );
+  const columns = Math.max(1, Math.floor(width / CARD_WIDTH));
   const openSettings = () => navigation.navigate('Settings');
 
   return (
@@ -66,20 +66,22 @@ export function ProjectsScreen() {
           <SearchInput label="Search projects" value={search} onChange={setSearch} />
         )}
       </View>
-      <FlashList
+      <FlatList
+        key={columns}
         {...pullToSync}
         data={matching}
         keyExtractor={(project) => project.id}
-        numColumns={Math.max(1, Math.floor(width / CARD_WIDTH))}
-        maintainVisibleContentPosition={{ disabled: true }}
+        numColumns={columns}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 10, paddingBottom: bottom + 16 }}
         ListEmptyComponent={<NoProjects searching={search !== ''} />}
         renderItem={({ item }) => (
-          <ProjectCard
-            project={item}
-            onPress={() => navigation.navigate('ProjectHome', { projectId: item.id })}
-          />
+          <View style={{ width: `${100 / columns}%` }}>
+            <ProjectCard
+              project={item}
+              onPress={() => navigation.navigate('ProjectHome', { projectId: item.id })}
+            />
+          </View>
         )}
       />
     </Screen>
