@@ -5,9 +5,11 @@ import type { Badge } from '../look/tokens.ts';
 import { mediaKeysOfPhotos, photosSchema } from '../media/photo.ts';
 import { signatureSchema } from '../signatures/signature.ts';
 import { calendarDateSchema, instantSchema } from '../values/dates.ts';
-import { longText, shortText } from '../values/text.ts';
+import { longText, shortText, storable } from '../values/text.ts';
 import { labourLineSchema, materialLineSchema } from './lines.ts';
 import { referenceSchema } from './reference.ts';
+
+const HEADLINE_LENGTH = 120;
 
 export const ticketStatuses = ['open', 'submitted', 'priced', 'void'] as const;
 export type TicketStatus = (typeof ticketStatuses)[number];
@@ -71,6 +73,14 @@ export const NO_WORK: Omit<TicketContent, 'reference' | 'workDate' | 'createdAt'
 
 export function ticketTitle({ number, reference }: Pick<Ticket, 'number' | 'reference'>): string {
   return number === null ? `T&M ticket ${reference}` : `T&M ticket #${number}`;
+}
+
+/** The first sentence of its description, or as much as fits in a summary. */
+export function headlineOf({ description }: Pick<Ticket, 'description'>): string {
+  const sentence = description.split(/\.(?=\s+[A-Z]|$)|\n/)[0]?.trim() || 'Extra work';
+  return sentence.length > HEADLINE_LENGTH
+    ? `${storable(sentence.slice(0, HEADLINE_LENGTH))}…`
+    : sentence;
 }
 
 /** Submitted and not void: the client can sign it, and the office can price or void it. */

@@ -155,6 +155,22 @@ it('keeps the other lines when one is removed', async () => {
   ]);
 });
 
+it('keeps the second worker’s hours when the first is removed', async () => {
+  await startTicket((server) =>
+    server.publish('employee', newEmployee('Alex Kim', { tradeId: electrician.id })),
+  );
+  await addLabour('8');
+  await tap('Collapse José Peña', 'Add labour');
+  await tick(/Alex Kim/);
+  await tap('Add 1 employee');
+  await type('Regular hours', '3');
+
+  await tap('Remove José Peña', 'Remove');
+
+  expect(await total('$150.00')).toBeVisible();
+  expect(screen.getByLabelText('Regular hours')).toHaveDisplayValue('3');
+});
+
 it.each(['Submit', 'Sign in person'])('blocks %s on an empty ticket', async (button) => {
   await startTicket();
 

@@ -93,7 +93,7 @@ async function storeFiles(push: Push, write: Write, incoming: IncomingTicket[]) 
     write,
     incoming.map((one) => ({
       ...recordOf(one),
-      draft: false,
+      draft: one.change.intent === 'delete',
       keys: mediaKeysOfTicket(one.ticket),
     })),
   );

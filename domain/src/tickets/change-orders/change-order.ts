@@ -3,17 +3,16 @@ import { MAX_LINES } from '../../limits.ts';
 import type { Badge } from '../../look/tokens.ts';
 import { dateIn } from '../../values/dates.ts';
 import { unitPriceSchema, type Decimal } from '../../values/decimal.ts';
-import { emailSchema, longText, shortText, storable } from '../../values/text.ts';
+import { emailSchema, longText, shortText } from '../../values/text.ts';
 import { costTypes } from '../costs.ts';
 import { daysSince } from '../follow-up.ts';
 import { lineQuantitySchema } from '../submission.ts';
-import { TOO_MANY_LINES, type Ticket } from '../ticket.ts';
+import { TOO_MANY_LINES } from '../ticket.ts';
 import { markupsSchema } from './markups.ts';
 
 export const MAX_TICKETS = 100;
 const NO_TICKETS = 'A request needs at least one ticket';
 const TOO_MANY_TICKETS = `Put at most ${MAX_TICKETS} tickets in one request`;
-const SUGGESTED_SUBJECT_LENGTH = 120;
 
 export const changeOrderStatuses = ['draft', 'sent', 'accepted', 'declined', 'void'] as const;
 export type ChangeOrderStatus = (typeof changeOrderStatuses)[number];
@@ -124,10 +123,4 @@ export function daysOutstanding(
 
   const until = closedAt ? new Date(closedAt) : now;
   return daysSince(dateIn(timeZone, new Date(sentAt)), dateIn(timeZone, until));
-}
-
-/** The first sentence of the first ticket. */
-export function suggestedSubject([first]: Ticket[]): string {
-  const [sentence = ''] = (first?.description ?? '').split(/\.(?:\s|$)|\n/);
-  return storable(sentence.slice(0, SUGGESTED_SUBJECT_LENGTH)).trim() || 'Extra work';
 }

@@ -9,6 +9,7 @@ import { formatUnitPrice } from '../../lists/prices.ts';
 import type { Project } from '../../projects/project.ts';
 import { dateIn, formatDate } from '../../values/dates.ts';
 import { formatMoney } from '../../values/money.ts';
+import { countOf } from '../../values/text.ts';
 import {
   amountOf,
   costsOf,
@@ -18,7 +19,7 @@ import {
   type CostLine,
 } from '../costs.ts';
 import { projectFacts, ticketBlocks, ticketFacts, type PrintedSignature } from '../document.ts';
-import { ticketTitle, type Ticket } from '../ticket.ts';
+import { headlineOf, ticketTitle, type Ticket } from '../ticket.ts';
 import {
   changeOrderBadges,
   changeOrderTitle,
@@ -47,18 +48,17 @@ function summaryTable({ tickets, added }: Pricing, currency: string): Block {
 
   const rows = tickets.map(({ ticket, lines }) => [
     ticketTitle(ticket),
-    ticket.reference,
+    headlineOf(ticket),
     formatDate(ticket.workDate),
-    ticket.orderedBy,
     totalOf(lines),
   ]);
-  if (added.length > 0) rows.push([ADDED_LINES, '', '', '', totalOf(added)]);
+  if (added.length > 0)
+    rows.push([ADDED_LINES, 'As listed in the cost breakdown', '', totalOf(added)]);
 
   const columns = [
-    { label: 'Item', share: 1.8 },
-    { label: 'Reference' },
-    { label: 'Work date', share: 1.4 },
-    { label: 'Ordered by', share: 1.6 },
+    { label: 'Item', share: 1.9 },
+    { label: 'Work', share: 2.8 },
+    { label: 'Work date', share: 1.5 },
     { label: 'Amount', numeric: true, share: 1.2 },
   ];
   return { type: 'table', label: 'Summary', columns, rows };
@@ -69,7 +69,6 @@ function coverBlocks(
   pricing: Pricing,
 ): Block[] {
   const answers = [
-    { label: 'Subject', text: content.subject },
     { label: 'Notes', text: content.notes },
     { label: `Declined by ${order.answeredBy}`, text: order.declineReason ?? '' },
   ].filter(({ text }) => text !== '');
@@ -144,11 +143,9 @@ export function changeOrderDocument(detail: ChangeOrderDetail): PrintedDocument 
     facts: [
       ...projectFacts(project),
       { label: 'Date', text: formatDate(date) },
+      { label: 'Subject', text: content.subject },
       { label: 'Prepared by', text: order.authorName },
-      {
-        label: 'Amount requested',
-        text: formatCost(pricing.total, pricing.costs.unpricedLines, company.currency),
-      },
+      { label: 'Enclosed', text: countOf(tickets.length, 'T&M ticket') },
     ],
     blocks: [
       ...coverBlocks(detail, pricing),

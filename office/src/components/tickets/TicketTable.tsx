@@ -14,6 +14,7 @@ import { useViewer } from '@/context/ViewerContext';
 import { useGatherTickets } from '@/hooks/useChangeOrders';
 import { useProjectName } from '@/hooks/useProjects';
 import type { ListedTicket } from '@/hooks/useTickets';
+import { ActionBar } from './ActionBar';
 import { Cost } from './Cost';
 
 const isFree = (ticket: ListedTicket) => ticket.status === 'submitted' && !ticket.changeOrder;
@@ -112,10 +113,7 @@ export function TicketTable({ tickets }: { tickets: ListedTicket[] }) {
       </Table>
 
       {projectId && (
-        <div className="sticky bottom-4 flex flex-wrap items-center justify-between gap-3 rounded-card bg-violet-tint p-3 pl-5 shadow-lg">
-          <p role="status" className="font-medium">
-            {countOf(ticked.length, 'ticket')} selected
-          </p>
+        <ActionBar summary={`${countOf(ticked.length, 'ticket')} selected`}>
           <Button
             icon={IoCashOutline}
             busy={gather.isPending}
@@ -123,7 +121,7 @@ export function TicketTable({ tickets }: { tickets: ListedTicket[] }) {
           >
             Create change order request
           </Button>
-        </div>
+        </ActionBar>
       )}
     </>
   );

@@ -1,12 +1,12 @@
 import type { Viewer } from '@triplicate/domain/auth/access';
 import {
   canRevise,
-  suggestedSubject,
   type ChangeOrderContent,
   type ChangeOrderEdit,
   type Gathering,
 } from '@triplicate/domain/tickets/change-orders/change-order';
 import { pricingOf, statusInRequest } from '@triplicate/domain/tickets/change-orders/pricing';
+import { headlineOf } from '@triplicate/domain/tickets/ticket';
 import { eq } from 'drizzle-orm';
 import { checkOnProject } from '../../auth/guards.ts';
 import { takeNumbers, type Write } from '../../company/write.ts';
@@ -92,7 +92,7 @@ export async function gatherTickets(
 
   const number = await takeNumbers(write, `change orders of ${projectId}`);
   const content = {
-    subject: suggestedSubject(tickets),
+    subject: tickets.map(headlineOf)[0] ?? '',
     notes: '',
     tickets: tickets.map(({ id }) => unpriced(id)),
     lines: [],

@@ -1,10 +1,12 @@
 import { unpricedProblem } from '@triplicate/domain/tickets/change-orders/pricing';
+import { formatCost } from '@triplicate/domain/tickets/costs';
 import { useState } from 'react';
 import { IoDownloadOutline, IoSendOutline } from 'react-icons/io5';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Input, TextArea } from '@/components/Fields';
 import { Notice } from '@/components/Notice';
+import { ActionBar } from '@/components/tickets/ActionBar';
 import { UnsavedChanges } from '@/components/UnsavedChanges';
 import { useChangeOrderDraft } from '@/hooks/useChangeOrderDraft';
 import type { ChangeOrderDetail } from '@/hooks/useChangeOrders';
@@ -17,12 +19,12 @@ import { MarkupsCard } from './MarkupsCard';
 import { SendDialog } from './SendDialog';
 
 export function DraftChangeOrder({ detail }: { detail: ChangeOrderDetail }) {
-  const { order } = detail;
+  const { order, company } = detail;
   const draft = useChangeOrderDraft(detail);
   const [sending, setSending] = useState(false);
 
   const { register, formState } = draft.form;
-  const unpriced = unpricedProblem(draft.pricing.costs);
+  const { total, costs } = draft.pricing;
 
   const save = draft.saveThen(() => showToast('success', 'Draft saved'));
   const send = draft.saveThen(() => setSending(true));
@@ -35,27 +37,9 @@ export function DraftChangeOrder({ detail }: { detail: ChangeOrderDetail }) {
       detail={detail}
       pricing={draft.pricing}
       actions={
-        <>
-          <Button
-            variant="outline"
-            icon={IoDownloadOutline}
-            busy={draft.isSaving}
-            onClick={download}
-          >
-            PDF
-          </Button>
-          <Button variant="outline" busy={draft.isSaving} onClick={save}>
-            Save draft
-          </Button>
-          <Button
-            icon={IoSendOutline}
-            busy={draft.isSaving}
-            disabled={unpriced !== null}
-            onClick={send}
-          >
-            Send to client
-          </Button>
-        </>
+        <Button variant="outline" icon={IoDownloadOutline} busy={draft.isSaving} onClick={download}>
+          PDF
+        </Button>
       }
     >
       {draft.changedElsewhere && (
@@ -80,6 +64,19 @@ export function DraftChangeOrder({ detail }: { detail: ChangeOrderDetail }) {
       <DraftTickets draft={draft} detail={detail} />
       <AddedLinesCard draft={draft} />
       <MarkupsCard draft={draft} projectId={order.projectId} />
+      <ActionBar summary={`Total ${formatCost(total, costs.unpricedLines, company.currency)}`}>
+        <Button variant="outline" busy={draft.isSaving} onClick={save}>
+          Save draft
+        </Button>
+        <Button
+          icon={IoSendOutline}
+          busy={draft.isSaving}
+          disabled={unpricedProblem(costs) !== null}
+          onClick={send}
+        >
+          Send to client
+        </Button>
+      </ActionBar>
 
       {sending && (
         <SendDialog detail={detail} version={draft.version} onClose={() => setSending(false)} />
