@@ -1,3 +1,124 @@
+import type { Material } from '@triplicate/domain/lists/entries';
+import { entryInForce } from '@triplicate/domain/lists/prices';
+import { labourLine, materialLine, unlistedLine } from '@triplicate/domain/tickets/lines';
+import type { Ticket, TicketContent } from '@triplicate/domain/tickets/ticket';
+import { changeOrders } from '@triplicate/server/tickets/change-orders/tables';
+import { eq } from 'drizzle-orm';
+import { changeOrderAt, draftChangeOrder, setDefaultMarkups } from '../fixtures/change-orders.ts';
+import { uploadPhoto } from '../fixtures/pictures.ts';
+import { linkClient, openLinkOf } from '../fixtures/signing.ts';
+import { sendTicket, signedOnSite, ticketContent } from '../fixtures/tickets.ts';
 import type { Demo } from './company.ts';
+import { workingDaysAgo } from './days.ts';
+import { EXTRA_WORK, type ExtraWork } from './extra-work.ts';
 
-export async function seedTickets(_demo: Demo) {}
+function contentOf({ employees, trades, materials }: Demo, work: ExtraWork): TicketContent {
+  const { date, endOfShift } = workingDaysAgo(work.daysAgo);
+  const crew = employees.filter((_, index) => index % 4 === work.daysAgo % 4);
+  const listed: Record<string, Material> = materials;
+
+  return ticketContent({
+    workDate: date,
+    createdAt: endOfShift,
+    orderedBy: work.site === 'clinic' ? 'Ana Petrova' : 'Curtis Bell',
+    description: work.description,
+    labour: crew.map((employee) =>
+      labourLine(employee, entryInForce(Object.values(trades), employee.tradeId), ...work.hours),
+    ),
+    materials: [
+      ...Object.entries(work.used).flatMap(([name, quantity]) =>
+        listed[name] ? materialLine(listed[name], quantity) : [],
+      ),
+      ...(work.unlisted ? [unlistedLine(...work.unlisted)] : []),
+    ],
+    requestSignature: work.state === 'unsigned',
+  });
+}
+
+async function seedTicket(demo: Demo, work: ExtraWork): Promise<Ticket> {
+  const author = work.site === 'clinic' ? demo.foreman : demo.superintendent;
+  const photos = work.photographed
+    ? [await uploadPhoto(author, work.daysAgo), await uploadPhoto(author, work.daysAgo + 1)]
+    : [];
+  const content = { ...contentOf(demo, work), photos };
+
+  return sendTicket(
+    author,
+    demo[work.site].id,
+    work.state ? content : await signedOnSite(author, content),
+    {
+      intent: work.state === 'open' ? 'save' : 'submit',
+      updatedAt: content.createdAt,
+    },
+  );
+}
+
+async function seedChangeOrders({ server, manager, clinic, school }: Demo, tickets: Ticket[]) {
+  const atClinic = tickets.filter(({ projectId }) => projectId === clinic.id);
+  const atSchool = tickets.filter(({ projectId }) => projectId === school.id);
+  const clientOf = async ({ id }: { id: string }) =>
+    linkClient(server, await openLinkOf(server, id));
+
+  async function sendDaysAgo(order: ReturnType<typeof changeOrderAt>, daysAgo: number) {
+    const then = new Date(workingDaysAgo(daysAgo).endOfShift);
+    await order.send();
+    await server.services.db
+      .update(changeOrders)
+      .set({ createdAt: then, sentAt: then })
+      .where(eq(changeOrders.id, order.id));
+  }
+
+  for (const { id } of [clinic, school]) {
+    await setDefaultMarkups(manager, id, [
+      { name: 'Small tools', percent: '3', base: 'labour' },
+      { name: 'Overhead', percent: '10', base: 'subtotal' },
+      { name: 'Profit', percent: '5', base: 'subtotal' },
+    ]);
+  }
+
+  const accepted = await draftChangeOrder(manager, atClinic.slice(0, 2));
+  await sendDaysAgo(accepted, 14);
+  await (await clientOf(accepted)).sign('Walter Nakamura');
+
+  const declined = await draftChangeOrder(manager, atSchool.slice(0, 1));
+  await sendDaysAgo(declined, 9);
+  await (
+    await clientOf(declined)
+  ).decline('Curtis Bell', 'We didn’t approve overtime. Please credit the premium.');
+  await changeOrderAt(manager, await declined.revise()).edit({
+    lines: [
+      {
+        description: 'Overtime premium',
+        type: 'labour',
+        quantity: '4',
+        unit: 'h',
+        unitPrice: '36.5',
+        credit: true,
+      },
+    ],
+  });
+
+  const sent = await draftChangeOrder(manager, atClinic.slice(2, 4));
+  await sent.edit({
+    subject: 'Power for the added imaging room',
+    notes: 'As directed in ASI 14. No extension of time is requested.',
+    lines: [
+      {
+        description: 'Permit revision',
+        type: 'other',
+        quantity: '1',
+        unit: 'ea',
+        unitPrice: '185',
+        credit: false,
+      },
+    ],
+  });
+  await sendDaysAgo(sent, 4);
+}
+
+export async function seedTickets(demo: Demo) {
+  const tickets = [];
+  for (const work of EXTRA_WORK) tickets.push(await seedTicket(demo, work));
+
+  await seedChangeOrders(demo, tickets);
+}
