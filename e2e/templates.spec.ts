@@ -29,13 +29,26 @@ const fieldsIn = (office) => office.getByRole('region', { name: 'Fields' });
 const previewIn = (office) => office.getByRole('region', { name: 'Preview' });
 const fieldCard = (office, name) => fieldsIn(office).getByRole('listitem', { name, exact: true });
 
-async function drag(page, from, to) {
-  await from.hover();
-  const { x, y, width, height } = await to.boundingBox();
+async function hold(handle) {
+  await handle.hover();
+  await handle.page().mouse.down();
+}
 
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2, y + height / 2, { steps: 60 });
-  await page.mouse.up();
+async function dropOn(target) {
+  const { mouse } = target.page();
+  const { x, y, width, height } = await target.boundingBox();
+
+  await mouse.move(x + width / 2, y + height / 2, { steps: 20 });
+  await mouse.up();
+}
+
+/** On the phone a row has to be held until it lifts, which it shows by growing. */
+async function lift(row) {
+  const widthNow = async () => (await row.boundingBox()).width;
+  const atRest = await widthNow();
+
+  await hold(row);
+  await expect.poll(widthNow).toBeGreaterThan(atRest);
 }
 
 async function openInBuilder({ server, openOffice }) {
@@ -47,7 +60,7 @@ async function openInBuilder({ server, openOffice }) {
   await previewIn(office).waitFor();
 
   async function save() {
-    await tap(office, 'Save template');
+    await office.getByRole('button', { name: 'Save template' }).press('Enter');
     await expect(office).toHaveURL('/templates');
     return (await manager.get(`/api/templates/${template.id}`)).newest;
   }
@@ -160,11 +173,8 @@ test('a template with every kind is built in the office, filled in on a phone an
 test('a field is dragged to another place', async ({ server, openOffice }) => {
   const { office, save } = await openInBuilder({ server, openOffice });
 
-  await drag(
-    office,
-    office.getByRole('button', { name: 'Move Hour meter' }),
-    fieldCard(office, 'Date'),
-  );
+  await hold(office.getByRole('button', { name: 'Move Hour meter', exact: true }));
+  await dropOn(fieldCard(office, 'Date'));
   await expect(previewIn(office)).toContainText(/Hour meter.*Date/);
 
   expect((await save()).fields[0].key).toBe('hourMeter');
@@ -173,7 +183,7 @@ test('a field is dragged to another place', async ({ server, openOffice }) => {
 test('a field is moved by keyboard', async ({ server, openOffice }) => {
   const { office, save } = await openInBuilder({ server, openOffice });
 
-  await office.getByRole('button', { name: 'Move Date' }).press('ArrowDown');
+  await office.getByRole('button', { name: 'Move Date', exact: true }).press('ArrowDown');
   await office.keyboard.press('ArrowDown');
 
   expect((await save()).fields[2].key).toBe('date');
@@ -230,7 +240,8 @@ test('an admin changes a template on the phone', async ({ server, openPhone }) =
   await tap(phone, /Lift inspection/, 'Expand Hour meter');
   await fillIn(phone, { Label: 'Engine hours' });
   await tap(phone, 'Reorder');
-  await drag(phone, shown(phone, 'Engine hours'), shown(phone, 'Date'));
+  await lift(shown(phone, 'Engine hours'));
+  await dropOn(shown(phone, 'Date'));
   await expect(phone.getByRole('button', { name: 'Move Date up' })).toBeVisible();
   await tap(phone, 'Done', 'Save');
   await expect(shown(phone, 'Start blank')).toBeVisible();

@@ -33,6 +33,7 @@ function Columns({ field, showProblems, onChange }: Props) {
           <PartInputs
             part={column}
             kinds={columnKinds}
+            justAdded={column.label === '' && field.label !== ''}
             showProblems={showProblems}
             onChange={(changed) => setColumns(replaced(field.columns, changed))}
           />
@@ -53,7 +54,7 @@ function Columns({ field, showProblems, onChange }: Props) {
 export const FieldInputs = memo(function FieldInputs({ field, ...props }: Props) {
   return (
     <>
-      <PartInputs part={field} kinds={fieldKinds} {...props} />
+      <PartInputs part={field} kinds={fieldKinds} justAdded={field.label === ''} {...props} />
       {field.kind === 'rows' && <Columns field={field} {...props} />}
     </>
   );

@@ -10,11 +10,19 @@ const FEWEST_OPTION_LINES = 2;
 interface Props<Of extends Part> {
   part: Of;
   kinds: readonly Of['kind'][];
+  /** Puts the cursor in its label when it first shows. */
+  justAdded: boolean;
   showProblems: boolean;
   onChange(part: Of): void;
 }
 
-export function PartInputs<Of extends Part>({ part, kinds, showProblems, onChange }: Props<Of>) {
+export function PartInputs<Of extends Part>({
+  part,
+  kinds,
+  justAdded,
+  showProblems,
+  onChange,
+}: Props<Of>) {
   const isHeading = part.kind === 'heading';
 
   return (
@@ -24,8 +32,7 @@ export function PartInputs<Of extends Part>({ part, kinds, showProblems, onChang
           label="Label"
           hideLabel
           placeholder="Label"
-          // Only a part that was just added starts without a label.
-          autoFocus={part.label === ''}
+          autoFocus={justAdded}
           maxLength={MAX_NAME_LENGTH}
           className={clsx('flex-1 basis-36', isHeading && 'font-dm text-base font-semibold')}
           value={part.label}
