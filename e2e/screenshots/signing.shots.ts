@@ -1,7 +1,13 @@
 import { signingLinks } from '@triplicate/server/signatures/tables';
+import {
+  draftChangeOrder,
+  OVERHEAD_AND_PROFIT,
+  setDefaultMarkups,
+} from '../../dev/fixtures/change-orders.ts';
 import { staffedCompany } from '../../dev/fixtures/company.ts';
 import { uploadPhoto } from '../../dev/fixtures/pictures.ts';
 import { linkIn, reportToSignChange } from '../../dev/fixtures/signing.ts';
+import { ticketingCompany } from '../../dev/fixtures/tickets.ts';
 import { drawSignature, tap } from '../support/phone.ts';
 import { shoot } from '../support/shoot.ts';
 import { DESK, test } from '../support/test.ts';
@@ -48,6 +54,28 @@ test('signing by link', async ({ server, openBrowser }) => {
 
   await inbox.setContent((await server.inbox.waitFor(project.clientEmail, /signed copy/)).html);
   await shoot(inbox, 'client/email-signed-copy');
+});
+
+test('declining by link', async ({ server, openBrowser }) => {
+  const { manager, project, submit } = await ticketingCompany(server);
+  await setDefaultMarkups(manager, project.id, OVERHEAD_AND_PROFIT);
+  await (await draftChangeOrder(manager, [await submit()])).send();
+  const email = await server.inbox.waitFor(project.clientEmail, /Please sign/);
+  const page = await openBrowser('about:blank');
+  await page.setContent(email.html);
+  await shoot(page, 'client/email-change-order');
+
+  await shootLink(await openBrowser('about:blank', DESK), linkIn(email), 'tables-desk');
+  await page.goto(linkIn(email));
+  await page.getByRole('listitem').first().scrollIntoViewIfNeeded();
+  await shoot(page, 'client/tables');
+  await tap(page, 'Decline instead');
+  await page.getByRole('dialog').getByLabel('Your name').fill('Ana Petrova');
+  await page.getByLabel('Reason').fill('This is in the base contract.');
+  await shoot(page, 'client/decline');
+  await tap(page, 'Decline');
+  await page.getByRole('heading', { name: 'You declined' }).waitFor();
+  await shoot(page, 'client/declined');
 });
 
 test('following up', async ({ server, openBrowser, openOffice }) => {

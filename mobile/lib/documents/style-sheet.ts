@@ -24,7 +24,7 @@ export const STYLE_SHEET = `
   .answer { display: flex; padding: 6pt 0; border-bottom: 1px solid ${colors.divider} }
   .answer span { flex: none; width: 33.3%; padding-right: 14pt; color: ${colors.secondary} }
 
-  table { width: 100%; border-collapse: collapse; table-layout: fixed }
+  table { width: 100%; margin-bottom: 8pt; border-collapse: collapse; table-layout: fixed }
   tr { break-inside: avoid }
   th, td { padding: 5pt 6pt; text-align: left; vertical-align: top }
   th { background: ${colors.card}; color: ${colors.secondary}; font-size: 8.5pt }

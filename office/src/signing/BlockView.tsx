@@ -107,9 +107,10 @@ export function BlockView({ block }: { block: Block }) {
       return <h2 className="mt-2 font-dm text-lg font-semibold text-accent">{block.text}</h2>;
     case 'answer':
       return (
-        <Labelled label={block.label}>
-          <p className="whitespace-pre-line">{block.text}</p>
-        </Labelled>
+        <div className="grid grid-cols-1 items-baseline gap-x-4 border-b border-divider pb-3 sm:grid-cols-3">
+          <p className="text-sm text-secondary">{block.label}</p>
+          <p className="whitespace-pre-line sm:col-span-2">{block.text}</p>
+        </div>
       );
     case 'table':
       return (

@@ -16,7 +16,7 @@ interface Props {
 export function DeclineForm({ companyName, name, onName, onDeclined }: Props) {
   const [asking, setAsking] = useState(false);
   const [reason, setReason] = useState('');
-  const { submit, problems, ...action } = useAnswer(decline, onDeclined);
+  const { submit, problems, clearProblem, ...action } = useAnswer(decline, onDeclined);
 
   return (
     <>
@@ -40,6 +40,7 @@ export function DeclineForm({ companyName, name, onName, onDeclined }: Props) {
             autoComplete="name"
             value={name}
             onChange={(event) => onName(event.target.value)}
+            onInput={() => clearProblem('name')}
             error={problems.name}
           />
           <TextArea
@@ -47,6 +48,7 @@ export function DeclineForm({ companyName, name, onName, onDeclined }: Props) {
             required
             value={reason}
             onChange={(event) => setReason(event.target.value)}
+            onInput={() => clearProblem('reason')}
             error={problems.reason}
           />
         </Dialog>

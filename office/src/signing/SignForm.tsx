@@ -1,9 +1,9 @@
-import { clsx } from 'clsx';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Checkbox, Input } from '@/components/Fields';
 import { Notice } from '@/components/Notice';
+import { InkBox } from './InkBox';
 import { sign } from './link';
 import { useAnswer } from './useAnswer';
 import { useInk } from './useInk';
@@ -18,7 +18,7 @@ interface Props {
 export function SignForm({ consent, name, onName, onSigned }: Props) {
   const [typed, setTyped] = useState(false);
   const { canvasRef, read, clear } = useInk(typed ? name.trim() : null);
-  const { submit, problems, error, isPending } = useAnswer(sign, onSigned);
+  const { submit, problems, clearProblem, error, isPending } = useAnswer(sign, onSigned);
 
   return (
     <Card title="Your signature">
@@ -36,26 +36,17 @@ export function SignForm({ consent, name, onName, onSigned }: Props) {
           autoComplete="name"
           value={name}
           onChange={(event) => onName(event.target.value)}
+          onInput={() => clearProblem('name')}
           error={problems.name}
         />
         <p className="text-sm text-secondary">{consent}</p>
 
-        <div
-          className={clsx(
-            'relative overflow-hidden rounded-card border bg-white',
-            problems.ink ? 'border-danger' : 'border-outline',
-          )}
-        >
-          <canvas ref={canvasRef} role="img" aria-label="Signature pad" className="h-44 w-full" />
-          <p className="pointer-events-none absolute inset-x-5 bottom-2 select-none border-t border-toast-detail pt-1 text-xs text-toast-detail">
-            {typed ? 'Your typed name' : 'Sign here with a finger or a mouse'}
-          </p>
-        </div>
-        {problems.ink && (
-          <p role="alert" className="text-danger">
-            {problems.ink}
-          </p>
-        )}
+        <InkBox
+          ref={canvasRef}
+          hint={typed ? 'Your typed name' : 'Sign here with a finger or a mouse'}
+          error={typed ? undefined : problems.ink}
+          onDraw={() => clearProblem('ink')}
+        />
 
         <div className="flex items-center justify-between gap-3 text-sm">
           <Checkbox

@@ -34,5 +34,9 @@ export function useAnswer<Answer extends Texts>(
     send(answer).then(onSent, showFailure);
   }
 
-  return { submit, problems, error, isPending };
+  function clearProblem(part: keyof Answer) {
+    setProblems((shown) => ({ ...shown, [part]: undefined }));
+  }
+
+  return { submit, problems, clearProblem, error, isPending };
 }

@@ -1,9 +1,11 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { draftChangeOrder } from '../../../dev/fixtures/change-orders.ts';
 import { staffedCompany, uniqueEmail } from '../../../dev/fixtures/company.ts';
 import { pagesOfPdf } from '../../../dev/fixtures/documents.ts';
 import { uploadPhoto } from '../../../dev/fixtures/pictures.ts';
 import { linkClient, linkIn, reportToSignChange } from '../../../dev/fixtures/signing.ts';
+import { ticketingCompany } from '../../../dev/fixtures/tickets.ts';
 import { testServer } from '../../testing/server.ts';
 import { signingLinks } from './tables.ts';
 
@@ -205,6 +207,30 @@ describe('signing', () => {
     const seen = await status(await company.addUser('Lee Park', 'office'));
 
     expect(seen).toEqual({ signatures: [], request: null, canSendLink: false, clientEmail: '' });
+  });
+});
+
+describe('declining a change order request', () => {
+  async function linkToChangeOrder() {
+    const { manager, project, submit } = await ticketingCompany(server);
+    await (await draftChangeOrder(manager, [await submit()])).send();
+    return linkClient(server, linkIn(await latestEmailTo(project.clientEmail)));
+  }
+
+  it('needs a reason', async () => {
+    const link = await linkToChangeOrder();
+
+    expect(await (await link.decline('Ana Petrova', ' ')).json()).toEqual({
+      message: 'Give a reason',
+    });
+  });
+
+  it('uses up the link', async () => {
+    const link = await linkToChangeOrder();
+
+    await link.decline('Ana Petrova', 'This is in the base contract.');
+
+    expect((await link.open()).state).toBe('declined');
   });
 });
 

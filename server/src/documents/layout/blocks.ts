@@ -9,7 +9,7 @@ import { table } from './table.ts';
 
 const PHOTOS_IN_A_ROW = 2;
 const SIGNATURES_IN_A_ROW = 3;
-const ROOM_UNDER_A_HEADING = 110;
+const ROOM_UNDER_A_HEADING = 45;
 
 function answer(block: BlockOf<'answer'>) {
   if (isLong(block.text)) return passage(block);

@@ -60,6 +60,7 @@ export const styles = StyleSheet.create({
   passageLabel: { marginTop: 6, color: colors.secondary },
   passage: { paddingTop: 2, paddingBottom: 6, borderBottom: RULE },
 
+  table: { marginBottom: 8 },
   tableHead: {
     flexDirection: 'row',
     borderRadius: 6,
@@ -71,7 +72,7 @@ export const styles = StyleSheet.create({
   tableRow: { flexDirection: 'row', borderBottom: RULE, fontSize: 9 },
   cell: { paddingVertical: 5, paddingHorizontal: 6 },
 
-  totals: { width: '56%', marginLeft: '44%', marginTop: 8, marginBottom: 4 },
+  totals: { width: '56%', marginLeft: '44%', marginBottom: 8 },
   subtotal: { flexDirection: 'row', gap: 12, paddingVertical: 3, paddingHorizontal: 6 },
   total: {
     ...titleFont,

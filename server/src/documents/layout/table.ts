@@ -42,5 +42,8 @@ export function table({ label, columns, rows }: BlockOf<'table'>): ReactElement[
   );
   const body = rows.flatMap((row) => rowWithItsPassages(columns, row));
 
-  return [title(styles.label, label, ROOM_FOR_HEAD_AND_A_ROW), view({}, head, ...body)];
+  return [
+    title(styles.label, label, ROOM_FOR_HEAD_AND_A_ROW),
+    view({ style: styles.table }, head, ...body),
+  ];
 }
