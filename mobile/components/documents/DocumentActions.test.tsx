@@ -13,7 +13,9 @@ async function openReportWithPhotoOffline() {
   await type('Work completed', 'Pulled feeders');
   await tap('Add photo', 'Camera');
   await screen.findByLabelText('Photo 1');
-  await tap('Submit', /Pulled feeders/);
+  await tap('Submit');
+  await screen.findByText('Submitted');
+  await tap(/Pulled feeders/);
   return phone;
 }
 

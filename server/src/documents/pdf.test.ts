@@ -66,6 +66,12 @@ it('repeats the head of a table on each page', async () => {
   expect(pages).toEqual(Array(3).fill(expect.stringContaining('Employee Hours')));
 });
 
+it('fills the first page with short sections', async () => {
+  const sections = numberedWords(12).flatMap((text) => [{ type: 'heading', text }, answer('Yes')]);
+
+  expect((await pagesOf(...sections))[0]).toContain('w6');
+});
+
 it('numbers the pages', async () => {
   expect(await pagesOf(answer('Cover'), { type: 'pageBreak' }, answer('Ticket'))).toEqual([
     expect.stringContaining('Page 1 of 2'),

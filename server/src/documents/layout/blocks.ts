@@ -9,7 +9,9 @@ import { table } from './table.ts';
 
 const PHOTOS_IN_A_ROW = 2;
 const SIGNATURES_IN_A_ROW = 3;
-const ROOM_UNDER_A_HEADING = 45;
+
+/** One short answer's worth. Any more would tie each heading to the next, and move them all. */
+const ROOM_UNDER_A_HEADING = 24;
 
 function answer(block: BlockOf<'answer'>) {
   if (isLong(block.text)) return passage(block);
