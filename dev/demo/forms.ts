@@ -98,10 +98,9 @@ export async function seedForms({ foreman, superintendent, clinic, employees, tr
     const variants = daysAgo <= DAYS_WITH_PHOTOS ? [index, index + 4] : [];
     const photos = await Promise.all(variants.map((variant) => uploadPhoto(foreman, variant)));
 
+    if (daysAgo === 4) await submit(foreman, daysAgo, toolboxTalk, LADDER_TALK);
+    if (daysAgo === 3) await submit(superintendent, daysAgo, safetyReport, SAFETY_WALK);
+    if (daysAgo === 1) await submit(foreman, daysAgo, preTaskPlan, FEEDER_PULL);
     await submit(foreman, daysAgo, dailyReport, { ...notes, photos, crew: newRows(...crewHours) });
   }
-
-  await submit(foreman, 4, toolboxTalk, LADDER_TALK);
-  await submit(superintendent, 3, safetyReport, SAFETY_WALK);
-  await submit(foreman, 1, preTaskPlan, FEEDER_PULL);
 }

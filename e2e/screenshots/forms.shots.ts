@@ -1,12 +1,12 @@
 import { seedDemo } from '../../dev/demo/seed.ts';
 import { drawSignature, shown, takePhoto, tap } from '../support/phone.ts';
 import { shoot } from '../support/shoot.ts';
-import { test } from '../support/test.ts';
+import { expect, test } from '../support/test.ts';
 
 function scrollTo(page, text) {
   return shown(page, text)
     .first()
-    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    .evaluate((element) => element.scrollIntoView({ block: 'start', container: 'nearest' }));
 }
 
 test('forms', async ({ server, openPhone, openOffice }) => {
@@ -38,7 +38,7 @@ test('forms', async ({ server, openPhone, openOffice }) => {
     await scrollTo(phone, 'End of day');
     await shoot(phone, 'phone/form-editor-end');
     await tap(phone, 'Submit');
-    await shown(phone, 'Employee is required').click();
+    await expect(shown(phone, 'Employee is required')).toBeInViewport();
     await shoot(phone, 'phone/form-editor-blocked');
   });
 

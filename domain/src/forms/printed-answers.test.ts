@@ -20,7 +20,7 @@ it.each([
   ['multipleChoice', ['Gloves', 'Boots'], 'Gloves, Boots'],
   ['employee', ALEX, 'Alex Kim'],
   ['number', '0', '0'],
-  ['signature', '', 'Not answered'],
+  ['choice', '', 'Not answered'],
 ])('prints a %s of %j as %s', (kind, answer, text) => {
   expect(blocksFor(kind, answer)).toEqual([{ type: 'answer', label: 'Label', text }]);
 });
@@ -32,6 +32,15 @@ it('prints a draft’s unfinished amount as it was typed', () => {
 it('prints a heading as a heading', () => {
   expect(blocksFor('heading', '')).toEqual([{ type: 'heading', text: 'Label' }]);
 });
+
+it.each(['rows', 'photo', 'signature', 'crewSignOn'])(
+  'leaves out a section that holds only an empty %s field',
+  (kind) => {
+    const fields = [field('heading', 'heading', 'On site'), field(kind, 'answer', 'Label')];
+
+    expect(answerBlocks(fields, {}, COMPANY)).toEqual([]);
+  },
+);
 
 it('prints repeating rows as a table', () => {
   const columns = [column('employee', 'who', 'Employee'), column('number', 'hours', 'Hours')];

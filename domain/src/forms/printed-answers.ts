@@ -1,5 +1,6 @@
 import type { Company } from '../company/company.ts';
 import { photoBlocks, signatureBlocks, type Block } from '../documents/document.ts';
+import { sectionsOf } from '../templates/sections.ts';
 import type { Column, Field } from '../templates/template.ts';
 import { formatDate } from '../values/dates.ts';
 import { readDecimal } from '../values/decimal.ts';
@@ -76,10 +77,6 @@ export function printedRows(
 
 function blocksOf(field: Field, answer: Answer | undefined, company: Locale): Block[] {
   const { kind, label } = field;
-  const inWords: Block = { type: 'answer', label, text: printedAnswer(field, answer, company) };
-
-  if (kind === 'heading') return [{ type: 'heading', text: label }];
-  if (isBlank(answer)) return [inWords];
 
   switch (kind) {
     case 'photo':
@@ -88,13 +85,21 @@ function blocksOf(field: Field, answer: Answer | undefined, company: Locale): Bl
     case 'crewSignOn':
       return signatureBlocks(label, signaturesIn(answer), company.timeZone);
     case 'rows':
-      return [{ type: 'table', ...printedRows(field, answer, company) }];
+      return isBlank(answer) ? [] : [{ type: 'table', ...printedRows(field, answer, company) }];
     default:
-      return [inWords];
+      return [{ type: 'answer', label, text: printedAnswer(field, answer, company) }];
   }
 }
 
-/** A form's answers, as its PDF, its preview and the client's signing page show them. */
+/**
+ * A form's answers, as its PDF, its preview and the client's signing page show them. Empty tables,
+ * photo fields and signature fields are left out, and so is a heading that had only those.
+ */
 export function answerBlocks(fields: Field[], answers: Answers, company: Locale): Block[] {
-  return fields.flatMap((field) => blocksOf(field, answers[field.key], company));
+  return sectionsOf(fields).flatMap(({ title, fields: asked }): Block[] => {
+    const blocks = asked.flatMap((field) => blocksOf(field, answers[field.key], company));
+    const emptied = asked.length > 0 && blocks.length === 0;
+
+    return title === null || emptied ? blocks : [{ type: 'heading', text: title }, ...blocks];
+  });
 }

@@ -167,7 +167,7 @@ export const safetyReport: Template = {
     field('heading', 'followUpHeading', 'Follow-up'),
     field('rows', 'findings', 'Findings', {
       columns: [
-        column('text', 'finding', 'Finding', { required }),
+        column('shortText', 'finding', 'Finding', { required }),
         column('text', 'action', 'Action', { required }),
         column('shortText', 'owner', 'Owner', { required }),
         column('date', 'due', 'Due date', { required }),

@@ -82,7 +82,7 @@ export default function FormsPage() {
                 </Td>
                 <Td>{projectName(form.projectId)}</Td>
                 <Td>{form.authorName}</Td>
-                <Td>{formats.instant(form.submittedAt)}</Td>
+                <Td className="whitespace-nowrap">{formats.instant(form.submittedAt)}</Td>
                 <Td>
                   <StatusPills status={formBadges[form.status]} flags={form.flags} />
                 </Td>
