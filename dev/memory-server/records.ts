@@ -42,7 +42,7 @@ export function createRecords(viewer: Viewer, hasFile: (key: string) => boolean)
     const form = {
       ...content,
       ...NEVER_SUBMITTED,
-      ...fillIn(template, content.values, intent, content.approverIds),
+      ...fillIn(template, content.values, intent, content.approverIds.length),
       id,
       projectId,
       createdBy: viewer.user.id,

@@ -47,10 +47,11 @@ function reasonBlocks({ voidReason, rejectReason }: Form): Block[] {
 function rfiAnswerBlocks({ rfiAnswer }: Form, timeZone: string): Block[] {
   if (!rfiAnswer) return [];
 
-  const label = `${rfiAnswer.answeredBy}, ${formatInstant(rfiAnswer.answeredAt, timeZone)}`;
   return [
-    { type: 'heading', text: 'Answer' },
-    { type: 'answer', label, text: rfiAnswer.text },
+    { type: 'heading', text: 'Answer to this RFI' },
+    { type: 'answer', label: 'Answer', text: rfiAnswer.text },
+    { type: 'answer', label: 'Answered by', text: rfiAnswer.answeredBy },
+    { type: 'answer', label: 'Recorded', text: formatInstant(rfiAnswer.answeredAt, timeZone) },
   ];
 }
 
@@ -66,9 +67,17 @@ function approvalBlocks(round: Approval[], timeZone: string): Block[] {
   return [{ type: 'table', label: 'Approvals', columns, rows }];
 }
 
+function signOffBlocks({ form, company, approvals, clientSignatures }: PrintedForm): Block[] {
+  const blocks = [
+    ...approvalBlocks(latestRound(form, approvals), company.timeZone),
+    ...signatureBlocks('Client signature', clientSignatures, company.timeZone),
+  ];
+  return blocks.length > 0 ? [{ type: 'heading', text: 'Sign-off' }, ...blocks] : [];
+}
+
 /** What a form's PDF, its preview on the phone and the client's signing page all say. */
 export function formDocument(printed: PrintedForm): PrintedDocument {
-  const { form, template, company, approvals, clientSignatures } = printed;
+  const { form, template, company } = printed;
 
   return {
     company: letterheadOf(company),
@@ -79,8 +88,7 @@ export function formDocument(printed: PrintedForm): PrintedDocument {
       ...reasonBlocks(form),
       ...answerBlocks(template.fields, form.values, company),
       ...rfiAnswerBlocks(form, company.timeZone),
-      ...approvalBlocks(latestRound(form, approvals), company.timeZone),
-      ...signatureBlocks('Client signature', clientSignatures, company.timeZone),
+      ...signOffBlocks(printed),
     ],
   };
 }

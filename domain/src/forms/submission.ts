@@ -13,7 +13,7 @@ export function fillIn(
   template: Template,
   answers: Answers,
   intent: Intent,
-  approvers: unknown[] = [],
+  approverCount = 0,
 ): FilledIn {
   const submitting = intent === 'submit';
   const values = submitting ? completeAnswersSchema(template.fields).parse(answers) : answers;
@@ -23,7 +23,7 @@ export function fillIn(
     category: template.category,
     values,
     summary: summaryOf(template.fields, values),
-    status: submitting ? formStatusAfter(approvers.map(() => 'pending')) : 'draft',
+    status: submitting ? formStatusAfter(Array(approverCount).fill('pending')) : 'draft',
   };
 }
 

@@ -92,7 +92,7 @@ export function submitForm(
 
   const submitted = {
     ...routed,
-    ...fillIn(templateOf(account, form), values, 'submit', approvers),
+    ...fillIn(templateOf(account, form), values, 'submit', approvers.length),
     submittedAt: account.device.now().toISOString(),
     rejectReason: null,
     rework: null,

@@ -69,7 +69,7 @@ function readForm(push: Push, sent: SentForm, templates: Template[], roster: Ros
   if (!template) throw refusal(422, 'This form’s template doesn’t exist.');
 
   const approvers = approversFor(push, sent, roster);
-  const filledIn = fillIn(template, content.values, change.intent, approvers);
+  const filledIn = fillIn(template, content.values, change.intent, approvers.length);
   const edit = editOf(change, sender);
 
   const row = {
