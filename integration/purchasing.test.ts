@@ -49,6 +49,22 @@ it('numbers a request once it has synced', async () => {
   });
 });
 
+it('takes no correction of a request that has reached the office', async () => {
+  const { phone, project } = await orderOnPhone();
+  const editor = { kind: 'materialRequest', projectId: project.id };
+  const request = submitRequest(phone.account, editor, requestContent());
+  await phone.sync();
+
+  const correct = () =>
+    submitRequest(
+      phone.account,
+      { ...editor, requestId: request.id },
+      requestContent({ note: 'More' }),
+    );
+
+  expect(correct).toThrow(/sent meanwhile/);
+});
+
 it('lists an order under the status that its unsent receipts give it', async () => {
   const { phone, order, project } = await orderOnPhone();
   const countOf = (status) =>

@@ -49,7 +49,7 @@ test('receiving', async ({ demo, openPhone }) => {
   await tap(phone, /^PO-0004/, 'View PO');
   await shoot(phone, 'phone/order');
   await tap(phone, /Dana Reyes/);
-  await phone.getByAltText('Photo 1').waitFor();
+  await phone.getByText('Delivery ticket').last().waitFor();
   await shoot(phone, 'phone/receipt');
   await tap(phone, 'Back', 'Back', 'Back', /^PO-0005/, 'Receive all that is left');
   await fillIn(phone, 'Received now on line 2', '2000');

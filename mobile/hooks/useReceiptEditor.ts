@@ -75,8 +75,9 @@ export function useReceiptEditor(order: OrderProgress, receiptId: string | undef
   }
 
   /** Makes a change to what a signature covers, which costs the signature if there is one. */
-  async function amend(change: () => void) {
-    if (form.getValues('signature') === null || (await unsign())) change();
+  function amend(change: () => void): void {
+    if (form.getValues('signature') === null) change();
+    else void unsign().then((confirmed) => confirmed && change());
   }
 
   async function receiveAllLeft() {
@@ -86,7 +87,7 @@ export function useReceiptEditor(order: OrderProgress, receiptId: string | undef
       .some((typed, index) => typed !== '' && typed !== left[index]);
     if (differs && !(await confirmReplacing())) return;
 
-    await amend(() => form.setValue('quantities', left, { shouldValidate: true }));
+    amend(() => form.setValue('quantities', left, { shouldValidate: true }));
   }
 
   /** An action that runs only on a receipt that the server would take. */

@@ -22,6 +22,7 @@ export function UnfinishedWork({ projectId }: { projectId?: string }) {
     <View key={id} className="flex-row items-center rounded-card bg-violet-tint pr-1">
       <Pressable
         role="button"
+        aria-label={`Draft: ${title}`}
         onPress={() => open(editor)}
         className="min-h-touch flex-1 flex-row items-center gap-2 py-2 pl-4 active:opacity-60"
       >

@@ -15,6 +15,7 @@ import { readViewer } from '@/lib/sync/state';
 import { outbox } from '@/lib/sync/tables';
 import { syncStateColumn } from '@/lib/sync/unsent';
 import { upsert } from '@/lib/sync/upsert';
+import { checkCorrectable } from './corrections';
 import { receipts, type Editor } from './tables';
 import { clearUnfinished } from './unfinished';
 
@@ -43,6 +44,7 @@ export function submitReceipt(
   const { db, device } = account;
   const { kind, projectId, receiptId: recordId = device.newId() } = editor;
   const content = receiptContentSchema.parse(typed);
+  checkCorrectable(db, findReceipt(db, recordId));
 
   const receipt: Receipt = {
     ...content,

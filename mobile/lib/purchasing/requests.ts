@@ -14,6 +14,7 @@ import { readViewer } from '@/lib/sync/state';
 import { outbox } from '@/lib/sync/tables';
 import { syncStateColumn } from '@/lib/sync/unsent';
 import { upsert } from '@/lib/sync/upsert';
+import { checkCorrectable } from './corrections';
 import { materialRequests, type Editor } from './tables';
 import { clearUnfinished } from './unfinished';
 
@@ -51,6 +52,7 @@ export function submitRequest(
   const { db, device } = account;
   const { kind, projectId, requestId: recordId = device.newId() } = editor;
   const content = requestContentSchema.parse(typed);
+  checkCorrectable(db, findRequest(db, recordId));
 
   const request: MaterialRequest = {
     ...content,

@@ -1,4 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { accessProblem } from '@triplicate/domain/auth/access';
 import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import { receiptTitle } from '@triplicate/domain/purchasing/receipt';
 import { formatInstant } from '@triplicate/domain/values/dates';
@@ -23,18 +24,20 @@ import { useUnsent } from '@/hooks/useSync';
 export function ReceiptScreen({ route }: StaticScreenProps<{ receiptId: string }>) {
   const { receiptId } = route.params;
   const navigation = useNavigation();
-  const { timeZone } = useViewer().company;
+  const viewer = useViewer();
   const unsent = useUnsent(receiptId);
   const receipt = useReceipt(receiptId);
   if (!receipt) return <Gone what="receipt" />;
 
+  // Editing needs the order, which leaves the phone along with the project or the module.
+  const canEdit = unsent?.refused && accessProblem(viewer, 'receipt', receipt.projectId) === null;
   const edit = () => navigation.navigate('Receive', { orderId: receipt.orderId, receiptId });
 
   return (
     <ScrollScreen
       title={receiptTitle(receipt)}
       subtitle={receipt.receiverName}
-      footer={unsent?.refused && <Button grow label="Edit" onPress={edit} />}
+      footer={canEdit && <Button grow label="Edit" onPress={edit} />}
     >
       <View className="flex-row flex-wrap gap-2">
         <ReceiptPills receipt={receipt} />
@@ -56,7 +59,7 @@ export function ReceiptScreen({ route }: StaticScreenProps<{ receiptId: string }
         ))}
       </Rows>
       <Rows>
-        <Fact label="Received">{formatInstant(receipt.receivedAt, timeZone)}</Fact>
+        <Fact label="Received">{formatInstant(receipt.receivedAt, viewer.company.timeZone)}</Fact>
         {receipt.note !== '' && <Fact label="Damaged or wrong goods">{receipt.note}</Fact>}
         {receipt.photos.length > 0 && (
           <Fact label="Delivery ticket">

@@ -43,7 +43,7 @@ function LineRow({ form, index, onRemove }: { form: OrderForm; index: number; on
       <Td>
         <Input className="w-28" inputMode="decimal" {...input('Quantity', 'qty')} />
       </Td>
-      <Td>{listed ? line.unit : <Input className="w-16" {...input('Unit', 'unit')} />}</Td>
+      <Td>{listed ? line.unit : <Input className="w-24" {...input('Unit', 'unit')} />}</Td>
       <Td>
         <Input className="w-28" inputMode="decimal" {...input('Price', 'unitPrice')} />
       </Td>

@@ -1,6 +1,6 @@
-import { extractText } from 'unpdf';
 import { describe, expect, it } from 'vitest';
 import { buyingCompany } from '../../../../dev/fixtures/buying-company.ts';
+import { pagesOfPdf } from '../../../../dev/fixtures/documents.ts';
 import { addSupplier, issueOrder, orderLine } from '../../../../dev/fixtures/purchasing.ts';
 import { testServer } from '../../../testing/server.ts';
 
@@ -108,9 +108,7 @@ describe('the supplier', () => {
     await issue({ taxRate: '10.3', freight: '45' });
 
     const [{ attachments }] = await mailTo(supplier);
-    const { text } = await extractText(new Uint8Array(attachments[0].content), {
-      mergePages: true,
-    });
+    const [text] = await pagesOfPdf(attachments[0].content);
 
     expect(text).toMatch(/Wedge anchor.*\$325\.00.*\$33\.48.*\$45\.00.*\$403\.48/s);
   });
