@@ -14,7 +14,6 @@ import type { Demo } from './company.ts';
 import { workingDaysAgo } from './days.ts';
 
 const WORKING_DAYS = 12;
-const CLINIC_CREW = 8;
 const MONDAY = 1;
 const CODES = { conduit: '26-0533', wire: '26-0519', lighting: '26-5100' };
 
@@ -58,7 +57,7 @@ async function submitDay(
 export async function seedTimecards(demo: Demo) {
   const { foreman, superintendent, manager, clinic, school, employees } = demo;
   const schoolCrew = employees.slice(6, 10);
-  const clinicCrew = employees.filter((one) => !schoolCrew.includes(one)).slice(0, CLINIC_CREW);
+  const clinicCrew = employees.filter((one) => !schoolCrew.includes(one));
   const settled: Timecard[] = [];
 
   for (let daysAgo = WORKING_DAYS; daysAgo > 0; daysAgo--) {

@@ -9,6 +9,7 @@ import {
   findTimecard,
   lastCrew,
   listTimecards,
+  workersElsewhere,
 } from '@/lib/timecards/queries';
 import { useLocal, useLocalList } from './useLocal';
 
@@ -27,6 +28,12 @@ export function useOwnTimecardCount(projectId: string, status: TimecardStatus) {
 
   return useLocal(['timecard'], ['ownTimecards', projectId, status], (db) =>
     countOwn(db, { projectId, createdBy }, status),
+  );
+}
+
+export function useWorkersElsewhere(cardId: string, date: CalendarDate) {
+  return useLocal(['timecard'], ['workersElsewhere', cardId, date], (db) =>
+    workersElsewhere(db, cardId, date),
   );
 }
 

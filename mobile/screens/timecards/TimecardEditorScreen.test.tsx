@@ -214,16 +214,20 @@ describe('with 17 hours on another project that day', () => {
     await tap('Submit');
   });
 
+  it('says who is on the other card', () => {
+    expect(screen.getByRole('alert', { name: /Also on another/ })).toHaveTextContent(/José Peña/);
+  });
+
   it('blocks 8 more', async () => {
     expect(await screen.findByRole('alert', { name: /25 hours.*17 on other/ })).toBeVisible();
   });
 
   it('clears the error at 7', async () => {
-    await screen.findByRole('alert');
+    await screen.findByRole('alert', { name: /The most is 24/ });
 
     await type('Regular hours', '7');
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert', { name: /The most is 24/ })).toBeNull();
   });
 });
 

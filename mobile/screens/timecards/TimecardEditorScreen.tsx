@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SyncProblem } from '@/components/sync/SyncProblem';
+import { AlreadyEnteredNotice } from '@/components/timecards/AlreadyEnteredNotice';
 import { CrewEditor } from '@/components/timecards/CrewEditor';
 import { DecisionNotice } from '@/components/timecards/DecisionNotice';
 import { SigningSheet } from '@/components/timecards/SigningSheet';
@@ -65,6 +66,7 @@ function Editor({ card }: { card: LocalTimecard }) {
           value={editor.date}
           onChange={(date) => editor.change({ date })}
         />
+        <AlreadyEnteredNotice cardId={card.id} date={editor.date} crew={editor.crew} />
         <CrewEditor projectId={projectId} editor={editor} earlierCodes={earlierCodes} />
       </View>
 

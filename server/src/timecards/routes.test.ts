@@ -1,5 +1,5 @@
-import { extractText } from 'unpdf';
 import { describe, expect, it } from 'vitest';
+import { pagesOfPdf } from '../../../dev/fixtures/documents.ts';
 import {
   absent,
   approveTimecards,
@@ -169,7 +169,7 @@ it('prints hours, absences and signatures in the PDF', async () => {
   const { manager, card } = await submittedCard();
 
   const response = await manager.request('GET', `/api/timecards/${card.id}/pdf`);
-  const { text } = await extractText(await response.bytes(), { mergePages: true });
+  const [text] = await pagesOfPdf(await response.bytes());
 
   expect(text).toMatch(/José Peña\s+Electrician\s+26-100\s+8\s+1.5/);
   expect(text).toContain('Marcus Bell: Sick');

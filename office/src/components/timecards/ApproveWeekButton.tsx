@@ -1,5 +1,5 @@
-import { formatPeriod } from '@triplicate/domain/timecards/days';
-import { describeHours } from '@triplicate/domain/timecards/hours';
+import { formatDay } from '@triplicate/domain/timecards/days';
+import { describeTotal } from '@triplicate/domain/timecards/hours';
 import { countOf } from '@triplicate/domain/values/text';
 import type { WeekGrid } from '@triplicate/server/timecards/week';
 import { useState } from 'react';
@@ -40,14 +40,14 @@ function ApproveWeekDialog({ grid, onClose }: { grid: WeekGrid; onClose(): void 
     <Dialog
       icon={IoCheckmarkDoneOutline}
       title={`Approve ${count}?`}
-      message={`${describeHours(hours)} hours of ${formatPeriod(grid.period)} will be ready for payroll.`}
+      message={`This makes ${describeTotal(hours)} in the week of ${formatDay(grid.period.from)} ready for payroll.`}
       confirmLabel="Approve"
       action={approve}
       onConfirm={() => approve.mutate(cards, { onSuccess })}
       onClose={onClose}
     >
       {warnings.length > 0 && (
-        <Notice tone="orange" title="This week has marks">
+        <Notice tone="orange" title="Check these first">
           {warnings.join('\n')}
         </Notice>
       )}

@@ -7,8 +7,9 @@ import { Table, Td, Th } from '@/components/Table';
 function LineCells({ line }: { line: Line }) {
   return (
     <>
-      <Td>{line.tradeName}</Td>
-      <Td>{line.costCode}</Td>
+      <Td>
+        {line.costCode} <p className="text-xs text-secondary">{line.tradeName}</p>
+      </Td>
       <Td numeric>{formatHours(line.regHours)}</Td>
       <Td numeric>{formatHours(line.otHours)}</Td>
     </>
@@ -22,14 +23,14 @@ function WorkerRows({ worker }: { worker: Worker }) {
     <>
       <tr>
         <th scope="row" rowSpan={others.length + 1} className="px-4 py-2.5 font-medium">
-          <span className="flex flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <span className="flex items-center justify-between gap-3">
             {worker.employeeName} <Pill {...workerBadge(worker)} />
           </span>
         </th>
         {first ? (
           <LineCells line={first} />
         ) : (
-          <Td colSpan={4} className="text-secondary">
+          <Td colSpan={3} className="text-secondary">
             {worker.absence}
           </Td>
         )}
@@ -50,8 +51,7 @@ export function CrewTable({ crew }: { crew: Worker[] }) {
       head={
         <>
           <Th>Employee</Th>
-          <Th>Trade</Th>
-          <Th>Cost code</Th>
+          <Th>Cost code and trade</Th>
           <Th numeric>Regular</Th>
           <Th numeric>Overtime</Th>
         </>
