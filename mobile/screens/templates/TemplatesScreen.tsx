@@ -17,7 +17,7 @@ export function TemplatesScreen() {
       footer={<Button grow icon="add" label="Start blank" onPress={() => build()} />}
     >
       <TemplateGroups
-        ownTitle="Edit your company’s"
+        ownTitle="Your company’s templates"
         libraryTitle="Start from the library"
         onPick={build}
       />

@@ -43,7 +43,7 @@ export function Builder({ source, newest }: Props) {
   return (
     <div className="grid grid-cols-1 items-start gap-5 xl:grid-cols-[minmax(0,1fr)_20rem]">
       <div>
-        <div ref={inputs} className="flex flex-col gap-5">
+        <div ref={inputs} className="flex flex-col gap-5 [&_*]:scroll-mb-24">
           <NameInputs design={design} showProblems={showProblems} onChange={change} />
           <Card title="Fields">
             <PartList

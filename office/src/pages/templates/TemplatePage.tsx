@@ -1,4 +1,5 @@
 import type { Template } from '@triplicate/domain/templates/template';
+import { useState } from 'react';
 import { useNavigate, useParams } from 'react-router';
 import { Select } from '@/components/Fields';
 import { Loaded } from '@/components/Loaded';
@@ -11,7 +12,9 @@ import { useTemplateVersions } from '@/hooks/useTemplates';
 function TemplateDetail({ newest, versions }: { newest: Template; versions: Template[] }) {
   const params = useParams();
   const navigate = useNavigate();
-  const shown = versions.find(({ version }) => String(version) === params.version) ?? newest;
+  // A colleague's save changes which is newest, but not which is in the builder.
+  const [opened] = useState(newest);
+  const shown = versions.find(({ version }) => String(version) === params.version) ?? opened;
 
   return (
     <Page
