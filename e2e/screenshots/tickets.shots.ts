@@ -91,6 +91,6 @@ test('tickets in the office', async ({ server, openOffice, openBrowser }) => {
   await shoot(office, 'office/change-order');
 
   const client = await openBrowser(await openLinkOf(server, office.url().split('/').at(-1)));
-  await client.getByText('Cost breakdown').waitFor();
+  await client.getByRole('heading', { name: 'Cost breakdown' }).waitFor();
   await shoot(client, 'client/change-order');
 });

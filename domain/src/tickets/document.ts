@@ -87,7 +87,7 @@ export function ticketBlocks(
     ...labourBlocks(work),
     ...materialBlocks(work),
     ...signatureBlocks('Hours and quantities confirmed by', signatures, timeZone),
-    ...photoBlocks('Photos', ticket.photos),
+    ...photoBlocks(`Photos of ticket ${ticket.reference}`, ticket.photos),
   ];
 }
 
