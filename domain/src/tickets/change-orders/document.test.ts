@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { costTypes } from '../costs.ts';
 import { NO_WORK } from '../ticket.ts';
