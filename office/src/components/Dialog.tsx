@@ -46,7 +46,7 @@ export function Dialog({
       aria-labelledby={titleId}
       onCancel={onClose}
       className={clsx(
-        'w-full rounded-sheet bg-sheet p-6 text-left text-ink backdrop:bg-black/50',
+        '!m-auto w-full rounded-sheet bg-sheet p-6 text-left text-ink backdrop:bg-black/50',
         wide ? 'max-w-2xl' : 'max-w-md',
       )}
     >
