@@ -1,5 +1,5 @@
 import type { ListKind } from '../kinds.ts';
-import type { Layout } from './cells.ts';
+import type { Mapping } from './fields.ts';
 import { isFilled, textOf, type Cell } from './sheet.ts';
 
 const TOTAL = /^(sub[- ]?|grand )?totals?:?$/i;
@@ -14,20 +14,28 @@ export function isTotalOrHeader(cells: Cell[], header: Cell[]): boolean {
   return cells.length === header.length && cells.every((cell, index) => cell === header[index]);
 }
 
-/**
- * Gives a function that tells a category heading: a row with one cell of words, among fuller rows.
- * In the name column that could also be an entry, which is likelier for a trade, or for an
- * employee where nobody has a number.
- */
-export function headingTestOf(kind: ListKind, mapping: Layout['mapping'], body: Cell[][]) {
-  const hasFullerRows = body.some((cells) => cells.filter(isFilled).length > 1);
-  const nameAloneIsEntry = kind !== 'materials' && mapping.number === undefined;
+/** A name alone could be either. A trade often has no rates, and an employee no number or no trade. */
+function nameAloneIsHeading(kind: ListKind, { number, trade }: Mapping): boolean {
+  return kind === 'materials' || (number !== undefined && trade !== undefined);
+}
+
+/** Gives a function that tells a category heading: a row with one cell of words, among fuller rows. */
+export function headingTestOf(kind: ListKind, mapping: Mapping, body: Cell[][]) {
+  const mapped = Object.values(mapping);
+
+  /** Where items have codes, a row without one needs more than a remark to count as an item. */
+  function filledColumns(cells: Cell[]): number[] {
+    const filled = [...cells.keys()].filter((column) => isFilled(cells[column] ?? ''));
+    const read = filled.filter((column) => mapped.includes(column));
+    return mapping.code !== undefined && read.length > 0 ? read : filled;
+  }
+
+  const hasFullerRows = body.some((cells) => filledColumns(cells).length > 1);
 
   return (cells: Cell[]): boolean => {
-    if (!hasFullerRows || cells.filter(isFilled).length > 1) return false;
-
-    const column = cells.findIndex(isFilled);
-    if (column === mapping.name) return !nameAloneIsEntry;
+    const [column = 0, another] = filledColumns(cells);
+    if (!hasFullerRows || another !== undefined) return false;
+    if (column === mapping.name) return nameAloneIsHeading(kind, mapping);
 
     const text = textOf(cells[column]);
     return HAS_LETTERS.test(text) && !LOOKS_LIKE_CODE.test(text);

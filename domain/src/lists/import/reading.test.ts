@@ -153,6 +153,16 @@ describe('rows that are not entries', () => {
     });
   });
 
+  it('include a heading with a remark beside it, where items have codes', () => {
+    const lines = ['Code|Name|Notes', '|Fittings|see page 2', 'A1|Elbow|'];
+
+    expect(read('materials', lines).headings).toMatchObject([{ row: 2 }]);
+  });
+
+  it('don’t include an employee with no number', () => {
+    expect(valuesOf('employees', ['ID|Name', '009|Ana', '|Ben'])).toHaveLength(2);
+  });
+
   it('don’t include an employee with no trade', () => {
     expect(valuesOf('employees', ['Name|Trade', 'Ana|Welder', 'Ben|'])).toHaveLength(2);
   });

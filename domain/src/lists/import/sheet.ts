@@ -2,6 +2,8 @@ import { tidy } from '../inputs.ts';
 
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 100_000;
+/** Excel's own limit. A formatted sheet can have blank rows all the way down to it. */
+export const MAX_SHEET_ROWS = 1_048_576;
 
 export const TOO_MANY_BYTES = 'This file is larger than 20 MB. Split it into smaller files.';
 export const TOO_MANY_ROWS = 'This file has more than 100,000 rows. Split it into smaller files.';

@@ -43,14 +43,12 @@ function checkedName(name: string | undefined): string {
 /** Beside a column of last names, one called "Name" may hold whole names or first names. */
 function fullName(cells: Cells): string {
   const name = cells.text('name') ?? '';
-  const wordsOfName = ` ${plainWords(name)} `;
+  const firstName = cells.text('firstName') ?? '';
+  const lastName = cells.text('lastName') ?? '';
 
-  function unlessInName(part = '') {
-    return wordsOfName.includes(` ${plainWords(part)} `) ? '' : part;
-  }
-
-  const parts = [unlessInName(cells.text('firstName')), name, unlessInName(cells.text('lastName'))];
-  return parts.filter(Boolean).join(' ');
+  const isWhole =
+    name !== '' && ` ${plainWords(name)} `.includes(` ${plainWords(lastName || firstName)} `);
+  return isWhole ? name : [firstName, name, lastName].filter(Boolean).join(' ');
 }
 
 function readEmployee(cells: Cells): RowValues {

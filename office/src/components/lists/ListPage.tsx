@@ -16,7 +16,7 @@ import { EntryHeads } from './EntryCells';
 import { ListFilters } from './ListFilters';
 
 const OF_COMPANY = 'What the field picks from, on every project.';
-const OF_PROJECT = 'This project’s own entries, which add to the company’s or override them.';
+const OF_PROJECT = 'What this project adds or overrides.';
 
 function NoEntries({ kind }: { kind: ListKind }) {
   const { projectId, search, show } = useListFilter();

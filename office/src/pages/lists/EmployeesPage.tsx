@@ -21,7 +21,7 @@ export default function EmployeesPage() {
   const [dialog, setDialog] = useState<{ employee?: Employee } | null>(null);
 
   return (
-    <>
+    <div>
       <ListPage kind="employees" query={employees} head={head} onAdd={() => setDialog({})}>
         {(employee) => (
           <>
@@ -33,6 +33,6 @@ export default function EmployeesPage() {
         )}
       </ListPage>
       {dialog && <EmployeeDialog {...dialog} onClose={() => setDialog(null)} />}
-    </>
+    </div>
   );
 }

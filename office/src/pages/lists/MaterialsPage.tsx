@@ -26,7 +26,7 @@ export default function MaterialsPage() {
   const { currency } = useViewer().company;
 
   return (
-    <>
+    <div>
       <ListPage kind="materials" query={materials} head={head} onAdd={() => setDialog({})}>
         {({ overridden, ...material }) => (
           <>
@@ -45,6 +45,6 @@ export default function MaterialsPage() {
         )}
       </ListPage>
       {dialog && <MaterialDialog {...dialog} onClose={() => setDialog(null)} />}
-    </>
+    </div>
   );
 }

@@ -23,7 +23,7 @@ export default function TradesPage() {
   const { money } = useFormats();
 
   return (
-    <>
+    <div>
       <ListPage kind="trades" query={trades} head={head} onAdd={() => setDialog({})}>
         {({ overridden, ...trade }) => (
           <>
@@ -41,6 +41,6 @@ export default function TradesPage() {
         )}
       </ListPage>
       {dialog && <TradeDialog {...dialog} onClose={() => setDialog(null)} />}
-    </>
+    </div>
   );
 }

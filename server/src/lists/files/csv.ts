@@ -1,5 +1,5 @@
 import { findSheet, SAMPLE_ROWS } from '@triplicate/domain/lists/import/header';
-import { MAX_IMPORT_ROWS, type Sheet } from '@triplicate/domain/lists/import/sheet';
+import { MAX_IMPORT_ROWS, MAX_SHEET_ROWS, type Sheet } from '@triplicate/domain/lists/import/sheet';
 import type { ListKind } from '@triplicate/domain/lists/kinds';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
@@ -47,10 +47,12 @@ export function readCsv(kind: ListKind, bytes: Buffer): Sheet {
   const sample = text.slice(0, SAMPLE_CHARACTERS);
   if (OTHER_FORMAT.test(sample)) throw notSpreadsheet();
 
-  const { data, errors } = Papa.parse<string[]>(text, {
+  const { data, errors, meta } = Papa.parse<string[]>(text, {
     delimiter: findSeparator(kind, sample),
     transform: (cell) => cell.replace(FORMULA_GUARD, ''),
+    preview: MAX_SHEET_ROWS + SAMPLE_ROWS,
   });
+  if (meta.truncated) throw tooManyRows();
 
   // A stray quote swallows the rows after it, so none of them can be trusted.
   const [error] = errors;

@@ -6,6 +6,7 @@ import { notSpreadsheet, tooMuchInside } from './refusals.ts';
 import type { WorkerAnswer } from './worker.ts';
 
 const WORKER_HEAP_MB = 512;
+const TIME_LIMIT_MS = 60_000;
 
 /**
  * Reads a file on a thread of its own. A large one takes seconds, during which phones must still
@@ -18,6 +19,7 @@ export function readInWorker(file: ListFile): Promise<Reading> {
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
   });
 
+  let timer: NodeJS.Timeout;
   const reading = new Promise<Reading>((resolve, reject) => {
     worker.on('message', (answer: WorkerAnswer) => {
       if ('reading' in answer) resolve(answer.reading);
@@ -28,7 +30,11 @@ export function readInWorker(file: ListFile): Promise<Reading> {
     });
     // A zip that is cut short leaves its reader waiting for the rest, and the thread just ends.
     worker.on('exit', () => reject(notSpreadsheet()));
+    timer = setTimeout(() => reject(tooMuchInside()), TIME_LIMIT_MS);
   });
 
-  return reading.finally(() => void worker.terminate());
+  return reading.finally(() => {
+    clearTimeout(timer);
+    void worker.terminate();
+  });
 }

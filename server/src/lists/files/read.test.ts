@@ -87,6 +87,12 @@ describe('an xlsx file', () => {
     await expect(read(file)).rejects.toThrow('too large once unpacked');
   });
 
+  it('is refused if it has more blank rows than Excel can hold', async () => {
+    const file = await xlsxWithSheet('<row r="2000000000"></row>');
+
+    await expect(read(file)).rejects.toThrow('more than 100,000 rows');
+  });
+
   it('is refused if it is cut short', async () => {
     const content = (await xlsxOf([['Name'], ['Tape']])).subarray(0, 1000);
 

@@ -15,4 +15,4 @@ async function answerFor(file: ListFile): Promise<WorkerAnswer> {
   }
 }
 
-parentPort?.postMessage(await answerFor(workerData));
+void answerFor(workerData).then((answer) => parentPort?.postMessage(answer));

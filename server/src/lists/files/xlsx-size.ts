@@ -1,5 +1,5 @@
 import { SAMPLE_ROWS } from '@triplicate/domain/lists/import/header';
-import { MAX_IMPORT_ROWS } from '@triplicate/domain/lists/import/sheet';
+import { MAX_IMPORT_ROWS, MAX_SHEET_ROWS } from '@triplicate/domain/lists/import/sheet';
 import { Parse, type Entry } from 'unzipper-esm';
 import { tooManyRows, tooMuchInside } from './refusals.ts';
 
@@ -8,6 +8,17 @@ const MAX_CELLS = 5_000_000;
 
 /** The address of a cell with content. A cell that is only formatted closes itself. */
 const FILLED_CELL = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>/]*>/g;
+
+const ROW = /<(?:\w+:)?row\b(?:[^<>]*? r="(\d+)")?/g;
+
+function checkBlankRows(xml: string) {
+  let lastRow = 0;
+
+  for (const [, digits = 0] of xml.matchAll(ROW)) {
+    lastRow = Math.max(lastRow + 1, Number(digits));
+    if (lastRow > MAX_SHEET_ROWS) throw tooManyRows();
+  }
+}
 
 function columnNumber(letters: string): number {
   return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
@@ -42,6 +53,11 @@ export async function checkUnpackedSize(bytes: Buffer): Promise<void> {
       unpacked += chunk.length;
       if (unpacked > MAX_UNPACKED_BYTES) throw tooMuchInside();
     }
-    if (part.path.includes('worksheets/')) checkExtent(Buffer.concat(chunks).toString('latin1'));
+
+    if (part.path.includes('worksheets/')) {
+      const xml = Buffer.concat(chunks).toString('latin1');
+      checkBlankRows(xml);
+      checkExtent(xml);
+    }
   }
 }
