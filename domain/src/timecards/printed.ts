@@ -7,7 +7,7 @@ import {
 } from '../documents/document.ts';
 import type { Project } from '../projects/project.ts';
 import { formatInstant } from '../values/dates.ts';
-import { describeAttendance, namesOf } from './crew.ts';
+import { namesOf } from './crew.ts';
 import { hoursOf, hourTotals, workedLines } from './hours.ts';
 import { signaturesOf, yetToSign } from './signing.ts';
 import {
@@ -58,7 +58,6 @@ export function timecardDocument(
 
   const facts = [
     { label: 'Project', text: project ? `${project.name} (${project.number})` : '' },
-    { label: 'Crew', text: describeAttendance(crew) },
     { label: 'Entered by', text: card.authorName },
     { label: 'Submitted', text: submittedAt ? formatInstant(submittedAt, company.timeZone) : '' },
   ];
