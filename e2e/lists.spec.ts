@@ -69,7 +69,7 @@ test('a long price list shows its progress', async ({ server, openOffice }) => {
 });
 
 test('a project gets its own price for a material', async ({ server, openOffice }) => {
-  const { company, manager } = await staffedCompany(server);
+  const { company, manager, project } = await staffedCompany(server);
   await company.addLists({ materials: [newMaterial('Wire, black'), newMaterial('Wire, red')] });
   const office = await openOffice(manager.email);
   await office.goto('/lists/materials');
@@ -82,8 +82,12 @@ test('a project gets its own price for a material', async ({ server, openOffice 
   await office.keyboard.press('Enter');
   await office.getByLabel('Price', { exact: true }).fill('2,90');
   await press(office, 'Save');
+  await office.getByText('Company: $3.25 / ea').waitFor();
+  await office.goto(`/projects/${project.id}`);
 
-  await expect(rowOf(office, 'Wire, red')).toContainText('$2.90 / eaCompany: $3.25 / ea');
+  await expect(
+    office.getByRole('table', { name: 'Overridden prices' }).getByRole('cell'),
+  ).toHaveText(['Wire, red', '$3.25 / ea', '$2.90 / ea']);
 });
 
 test('the office keeps its employees up to date', async ({ server, openOffice }) => {
