@@ -1,7 +1,8 @@
 import { EventEmitter, on, once } from 'node:events';
+import type { Readable } from 'node:stream';
 import getPort from 'get-port';
 import { simpleParser, type Attachment } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerSession } from 'smtp-server';
 
 const WAIT_MS = 30_000;
 
@@ -19,6 +20,14 @@ export async function startInbox() {
   const arrivals = new EventEmitter().setMaxListeners(0);
   const switches = { down: false };
 
+  async function keep(stream: Readable, { envelope }: SMTPServerSession) {
+    const { subject = '', text = '', html, attachments } = await simpleParser(stream);
+    for (const { address } of envelope.rcptTo) {
+      emails.push({ to: address, subject, text, html: html || '', attachments });
+    }
+    arrivals.emit('email');
+  }
+
   const smtp = new SMTPServer({
     // Its built-in certificate has expired.
     disabledCommands: ['STARTTLS', 'AUTH'],
@@ -26,15 +35,11 @@ export async function startInbox() {
     closeTimeout: 100,
     onConnect: (_session, done) =>
       done(switches.down ? new Error('The mail server is down') : null),
-    async onData(stream, { envelope }, done) {
-      const { subject = '', text = '', html, attachments } = await simpleParser(stream);
-      for (const { address } of envelope.rcptTo) {
-        emails.push({ to: address, subject, text, html: html || '', attachments });
-      }
-      arrivals.emit('email');
-      done();
-    },
+    onData: (stream, session, done) => void keep(stream, session).then(() => done(), done),
   });
+
+  // A sender that is killed mid-message is no fault of the inbox.
+  smtp.on('error', (error) => console.warn(`Mail inbox: ${error.message}`));
 
   const port = await getPort({ host: '127.0.0.1' });
   await once(smtp.listen(port, '127.0.0.1'), 'listening');

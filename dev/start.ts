@@ -64,7 +64,7 @@ async function main() {
     previewOrigin: `http://localhost:${metroPort}`,
   });
   await seedDemoOnce(server);
-  await startMailWorker(server.services);
+  startMailWorker(server.services);
 
   const apiUrl = lan ? server.url.replace(LOOPBACK, lanAddress()) : server.url;
   const inbox = await listen(inboxPage(server.inbox), await getPort({ port: 8025 }), LOOPBACK);

@@ -13,9 +13,16 @@ async function main() {
   if (!existsSync(OFFICE_BUILD)) throw new StartupError('Run "npm run build" first.');
 
   const services = await openServices(settings, createLog());
+
+  // Node's own report would print the error's message, which may quote a form.
+  process.on('uncaughtException', (error) => {
+    services.log.fatal({ error }, 'The server crashed');
+    process.exit(1);
+  });
+
   const app = createApp(services).route('/', officeFiles(OFFICE_BUILD));
   const server = await listen(app, settings.PORT);
-  const worker = await startMailWorker(services);
+  const worker = startMailWorker(services);
   services.log.info({ port: server.port }, 'Triplicate is listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

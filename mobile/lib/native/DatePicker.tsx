@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { useColors } from '@/hooks/useColors';
@@ -27,7 +27,7 @@ function IosPicker({ title, mode, value, onPick, onCancel }: DatePickerProps) {
 
   return (
     <Sheet title={title} onClose={onCancel}>
-      <View className="items-center">
+      <ScrollView className="grow-0" contentContainerClassName="items-center">
         <DateTimePicker
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
@@ -35,7 +35,7 @@ function IosPicker({ title, mode, value, onPick, onCancel }: DatePickerProps) {
           accentColor={colors.accent}
           onValueChange={(_event, picked) => setShown(picked)}
         />
-      </View>
+      </ScrollView>
       <Button label="Done" onPress={() => onPick(shown)} />
     </Sheet>
   );

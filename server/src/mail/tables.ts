@@ -27,3 +27,9 @@ export const mails = pgTable(
 );
 
 export type Mail = typeof mails.$inferSelect;
+
+/** The running servers' mail workers, by the id under which each takes jobs. */
+export const mailWorkers = pgTable('mail_workers', {
+  id: text().primaryKey(),
+  seenAt: instant().notNull(),
+});
