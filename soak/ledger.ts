@@ -25,9 +25,12 @@ export function holds(record: unknown, text: string): boolean {
   return JSON.stringify(record).includes(text);
 }
 
+export function markOf(record: unknown): string {
+  return MARK.exec(JSON.stringify(record))?.[0] ?? '';
+}
+
 /** Ids differ from run to run and marks don't, so this order lets a seed pick the same record. */
 export function inOrderOfEntry<Item>(records: Item[]): Item[] {
-  const markOf = (record: Item) => MARK.exec(JSON.stringify(record))?.[0] ?? '';
   return records.toSorted((one, other) => markOf(one).localeCompare(markOf(other)));
 }
 

@@ -30,7 +30,12 @@ export const faults = [
 export type Fates = ((typeof faults)[number] | null)[];
 
 /** The app's own storage and sync code on SQLite, with faults between it and the server. */
-export async function startPhone(url: string, network: Network, company: TestCompany, owner: Member) {
+export async function startPhone(
+  url: string,
+  network: Network,
+  company: TestCompany,
+  owner: Member,
+) {
   const { device, setOnline, reportedErrors } = nodePhone({
     apiUrl: url,
     reachServer,

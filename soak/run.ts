@@ -31,7 +31,8 @@ async function soak({ seed: firstSeed, runs }: z.infer<typeof optionsSchema>): P
     while (passed < runs) {
       endings.push(...(await simulation.run(firstSeed + passed)));
       passed += 1;
-      if (passed % REPORT_EVERY === 0 || passed === runs) console.log(`${passed} of ${runs} schedules passed`);
+      if (passed % REPORT_EVERY === 0 || passed === runs)
+        console.log(`${passed} of ${runs} schedules passed`);
     }
     printEndings(endings);
   } catch (error) {

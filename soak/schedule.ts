@@ -7,7 +7,6 @@ import * as office from './actions/office.ts';
 import { faults, type Fates } from './phone.ts';
 import type { Action, World } from './world.ts';
 
-const MAX_STEPS = 80;
 const MAX_SHRINKS = 60;
 
 export const actions = {
@@ -99,7 +98,12 @@ const step: fc.Arbitrary<Step> = fc.record(
   { noNullPrototype: true },
 );
 
-export const schedule = fc.limitShrink(
-  fc.noBias(fc.array(step, { maxLength: MAX_STEPS, size: 'max' })),
-  MAX_SHRINKS,
+const upTo = (maxLength: number) => fc.array(step, { maxLength, size: 'max' });
+
+/** Most are short, so that many can run. A few go on for long enough to pile one mishap on another. */
+const shortOrLong = fc.oneof(
+  { arbitrary: upTo(30), weight: 15 },
+  { arbitrary: upTo(150), weight: 1 },
 );
+
+export const schedule = fc.limitShrink(fc.noBias(shortOrLong), MAX_SHRINKS);

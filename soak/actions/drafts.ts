@@ -34,9 +34,18 @@ function editable(turn: Turn): Editor[] {
   const all = db.select();
 
   const own = [
-    ...all.from(forms).all().map((form) => formEditor(turn, form)),
-    ...all.from(timecards).all().map((card) => timecardEditor(turn, card)),
-    ...all.from(tickets).all().map((ticket) => ticketEditor(turn, ticket)),
+    ...all
+      .from(forms)
+      .all()
+      .map((form) => formEditor(turn, form)),
+    ...all
+      .from(timecards)
+      .all()
+      .map((card) => timecardEditor(turn, card)),
+    ...all
+      .from(tickets)
+      .all()
+      .map((ticket) => ticketEditor(turn, ticket)),
   ].filter(({ record }) => record.createdBy === userId);
 
   const cameBack = ({ record }: Editor) =>

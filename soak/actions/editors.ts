@@ -28,7 +28,9 @@ export function formEditor(turn: Turn, form: Form): Editor {
 
   async function write(intent: 'save' | 'submit', mark: string) {
     const teamIds = findProject(phone.account().db, form.projectId)?.teamIds ?? [];
-    const teammates = world.people.filter(({ id }) => teamIds.includes(id) && id !== form.createdBy);
+    const teammates = world.people.filter(
+      ({ id }) => teamIds.includes(id) && id !== form.createdBy,
+    );
     const routing = routingSchema.parse({
       approverIds: teammates.slice(0, dice.pick([2, 1, 0])).map(({ id }) => id),
       copyUserIds: [world.admin.id],

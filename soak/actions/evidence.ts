@@ -9,7 +9,10 @@ export function somePhotos({ phone, dice }: Turn): Promise<Photo[]> {
   return keepPhotos(phone.account(), Array(dice.pick([0, 0, 1, 2])).fill(TINY_PICTURE));
 }
 
-export async function maybeSigned({ phone, dice }: Turn, signing: Signing): Promise<Signature | null> {
+export async function maybeSigned(
+  { phone, dice }: Turn,
+  signing: Signing,
+): Promise<Signature | null> {
   return dice.oneIn(3) ? collectSignature(phone.account(), TINY_PICTURE, signing) : null;
 }
 

@@ -16,7 +16,7 @@ import { collectSignature } from '@/lib/signatures/collect';
 import { findUnsent } from '@/lib/sync/unsent';
 import { tickets } from '@/lib/tickets/tables';
 import { listedGoods, receiptContent, requestContent } from '../../dev/fixtures/purchasing.ts';
-import { inOrderOfEntry, type Work } from '../ledger.ts';
+import { inOrderOfEntry, markOf, type Work } from '../ledger.ts';
 import type { Turn } from '../world.ts';
 import { keysOf, maybeSigned, somePhotos } from './evidence.ts';
 import { pickProject } from './projects.ts';
@@ -68,7 +68,11 @@ export async function receiveDelivery(turn: Turn) {
 
   const editor = { kind: 'receipt', projectId: order.projectId, orderId: order.id } as const;
   const { id } = submitReceipt(phone.account(), editor, order, { ...content, signature });
-  noteSubmitted(turn, { kind: 'receipt', recordId: id, mark }, keysOf(...content.photos, signature));
+  noteSubmitted(
+    turn,
+    { kind: 'receipt', recordId: id, mark },
+    keysOf(...content.photos, signature),
+  );
 }
 
 export async function decideApproval(turn: Turn) {
@@ -103,14 +107,20 @@ export async function haveClientSign(turn: Turn) {
   const all = account.db.select();
 
   const signable = [
-    ...all.from(forms).all().filter(({ status }) => isComplete(status)),
-    ...all.from(tickets).all().filter(({ status, signed }) => isStanding(status) && !signed),
+    ...all
+      .from(forms)
+      .all()
+      .filter(({ status }) => isComplete(status)),
+    ...all
+      .from(tickets)
+      .all()
+      .filter(({ status, signed }) => isStanding(status) && !signed),
   ];
   const record = turn.dice.pick(inOrderOfEntry(signable));
   if (!record) return;
 
   const mark = turn.world.ledger.newMark();
-  const signing = { signerName: mark, signerRole: 'client', content: record.id } as const;
+  const signing = { signerName: mark, signerRole: 'client', content: markOf(record) } as const;
   const signature = await collectSignature(account, TINY_PICTURE, signing);
 
   const kind = 'templateId' in record ? 'form' : 'ticket';

@@ -24,7 +24,8 @@ async function pickStored({ world, dice }: Turn, table: string, condition: strin
     [world.company.id],
   );
 
-  const entered = ({ id }: Stored) => world.ledger.entries.findIndex((work) => work.recordId === id);
+  const entered = ({ id }: Stored) =>
+    world.ledger.entries.findIndex((work) => work.recordId === id);
   return dice.pick(rows.toSorted((one, other) => entered(one) - entered(other)));
 }
 

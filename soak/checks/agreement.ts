@@ -17,7 +17,9 @@ const nameOf = ({ kind, id }: PulledRow) => `${kind} ${id}`;
 const isCompared = ({ kind, record }: PulledRow) => kind !== 'template' && record !== null;
 
 function syncedRows({ rows, unsent }: Holdings): HeldRow[] {
-  return rows.filter((row) => isCompared(row) && !unsent.some(({ recordId }) => recordId === row.id));
+  return rows.filter(
+    (row) => isCompared(row) && !unsent.some(({ recordId }) => recordId === row.id),
+  );
 }
 
 function checkSame(holdings: Holdings, fresh: PulledRow[]): void {
@@ -38,7 +40,9 @@ function checkSame(holdings: Holdings, fresh: PulledRow[]): void {
 
 function maySee(viewer: Viewer, { kind, record }: HeldRow): boolean {
   const { projectId } = record;
-  return canSeeKind(viewer, kind) && (typeof projectId !== 'string' || canSeeProject(viewer, projectId));
+  return (
+    canSeeKind(viewer, kind) && (typeof projectId !== 'string' || canSeeProject(viewer, projectId))
+  );
 }
 
 /** An open ticket is the one kind of draft that the team sees. */

@@ -18,7 +18,8 @@ function checkRecipients(world: World, form: Form, teamIds: string[], recipients
   assert(new Set(recipients).size === recipients.length, `“${form.summary}” emailed someone twice`);
 
   const movedEmails = [...world.moved].map(({ email }) => email);
-  const ofUnmoved = (emails: string[]) => emails.filter((email) => !movedEmails.includes(email)).sort();
+  const ofUnmoved = (emails: string[]) =>
+    emails.filter((email) => !movedEmails.includes(email)).sort();
   const team = world.people.filter(({ id }) => teamIds.includes(id)).map(({ email }) => email);
 
   assert.deepEqual(ofUnmoved(recipients), ofUnmoved([...team, ...form.copyEmails]));
@@ -37,9 +38,14 @@ export async function checkForms(world: World, { recordsOf }: OfficeView): Promi
   for (const form of forms) {
     const round = approvals.filter((one) => one.formId === form.id && one.round === form.round);
     const status = statusAfter(round.map(({ decision }) => decision));
-    assert([status, 'void'].includes(form.status), `“${form.summary}” is ${form.status}, not ${status}`);
+    assert(
+      [status, 'void'].includes(form.status),
+      `“${form.summary}” is ${form.status}, not ${status}`,
+    );
 
-    const recipients = queued.filter((mail) => mail.recordId === form.id).map((mail) => mail.recipient);
+    const recipients = queued
+      .filter((mail) => mail.recordId === form.id)
+      .map((mail) => mail.recipient);
     const teamIds = projects.find(({ id }) => id === form.projectId)?.teamIds ?? [];
     const completed = status === 'submitted' || status === 'approved';
 

@@ -100,7 +100,9 @@ export async function checkNothingLost(
   }
 
   const endings = [];
-  for (const work of ledger.entries.filter(({ givenUp, intent }) => !givenUp && intent !== 'delete')) {
+  for (const work of ledger.entries.filter(
+    ({ givenUp, intent }) => !givenUp && intent !== 'delete',
+  )) {
     endings.push({ kind: work.kind, place: await placeOf(work) });
   }
   return endings;

@@ -5,11 +5,13 @@ import { receiptSchema } from '@triplicate/domain/purchasing/receipt';
 import { materialRequestSchema } from '@triplicate/domain/purchasing/request';
 import { ticketSchema } from '@triplicate/domain/tickets/ticket';
 import { timecardSchema, type Timecard } from '@triplicate/domain/timecards/timecard';
+import { signatures } from '@triplicate/server/signatures/tables';
 import { holdersOf } from '@triplicate/server/tickets/change-orders/queries';
 import { timecards } from '@triplicate/server/timecards/tables';
 import Big from 'big.js';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Client } from '../../dev/fixtures/client.ts';
+import { markOf } from '../ledger.ts';
 import type { World } from '../world.ts';
 
 // The sums here are written out again on purpose: the rules in `domain` are what is being checked.
@@ -17,8 +19,12 @@ import type { World } from '../world.ts';
 /** An admin's first pull. */
 export type OfficeView = Awaited<ReturnType<Client['pull']>>;
 
-const sumOf = (numbers: (Big | string)[]) => numbers.reduce<Big>((sum, one) => sum.plus(one), Big(0));
-const amountOf = (quantity: string, price: string | null) => Big(quantity).times(price ?? 0).round(2);
+const sumOf = (numbers: (Big | string)[]) =>
+  numbers.reduce<Big>((sum, one) => sum.plus(one), Big(0));
+const amountOf = (quantity: string, price: string | null) =>
+  Big(quantity)
+    .times(price ?? 0)
+    .round(2);
 
 function checkEqual(what: string, stored: unknown, afresh: unknown): void {
   assert(stored === afresh, `${what} is ${stored}, but works out to ${afresh}`);
@@ -26,7 +32,10 @@ function checkEqual(what: string, stored: unknown, afresh: unknown): void {
 
 async function checkTickets({ services }: World, { recordsOf }: OfficeView): Promise<void> {
   const tickets = ticketSchema.array().parse(recordsOf('ticket').filter(Boolean));
-  const holders = await holdersOf(services.db, tickets.map(({ id }) => id));
+  const holders = await holdersOf(
+    services.db,
+    tickets.map(({ id }) => id),
+  );
 
   for (const { id, labour, materials, costTotal, status } of tickets) {
     const total = sumOf([
@@ -46,14 +55,22 @@ function hoursOn({ crew }: Timecard): Big {
 }
 
 /** Every card is for the same employee and day. */
-async function checkTimecards({ services, company }: World, { recordsOf }: OfficeView): Promise<void> {
+async function checkTimecards(
+  { services, company }: World,
+  { recordsOf }: OfficeView,
+): Promise<void> {
   const cards = timecardSchema.array().parse(recordsOf('timecard'));
   const counted = cards.filter(({ status }) => status !== 'void');
   const dayIsLong = sumOf(counted.map(hoursOn)).gt(24);
-  const rows = await services.db.select().from(timecards).where(eq(timecards.companyId, company.id));
+  const rows = await services.db
+    .select()
+    .from(timecards)
+    .where(eq(timecards.companyId, company.id));
 
   for (const card of counted) {
-    const stored = rows.filter(({ id }) => id === card.id).flatMap((row) => [row.regHours, row.otHours]);
+    const stored = rows
+      .filter(({ id }) => id === card.id)
+      .flatMap((row) => [row.regHours, row.otHours]);
 
     checkEqual('A timecard’s total', sumOf(stored).toFixed(), hoursOn(card).toFixed());
     checkEqual('A timecard’s 24-hour flag', card.flags.includes('over24Hours'), dayIsLong);
@@ -68,7 +85,9 @@ function checkOrders({ recordsOf }: OfficeView): void {
     const standing = receipts.filter((one) => one.orderId === order.id && one.voidReason === null);
     const delivered = standing.flatMap(({ lines }) => lines);
     const balances = order.lines.map(({ number, qty }) =>
-      sumOf(delivered.filter((line) => line.orderLine === number).map((line) => line.qty)).minus(qty),
+      sumOf(delivered.filter((line) => line.orderLine === number).map((line) => line.qty)).minus(
+        qty,
+      ),
     );
 
     const onceStarted = balances.some((balance) => balance.lt(0)) ? 'partial' : 'received';
@@ -103,6 +122,21 @@ function checkHistory({ ledger }: World, { recordsOf }: OfficeView): void {
   }
 }
 
+async function checkSignatures({ services, company }: World, { rows }: OfficeView): Promise<void> {
+  const ofClients = and(eq(signatures.companyId, company.id), eq(signatures.attached, true));
+
+  for (const { recordId, snapshot } of await services.db
+    .select()
+    .from(signatures)
+    .where(ofClients)) {
+    const record = rows.find(({ id }) => id === recordId);
+    assert(
+      markOf(snapshot) === markOf(record),
+      'A client’s signature is on a version that they never saw',
+    );
+  }
+}
+
 /** Totals and statuses equal those worked out afresh from the records' lines. */
 export async function checkTotals(world: World, office: OfficeView): Promise<void> {
   await checkTickets(world, office);
@@ -110,4 +144,5 @@ export async function checkTotals(world: World, office: OfficeView): Promise<voi
   checkOrders(office);
   checkRequests(office);
   checkHistory(world, office);
+  await checkSignatures(world, office);
 }
