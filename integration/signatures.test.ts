@@ -1,12 +1,14 @@
 import { expect, it } from 'vitest';
 import { TINY_PICTURE } from '@/dev/node/device';
+import { submitForm } from '@/lib/forms/drafts';
 import { picturePath } from '@/lib/media/transfer';
 import { attachSignature, signaturesAttachedTo } from '@/lib/signatures/attached';
 import { collectSignature } from '@/lib/signatures/collect';
+import { findUnsent } from '@/lib/sync/unsent';
 import { staffedCompany } from '../dev/fixtures/company.ts';
 import { linkClient, openLinkOf, reportToSignChange } from '../dev/fixtures/signing.ts';
 import { testServer } from '../server/testing/server.ts';
-import { phoneOf, submitReport } from './phone.ts';
+import { draftReport, phoneOf, submitReport } from './phone.ts';
 
 const server = await testServer();
 
@@ -47,6 +49,36 @@ it('keeps a signature whose form was voided meanwhile, as an error', async () =>
 
   expect(phone.syncStateOf(signature)).toBe('error');
   expect(signaturesAttachedTo(phone.account.db, form.id)).toHaveLength(1);
+});
+
+it('keeps a signature off a version that another device submitted first', async () => {
+  const { company, foreman, project } = await staffedCompany(server);
+  const phone = await phoneOf(server, foreman);
+  const draft = draftReport(phone, project, 'First words');
+  await phone.sync();
+  const tablet = await phoneOf(server, await company.signIn(foreman));
+  submitForm(tablet.account, draft, { ...draft.values, work: 'What the client never saw' });
+  await tablet.sync();
+  const signature = await signInPerson(phone, submitForm(phone.account, draft, draft.values));
+
+  await phone.sync();
+
+  expect(findUnsent(phone.account.db, signature.id)?.problem).toMatch(
+    /changed after it was signed/,
+  );
+});
+
+it('says which refused form a signature is waiting for', async () => {
+  const { company, foreman, project } = await staffedCompany(server);
+  const phone = await phoneOf(server, foreman);
+  const signature = await signInPerson(phone, submitReport(phone, project));
+  await company.leave(foreman.id, project.id);
+
+  await phone.sync();
+
+  expect(findUnsent(phone.account.db, signature.id).problem).toBe(
+    'Waiting for Daily report to sync',
+  );
 });
 
 it('brings a signature made on the link to the author’s phone', async () => {

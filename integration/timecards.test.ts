@@ -80,7 +80,9 @@ it('keeps the others’ signatures through a rejection and its correction', asyn
   await rejectTimecard(manager, cardsOn(phone)[0]);
   await phone.sync();
 
-  submit(phone, [cardsOn(phone)[0].crew[0], working(irina, { regHours: '4' })]);
+  const [rejected] = cardsOn(phone);
+  const crew = [rejected.crew[0], working(irina, { regHours: '4' })];
+  submitTimecard(phone.account, rejected, { date: rejected.date, crew });
   await phone.sync();
 
   expect(await inOffice()).toMatchObject({
@@ -145,6 +147,19 @@ describe('a draft on two devices', () => {
     await phone.sync();
 
     expect(cardsOn(phone)).toMatchObject([{ status: 'submitted' }]);
+  });
+
+  it('does not replace a rejected submission that its device never saw', async () => {
+    const { phone, tablet, manager, submit, cardsOn, inOffice, irina } = await submittedOnTablet();
+    await rejectTimecard(manager, cardsOn(tablet)[0]);
+
+    submit(phone, [working(irina)]);
+    await phone.sync();
+
+    expect((await inOffice()).timecard).toMatchObject({
+      status: 'rejected',
+      crew: [{ employeeName: 'José Peña' }],
+    });
   });
 
   it('does not count twice in the daily report once recovered', async () => {

@@ -63,6 +63,8 @@ export const timecardContentSchema = z.object({
     .refine(fitsOnCard, TOO_MANY_LINES)
     .refine(namesEachOnce, 'An employee is on this timecard twice.'),
   createdAt: instantSchema,
+  /** The last round that the sender knew of, so that it can't overwrite one that it never saw. */
+  round: z.int32().nonnegative().optional(),
 });
 
 export const timecardSchema = timecardContentSchema.extend({

@@ -1,6 +1,6 @@
 import {
   attachedSignatureSchema,
-  attachingSchema,
+  signedInPersonSchema,
   type AttachedSignature,
 } from '@triplicate/domain/signatures/attached';
 import type { Signature } from '@triplicate/domain/signatures/signature';
@@ -8,6 +8,7 @@ import { eq } from 'drizzle-orm';
 import type { Account } from '@/lib/auth/account';
 import type { LocalDatabase } from '@/lib/device';
 import { recordChange } from '@/lib/sync/outbox';
+import { outbox } from '@/lib/sync/tables';
 import { upsert } from '@/lib/sync/upsert';
 import { attachedSignatures } from './tables';
 
@@ -16,8 +17,13 @@ export interface RecordToSign extends Pick<AttachedSignature, 'kind' | 'recordId
 }
 
 /** Adds a client's signature to a submitted record. It is sent once the record has been. */
-export function attachSignature(account: Account, record: RecordToSign, signature: Signature): void {
+export function attachSignature(
+  account: Account,
+  record: RecordToSign,
+  signature: Signature,
+): void {
   const signed = { ...record, ...signature };
+  const unsent = account.db.select().from(outbox).where(eq(outbox.recordId, record.recordId)).get();
 
   recordChange(
     account,
@@ -27,7 +33,7 @@ export function attachSignature(account: Account, record: RecordToSign, signatur
       projectId: record.projectId,
       title: `Signature of ${signature.signerName} on ${record.title}`,
       intent: 'submit',
-      content: attachingSchema.parse(signed),
+      content: signedInPersonSchema.parse({ ...signed, submitId: unsent?.changeId }),
       mediaKeys: [signature.id],
       dependsOn: record.recordId,
     },

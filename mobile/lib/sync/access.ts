@@ -1,7 +1,8 @@
 import { canSeeKind, type Viewer } from '@triplicate/domain/auth/access';
-import { and, isNotNull, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { LocalDatabase } from '@/lib/device';
 import type { Replica } from './replica';
+import { readState } from './state';
 import { replicas } from './subjects';
 import { outbox } from './tables';
 
@@ -33,4 +34,13 @@ export function forgetHidden(tx: LocalDatabase, viewer: Viewer | null): void {
       .where(and(hiddenFrom(viewer, replica), synced))
       .run();
   }
+}
+
+/** Removes a record that only its unsent change had kept on the phone. */
+export function forgetIfHidden(tx: LocalDatabase, replica: Replica, id: string): void {
+  const hidden = hiddenFrom(readState(tx).viewer, replica);
+
+  tx.delete(replica.table)
+    .where(and(eq(replica.table.id, id), hidden))
+    .run();
 }

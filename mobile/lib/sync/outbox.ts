@@ -1,9 +1,10 @@
-import { fitsInRecord, RECORD_TOO_LARGE } from '@triplicate/domain/sync/protocol';
+import { fitsInRecord, RECORD_TOO_LARGE, type ServerCopy } from '@triplicate/domain/sync/protocol';
 import { and, eq } from 'drizzle-orm';
 import { Refused } from '@/lib/api';
 import type { Account } from '@/lib/auth/account';
 import type { LocalDatabase } from '@/lib/device';
 import { readState, writeState } from './state';
+import { syncedCopyOf } from './synced-copy';
 import { outbox, type OutboxEntry } from './tables';
 
 const UNTRIED = { tries: 0, problem: null, refused: false };
@@ -20,6 +21,7 @@ export function putInOutbox(
   tx: LocalDatabase,
   change: NewChange,
   state: 'local' | 'pending',
+  serverCopy: ServerCopy = null,
 ): void {
   const revision = readState(tx).revision + 1;
   writeState(tx, { revision });
@@ -32,7 +34,10 @@ export function putInOutbox(
     changeId: device.newId(),
     updatedAt: device.now().toISOString(),
   };
-  tx.insert(outbox).values(entry).onConflictDoUpdate({ target: outbox.recordId, set: entry }).run();
+  tx.insert(outbox)
+    .values({ ...entry, serverCopy })
+    .onConflictDoUpdate({ target: outbox.recordId, set: entry })
+    .run();
 }
 
 /**
@@ -47,8 +52,9 @@ export function recordChange(
   if (!fitsInRecord(change.content)) throw new Refused(413, RECORD_TOO_LARGE);
 
   account.db.transaction((tx) => {
+    const serverCopy = syncedCopyOf(tx, change.kind, change.recordId);
     writeRecord(tx);
-    putInOutbox(account, tx, change, change.intent === 'save' ? 'local' : 'pending');
+    putInOutbox(account, tx, change, change.intent === 'save' ? 'local' : 'pending', serverCopy);
   });
   account.changed.emit([change.kind, 'outbox']);
 }

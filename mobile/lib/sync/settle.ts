@@ -4,6 +4,7 @@ import { isPassing } from '@/lib/api';
 import type { Account } from '@/lib/auth/account';
 import type { LocalDatabase } from '@/lib/device';
 import { allowFreeing } from '@/lib/media/storage';
+import { forgetIfHidden } from './access';
 import { replicas } from './subjects';
 import { outbox, type OutboxEntry } from './tables';
 
@@ -38,8 +39,23 @@ function replaceWithServerCopy(tx: LocalDatabase, entry: OutboxEntry, copy: Serv
 
   if (copy) replica.store(tx, [copy]);
   else tx.delete(replica.table).where(eq(replica.table.id, entry.recordId)).run();
+  forgetIfHidden(tx, replica, entry.recordId);
 
   tx.delete(outbox).where(sameChange(entry)).run();
+}
+
+/** An answer with no record may only mean that the user has no access just now. */
+function isDeleted({ intent }: OutboxEntry, { status, record }: ChangeResult): boolean {
+  return record === null && (status === 409 || (status === 200 && intent === 'delete'));
+}
+
+/** Whether the change can leave the outbox without anything being lost unseen. */
+function isSettled(entry: OutboxEntry, status: number, serverCopy: ServerCopy): boolean {
+  if (status === 200) return true;
+  if (status === 409) return replicaOf(entry)?.recover !== undefined;
+
+  const nothingToDelete = entry.intent === 'delete' && serverCopy === null;
+  return nothingToDelete && !isPassing(status);
 }
 
 /** Acts on the server's answer to one change. */
@@ -53,22 +69,20 @@ export function settle(
 
   const [current] = tx
     .update(outbox)
-    .set({ serverCopy: record })
+    .set({ serverCopy: isDeleted(entry, result) ? null : (record ?? outbox.serverCopy) })
     .where(eq(outbox.recordId, entry.recordId))
-    .returning({ changeId: outbox.changeId })
+    .returning({ changeId: outbox.changeId, serverCopy: outbox.serverCopy })
     .all();
   if (current?.changeId !== entry.changeId) return;
 
-  const lostConflict = status === 409;
-  const nothingToKeep = entry.intent === 'delete' && !isPassing(status);
-  if (status !== 200 && !lostConflict && !nothingToKeep) {
+  if (!isSettled(entry, status, current.serverCopy)) {
     return noteFailure(tx, entry, status, message ?? '');
   }
 
-  if (lostConflict && entry.intent !== 'delete')
+  if (status === 409 && entry.intent !== 'delete')
     replicaOf(entry)?.recover?.(account, tx, entry, record);
   if (status === 200 && entry.intent === 'submit') allowFreeing(tx, entry.mediaKeys);
-  replaceWithServerCopy(tx, entry, record);
+  replaceWithServerCopy(tx, entry, current.serverCopy);
 }
 
 /** Gives up a change that the server refused. Only the user can ask for this. */

@@ -15,7 +15,15 @@ export const syncBadges: Record<SyncState, Badge> = {
 /** Select this beside a record, with the outbox left-joined on the record's id. */
 export const syncStateColumn = sql<SyncState>`coalesce(${outbox.state}, 'synced')`;
 
-const { recordId, kind, title, intent, state, problem, refused, updatedAt, dependsOn } = outbox;
+const { recordId, kind, title, intent, state, refused, updatedAt, dependsOn } = outbox;
+
+/** A change that is held up by a refused or open record has no problem of its own, so it names that record. */
+const problem = sql<string | null>`coalesce(
+  (select 'Waiting for ' || needed.title || ' to sync' from outbox as needed
+    where needed.recordId = outbox.dependsOn and needed.state <> 'pending'),
+  outbox.problem
+)`;
+
 const unsentColumns = {
   recordId,
   kind,

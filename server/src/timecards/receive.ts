@@ -26,6 +26,7 @@ import { timecards, type TimecardRow } from './tables.ts';
 
 type SentCard = Pick<Timecard, 'id' | 'projectId' | 'date' | 'crew' | 'createdAt'> & {
   change: Change;
+  round?: number;
 };
 type AcceptedCard = Omit<TimecardRow, 'stamp'> & Pick<Timecard, 'crew'>;
 
@@ -53,12 +54,13 @@ export async function readTimecards(push: Push, changes: Change[]): Promise<Sent
   return withListedNames(services.db, viewer.company.id, sent);
 }
 
-function checkAgainstStored(push: Push, change: Change, stored: TimecardRow): void {
+function checkAgainstStored(push: Push, { change, round }: SentCard, stored: TimecardRow): void {
   // A rejected card can be corrected, but only the office can take it away.
   const editable =
     change.intent === 'delete' ? stored.status === 'draft' : isEditable(stored.status);
+  const sawLatestRound = (round ?? stored.round) === stored.round;
 
-  checkNoConflict(push, change, { ...stored, editable });
+  checkNoConflict(push, change, { ...stored, editable: editable && sawLatestRound });
 }
 
 function accept(
@@ -131,7 +133,7 @@ export async function storeTimecards(push: Push, write: Write, sent: SentCard[])
 
     for (const card of ofProject) {
       const stored = storedCards.find(({ id }) => id === card.id);
-      if (stored) checkAgainstStored(push, card.change, stored);
+      if (stored) checkAgainstStored(push, card, stored);
 
       const isRework = stored?.status === 'rejected' && card.change.intent === 'save';
       if (isRework) await storeRework(push, write, card);
