@@ -4,4 +4,9 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getSentryExpoConfig(__dirname);
 config.resolver.sourceExts.push('sql');
 
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(config, {
+  input: require.resolve('./global.css'),
+  configPath: require.resolve('./tailwind.config.js'),
+  disableTypeScriptGeneration: true,
+  inlineRem: 16,
+});

@@ -8,7 +8,6 @@ const userSchema = personSchema.omit({ active: true }).extend({
   /** The projects that they may open: for an admin, all of the company's. */
   projectIds: z.array(z.uuid()),
 });
-export type User = z.infer<typeof userSchema>;
 
 /** A signed-in member of a company. Every access rule takes one. */
 export const viewerSchema = z.object({ user: userSchema, company: companySchema });

@@ -20,4 +20,3 @@ export const signedInSchema = z.object({ token: z.string() });
 
 /** The claims that the phone relies on. `account` names one email address's data on a device. */
 export const claimsSchema = z.object({ email: z.string(), account: z.hex() });
-export type Claims = z.infer<typeof claimsSchema>;

@@ -1,0 +1,27 @@
+export default {
+  ignoreExportsUsedInFile: true,
+  workspaces: {
+    '.': {
+      entry: ['bench/**/*.bench.ts', 'e2e/screenshots/*.shots.ts', 'scripts/*.ts'],
+      paths: {
+        '@/*': ['./mobile/*'],
+      },
+    },
+    domain: {
+      includeEntryExports: true,
+    },
+    server: {
+      includeEntryExports: true,
+      // PDFs read these font files by path.
+      ignoreDependencies: ['@expo-google-fonts/.*'],
+    },
+    office: {
+      entry: ['src/**/main.tsx'],
+    },
+    mobile: {
+      entry: ['dev/preview.ts', '**/*.renders.tsx', '**/*.test.{ts,tsx}'],
+      // react-native-gifted-charts needs it and doesn't declare it.
+      ignoreDependencies: ['tslib'],
+    },
+  },
+};
