@@ -1,7 +1,9 @@
 import { latestRound } from '@triplicate/domain/approvals/approval';
 import { isComplete } from '@triplicate/domain/forms/form';
+import { eq } from 'drizzle-orm';
 import { approvalsOf } from '../approvals/queries.ts';
 import { rosterOf } from '../approvals/roster.ts';
+import { users } from '../company/tables.ts';
 import type { Database } from '../database/connect.ts';
 import { pdfAttachment } from '../documents/pdf.ts';
 import { recordIdOf, type Composer } from '../mail/letter.ts';
@@ -19,6 +21,16 @@ async function howItWasCompleted(db: Database, { form }: FormDetail): Promise<st
   return `${form.authorName} submitted this form, and ${approvers} approved it.`;
 }
 
+/** A colleague who lost the project while the email waited, and whom the form doesn't copy. */
+async function hasLostAccess(db: Database, { form, project, company }: FormDetail, email: string) {
+  if (form.copyEmails.includes(email) || project.clientEmail === email) return false;
+
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  if (user?.companyId !== company.id) return false;
+
+  return !user.active || !form.copyUserIds.includes(user.id);
+}
+
 /** A link for those who can open the form, and the PDF for those who can't. */
 const formCompleted: Composer = async (services, mail) => {
   const { db, settings } = services;
@@ -32,6 +44,7 @@ const formCompleted: Composer = async (services, mail) => {
   if (roster.everyone.some(({ email }) => email === mail.recipient)) {
     return { ...letter, paragraphs: [story], button: formButton(settings, detail) };
   }
+  if (await hasLostAccess(db, detail, mail.recipient)) return null;
 
   return {
     ...letter,

@@ -1,5 +1,6 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Services } from '../services.ts';
+import { mayReceive } from './audience.ts';
 import type { Composer } from './letter.ts';
 import { renderLetter } from './render.ts';
 import { mails, type Mail } from './tables.ts';
@@ -10,6 +11,8 @@ const composerByTopic: Partial<Record<string, Composer>> = composers;
 async function deliver(services: Services, mail: Mail): Promise<void> {
   const compose = composerByTopic[mail.topic];
   if (!compose) throw new Error('Unknown mail topic');
+
+  if (!(await mayReceive(services.db, mail))) return;
 
   const letter = await compose(services, mail);
   if (!letter) return;
