@@ -4,7 +4,7 @@ import { pino, type DestinationStream, type Logger } from 'pino';
  * An error without its message. Messages from the database and from parsers quote the data that
  * caused them, and what people write on a form must never reach a log.
  */
-function withoutContents(error: unknown): object {
+export function withoutContents(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
 
   const [, frames = ''] = error.message ? (error.stack ?? '').split(error.message) : [];

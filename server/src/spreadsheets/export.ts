@@ -3,6 +3,7 @@ import writeXlsxFile, { type Row } from 'write-excel-file/node';
 import * as z from 'zod';
 import { downloadHeaders } from '../http/download.ts';
 import { refusal } from '../http/refusals.ts';
+import { withoutContents } from '../log.ts';
 
 export const formatSchema = z.enum(['csv', 'xlsx']).default('csv');
 
@@ -40,12 +41,17 @@ async function* csvChunks({ columns, batches }: Spreadsheet) {
   }
 }
 
+/** The HTTP server prints a stream's error itself, past our logger. */
+function failWithoutContents(error: unknown): never {
+  throw new Error('An export failed part-way', { cause: withoutContents(error) });
+}
+
 function csvOf(sheet: Spreadsheet): ReadableStream<Uint8Array> {
   const chunks = csvChunks(sheet);
 
   return new ReadableStream({
     async pull(controller) {
-      const chunk = await chunks.next();
+      const chunk = await chunks.next().catch(failWithoutContents);
       if (chunk.done) controller.close();
       else controller.enqueue(chunk.value);
     },
