@@ -10,6 +10,7 @@ import { checkOnProject } from '../../auth/guards.ts';
 import { takeNumbers, type Write } from '../../company/write.ts';
 import { refusal } from '../../http/refusals.ts';
 import { getProject } from '../../projects/queries.ts';
+import { checkIdsAreFree } from '../../sync/record-ids.ts';
 import { checkMaterials } from '../materials.ts';
 import { claimRequestLines } from '../requests/claims.ts';
 import { getSupplier } from '../suppliers.ts';
@@ -70,6 +71,7 @@ export async function issueOrder(
 
   const earlier = await issuedEarlier(write, viewer, sent);
   if (earlier) return earlier;
+  await checkIdsAreFree(write.tx, [{ kind: 'purchaseOrder', recordId: sent.id }]);
 
   const project = await getProject(write.tx, sent.projectId);
   const supplier = await getSupplier(write, sent.supplierId);
