@@ -6,6 +6,8 @@ export const MAX_PHOTOS_PER_FIELD = 20;
 export const MAX_LINES = 500;
 
 export const MAX_RECORD_BYTES = MEGABYTE;
+/** Every text, number, list and object in a record's JSON counts as one. */
+export const MAX_VALUES = 25_000;
 export const MAX_REQUEST_BYTES = 4 * MEGABYTE;
 export const MAX_CHANGES_PER_PUSH = 50;
 

@@ -13,6 +13,7 @@ import { getCookie } from 'hono/cookie';
 import { createMiddleware } from 'hono/factory';
 import type { MemberEnv, SignedInEnv } from '../http/env.ts';
 import { refusal } from '../http/refusals.ts';
+import { countRequest } from './request-rates.ts';
 import { sessionOf } from './sessions.ts';
 
 export const SESSION_COOKIE = 'triplicate_session';
@@ -24,6 +25,7 @@ export const signedIn = createMiddleware<SignedInEnv>(async (c, next) => {
 
   const session = token ? await sessionOf(c.var.services, token) : null;
   if (!session) throw refusal(401, 'Your sign-in has ended. Sign in again.');
+  await countRequest('perUser', session.email);
 
   c.set('session', session);
   await next();

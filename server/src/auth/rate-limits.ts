@@ -1,4 +1,5 @@
 import { getConnInfo } from '@hono/node-server/conninfo';
+import { countOf } from '@triplicate/domain/values/text';
 import { getTableName } from 'drizzle-orm';
 import type { Context } from 'hono';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
@@ -14,6 +15,7 @@ export const HOURLY_LIMITS = {
   codesPerAddress: 10,
   // A whole company may sign in from one office's address on its first morning.
   signInRequestsPerCaller: 600,
+  emailsPerUser: 1000,
 };
 type Limit = keyof typeof HOURLY_LIMITS;
 
@@ -36,10 +38,9 @@ export async function spendTry(services: Services, limit: Limit, key: string): P
     await limiterOf(services, limit).consume(key);
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
-    throw refusal(
-      429,
-      `Too many tries. Try again in ${Math.ceil(error.msBeforeNext / 60_000)} minutes.`,
-    );
+
+    const minutes = Math.ceil(error.msBeforeNext / 60_000);
+    throw refusal(429, `Too many tries. Try again in ${countOf(minutes, 'minute')}.`);
   }
 }
 

@@ -1,3 +1,4 @@
+import { instantSchema } from '@triplicate/domain/values/dates';
 import { desc, sql, type Column, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 
@@ -7,7 +8,7 @@ export const PAGE_SIZE = 50;
 export const beforeSchema = z
   .string()
   .transform((position) => position.split('_'))
-  .pipe(z.tuple([z.iso.datetime(), z.uuid()]))
+  .pipe(z.tuple([instantSchema, z.uuid()]))
   .optional();
 export type Before = z.infer<typeof beforeSchema>;
 

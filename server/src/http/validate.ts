@@ -1,8 +1,11 @@
 import { zValidator } from '@hono/zod-validator';
+import { hasFewEnoughValues } from '@triplicate/domain/values/size';
 import type { ValidationTargets } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import * as z from 'zod';
 import { refusal } from './refusals.ts';
+
+const TOO_MANY_VALUES = 'This holds too much to send at once. Shorten it, or split it in two.';
 
 /** The first problem, in words. Zod's own messages don't name the value, so they get its path. */
 export function messageOf({ issues: [issue] }: z.core.$ZodError): string {
@@ -12,14 +15,23 @@ export function messageOf({ issues: [issue] }: z.core.$ZodError): string {
   return generic ? `${issue.path.join('.')}: ${issue.message}` : issue.message;
 }
 
+function refuseInvalid(result: { success: true } | { success: false; error: z.core.$ZodError }) {
+  if (!result.success) throw refusal(422, messageOf(result.error));
+}
+
 /** Parses one part of the request, for `c.req.valid`. */
-export function valid<Target extends keyof ValidationTargets, Schema extends z.ZodType>(
+export function valid<Target extends keyof ValidationTargets, Output, Input>(
   target: Target,
-  schema: Schema,
+  schema: z.ZodType<Output, Input>,
 ) {
-  return zValidator(target, schema, (result) => {
-    if (!result.success) throw refusal(422, messageOf(result.error));
-  });
+  const measured = z.custom<Input>(hasFewEnoughValues, TOO_MANY_VALUES);
+
+  return zValidator(target, measured.pipe(schema), refuseInvalid);
+}
+
+/** The same for a body of many records, each of which is measured and parsed later. */
+export function validBatch<Schema extends z.ZodType>(schema: Schema) {
+  return zValidator('json', schema, refuseInvalid);
 }
 
 export const validId = valid('param', z.object({ id: z.uuid('This address is not complete.') }));

@@ -3,6 +3,7 @@ import { printedOrder } from '@triplicate/domain/purchasing/printed-order';
 import { withReasonSchema } from '@triplicate/domain/values/text';
 import { Hono } from 'hono';
 import { mayUse, officeOnly } from '../auth/guards.ts';
+import { limitEmails } from '../auth/request-rates.ts';
 import { writeToCompany } from '../company/write.ts';
 import { pdfResponse } from '../documents/pdf.ts';
 import type { MemberEnv } from '../http/env.ts';
@@ -50,7 +51,7 @@ export const orderRoutes = new Hono<MemberEnv>()
       await writeToCompany(services, viewer.company.id, (write) => issueOrder(write, viewer, sent)),
     );
   })
-  .post('/:id/email', officeOnly, validId, async (c) => {
+  .post('/:id/email', officeOnly, limitEmails, validId, async (c) => {
     const { services, viewer } = c.var;
     const { id } = c.req.valid('param');
 

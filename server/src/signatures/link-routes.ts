@@ -1,5 +1,6 @@
 import { decliningSchema, signingSchema } from '@triplicate/domain/signatures/link-inputs';
 import { Hono } from 'hono';
+import { limitLinkCaller } from '../auth/request-rates.ts';
 import { getCompany } from '../company/queries.ts';
 import { pdfResponse } from '../documents/pdf.ts';
 import { filesOf, printable } from '../documents/pictures.ts';
@@ -34,7 +35,7 @@ async function documentOfLink({ db, now }: Services, token: string) {
 
 /** For a client with no account. Mail scanners open links too, so only a POST uses one up. */
 export const linkRoutes = new Hono<PublicEnv>()
-  .use(async (c, next) => {
+  .use(limitLinkCaller, async (c, next) => {
     c.header('Cache-Control', 'no-store');
     await next();
   })

@@ -3,6 +3,7 @@ import { kinds } from '@triplicate/domain/sync/kinds';
 import { Hono } from 'hono';
 import * as z from 'zod';
 import { officeOnly } from '../auth/guards.ts';
+import { limitEmails } from '../auth/request-rates.ts';
 import { beforeSchema } from '../database/paging.ts';
 import type { MemberEnv } from '../http/env.ts';
 import { valid } from '../http/validate.ts';
@@ -21,6 +22,7 @@ export const signatureRoutes = new Hono<MemberEnv>()
   .post(
     '/:kind/:recordId/links',
     officeOnly,
+    limitEmails,
     validRecord,
     valid('json', newLinkSchema),
     async (c) => {

@@ -3,13 +3,13 @@ import { Hono } from 'hono';
 import * as z from 'zod';
 import { renewedToken } from '../auth/sessions.ts';
 import type { MemberEnv } from '../http/env.ts';
-import { valid } from '../http/validate.ts';
+import { valid, validBatch } from '../http/validate.ts';
 import { sinceSchema } from './cursor.ts';
 import { pull } from './pull.ts';
 import { answerPush } from './push.ts';
 
 export const syncRoutes = new Hono<MemberEnv>()
-  .post('/push', valid('json', pushSchema), async (c) => {
+  .post('/push', validBatch(pushSchema), async (c) => {
     const { services, viewer } = c.var;
     const { deviceId, sentAt, changes } = c.req.valid('json');
     const sender = { deviceId, sentAt: new Date(sentAt), receivedAt: services.now() };

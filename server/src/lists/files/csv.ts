@@ -11,6 +11,8 @@ const SEPARATORS = [',', ';', '\t', '|', ', ', '; '];
 const SAMPLE_CHARACTERS = 200_000;
 /** More than the rows allowed, since a cell can hold line breaks. */
 const MAX_LINES = 1.5 * MAX_IMPORT_ROWS;
+/** A whole sheet of blank rows, each ended by two characters. */
+const MAX_LINE_BREAKS = 2 * (MAX_SHEET_ROWS + MAX_LINES);
 
 /** A PDF, a web page, JSON, or the control characters that pictures and old .xls files are full of. */
 const OTHER_FORMAT = /^\s*(%PDF|<[!?a-z]|\[?\s*\{)|[\x01-\x08]/i;
@@ -20,8 +22,10 @@ const FORMULA_GUARD = /^'(?='*[=+\-@\t\r])/;
 
 /** Decoding 20 MB takes seconds, so a file far past the limit is refused by its lines. */
 function checkLineCount(bytes: Buffer) {
-  const gapsAroundLines = bytes.toString('latin1').split(/\w.*/, MAX_LINES + 1);
-  if (gapsAroundLines.length > MAX_LINES) throw tooManyRows();
+  const text = bytes.toString('latin1');
+  const exceeds = (pattern: RegExp, most: number) => text.split(pattern, most + 1).length > most;
+
+  if (exceeds(/\w.*/, MAX_LINES) || exceeds(/[\r\n]/, MAX_LINE_BREAKS)) throw tooManyRows();
 }
 
 function decode(bytes: Buffer): string {

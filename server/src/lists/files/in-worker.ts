@@ -12,7 +12,7 @@ const TIME_LIMIT_MS = 60_000;
  * Reads a file on a thread of its own. A large one takes seconds, during which phones must still
  * be answered, and one that exhausts the memory ends only that thread.
  */
-export function readInWorker(file: ListFile): Promise<Reading> {
+function startReading(file: ListFile): Promise<Reading> {
   const worker = new Worker(new URL('./worker.ts', import.meta.url), {
     workerData: file,
     execArgv: [],
@@ -37,4 +37,16 @@ export function readInWorker(file: ListFile): Promise<Reading> {
     clearTimeout(timer);
     void worker.terminate();
   });
+}
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Files take turns, so that ten sent at once need the memory of one. */
+export function readInWorker(file: ListFile): Promise<Reading> {
+  const reading = lastTurn.then(() => startReading(file));
+
+  // Resolves to nothing, so that the rows aren't kept until the next import.
+  lastTurn = Promise.allSettled([reading]).then(() => undefined);
+
+  return reading;
 }

@@ -54,7 +54,7 @@ export async function replaceContent(
 ) {
   const inOrder = <Row>(rows: Row[]) =>
     rows.map((row, position) => ({ ...row, changeOrderId, position }));
-  const priceRows = tickets.flatMap(({ ticketId, prices }) =>
+  const pricesByTicket = tickets.map(({ ticketId, prices }) =>
     Object.entries(prices).flatMap(([lineKey, unitPrice]) =>
       unitPrice === null ? [] : { changeOrderId, ticketId, lineKey, unitPrice },
     ),
@@ -67,7 +67,10 @@ export async function replaceContent(
   await tx
     .insert(changeOrderTickets)
     .values(inOrder(tickets.map(({ ticketId }) => ({ ticketId }))));
-  if (priceRows.length > 0) await tx.insert(changeOrderPrices).values(priceRows);
+  // A ticket at a time, since all at once could pass PostgreSQL's 65,535 parameters.
+  for (const prices of pricesByTicket) {
+    if (prices.length > 0) await tx.insert(changeOrderPrices).values(prices);
+  }
   if (lines.length > 0) await tx.insert(changeOrderLines).values(inOrder(lines));
   if (markups.length > 0) await tx.insert(changeOrderMarkups).values(inOrder(markups));
 }
