@@ -2,6 +2,7 @@ import { addAbortListener, EventEmitter } from 'node:events';
 import { setTimeout as wait } from 'node:timers/promises';
 import { run, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 import * as z from 'zod';
+import { forgetExpiredSignIns } from '../auth/expired.ts';
 import type { Services } from '../services.ts';
 import { heartbeat, HEARTBEAT_MS } from './heartbeat.ts';
 import { SEND_MAIL } from './queue.ts';
@@ -18,10 +19,13 @@ export function mailWorkerOptions(services: Services): RunnerOptions {
     logger: workerLogger(services.log),
     concurrency: 2,
     noHandleSignals: true,
-    crontab: '',
+    crontab: '17 * * * * forget_expired',
     // Without batching, failing to note a job's outcome is an unhandled rejection that ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    taskList: { [SEND_MAIL]: (job) => sendMails(services, jobSchema.parse(job).mailIds) },
+    taskList: {
+      [SEND_MAIL]: (job) => sendMails(services, jobSchema.parse(job).mailIds),
+      forget_expired: () => forgetExpiredSignIns(services),
+    },
   };
 }
 
