@@ -2,7 +2,6 @@ import { dailyReport, rfi } from '@triplicate/domain/templates/library';
 import { approve, editChange, reject, rfiChange, sendForm } from '../fixtures/approvals.ts';
 import type { Member } from '../fixtures/company.ts';
 import { dailyReportChange } from '../fixtures/forms.ts';
-import { uploadPhoto } from '../fixtures/pictures.ts';
 import { linkClient, openLinkOf } from '../fixtures/signing.ts';
 import type { Demo } from './company.ts';
 import { workingDaysAgo } from './days.ts';
@@ -35,15 +34,17 @@ const QUESTIONS = [
   },
 ];
 
-async function seedRfis({ school, foreman, manager }: Demo) {
+async function seedRfis({ clock, school, foreman, manager }: Demo) {
   for (const { daysAgo, answer, ...asked } of QUESTIONS) {
     const neededBy = workingDaysAgo(daysAgo - WORKING_DAYS_TO_ANSWER).date;
-    const updatedAt = workingDaysAgo(daysAgo).endOfShift;
+    const updatedAt = clock.turnTo(workingDaysAgo(daysAgo).morning);
     const change = rfiChange(school.id, { ...asked, neededBy }, { updatedAt });
 
     const form = await sendForm(foreman, change, { copyEmails: [ARCHITECT] });
+    clock.turnTo(workingDaysAgo(daysAgo).endOfShift);
     await approve(form, manager);
     if (answer) {
+      clock.turnTo(workingDaysAgo(daysAgo - 3).morning);
       await manager.put(`/api/rfis/${form.id}/answer`, {
         text: answer,
         answeredBy: 'Lena Ortiz, architect',
@@ -52,15 +53,25 @@ async function seedRfis({ school, foreman, manager }: Demo) {
   }
 }
 
-async function seedReports({ server, school, foreman, manager, superintendent }: Demo) {
+async function seedReports({ server, clock, school, foreman, manager, superintendent }: Demo) {
+  /** Leaves the clock at the next morning, when the office reads it. */
   async function report(author: Member, daysAgo: number, work: string, routing = {}) {
     const { date, endOfShift } = workingDaysAgo(daysAgo);
-    const answers = { date, work, weather: 'Rain', photos: [await uploadPhoto(author, daysAgo)] };
-    return sendForm(
+    const updatedAt = clock.turnTo(endOfShift);
+    const answers = {
+      date,
+      work,
+      weather: 'Rain',
+      photos: [await clock.takePhoto(author, daysAgo)],
+    };
+    const form = await sendForm(
       author,
-      dailyReportChange(school.id, answers, { updatedAt: endOfShift }),
+      dailyReportChange(school.id, answers, { updatedAt }),
       routing,
     );
+
+    clock.turnTo(workingDaysAgo(daysAgo - 1).morning);
+    return form;
   }
 
   const toSign = { requestClientSignature: true };
@@ -71,6 +82,7 @@ async function seedReports({ server, school, foreman, manager, superintendent }:
     toSign,
   );
   await approve(signed, manager);
+  clock.turnTo(workingDaysAgo(8).endOfShift);
   await linkClient(server, await openLinkOf(server, signed.id)).sign('Grace Okafor');
 
   const twice = await report(superintendent, 9, 'Underslab conduit inspected.');
@@ -100,6 +112,7 @@ async function seedReports({ server, school, foreman, manager, superintendent }:
   const alsoForeman = { approverIds: [foreman.id] };
   const rewritten = await report(superintendent, 2, 'Hung lights.', alsoForeman);
   await reject(rewritten, manager, 'Say which rooms.');
+  clock.turnTo(workingDaysAgo(1).morning);
   await superintendent.send(
     editChange(rewritten, 'submit', { work: 'Hung 24 lights in labs 101 and 102.' }),
   );

@@ -1,8 +1,8 @@
 import { emptyCompany } from '../fixtures/company.ts';
 import type { LocalServer } from '../local-server.ts';
+import type { Clock } from './clock.ts';
+import { DEMO_TIME_ZONE } from './days.ts';
 import { seedLists } from './lists.ts';
-
-export const DEMO_TIME_ZONE = 'America/Los_Angeles';
 
 const LOGINS = {
   foreman: { email: 'foreman@ridgeline.test', job: 'Foreman, for the phone' },
@@ -13,7 +13,7 @@ const LOGINS = {
 
 export const demoLogins = Object.values(LOGINS);
 
-export async function seedCompany(server: LocalServer) {
+export async function seedCompany(server: LocalServer, clock: Clock) {
   const company = await emptyCompany(server, { adminEmail: LOGINS.admin.email });
   await company.change({
     address: '2200 Port of Tacoma Road, Tacoma, WA',
@@ -38,23 +38,21 @@ export async function seedCompany(server: LocalServer) {
   });
 
   const projectIds = [clinic.id, school.id, warehouse.id];
+  const addForeman = async (name: string, email: string) =>
+    clock.lendTo(await company.addUser(name, 'field', projectIds, email));
   await company.addUser('Sam Whitaker', 'field', [], LOGINS.newcomer.email);
 
   return {
     server,
+    clock,
     company,
     clinic,
     school,
-    ...(await seedLists(company)),
+    ...(await seedLists(company, school.id)),
     admin: company.admin,
-    foreman: await company.addUser('Dana Reyes', 'field', projectIds, LOGINS.foreman.email),
+    foreman: await addForeman('Dana Reyes', LOGINS.foreman.email),
     manager: await company.addUser('Omar Haddad', 'office', projectIds, LOGINS.manager.email),
-    superintendent: await company.addUser(
-      'Maria Kowalski',
-      'field',
-      projectIds,
-      'super@ridgeline.test',
-    ),
+    superintendent: await addForeman('Maria Kowalski', 'super@ridgeline.test'),
   };
 }
 

@@ -8,7 +8,6 @@ import {
 import type { Template } from '@triplicate/domain/templates/template';
 import type { Member } from '../fixtures/company.ts';
 import { formChange, newRows } from '../fixtures/forms.ts';
-import { uploadPhoto } from '../fixtures/pictures.ts';
 import { withSignatures } from '../fixtures/signed-forms.ts';
 import type { Demo } from './company.ts';
 import { DAILY_NOTES } from './daily-reports.ts';
@@ -72,7 +71,8 @@ const FEEDER_PULL: Answers = {
   toolsInspected: true,
 };
 
-export async function seedForms({ foreman, superintendent, clinic, employees, trades }: Demo) {
+export async function seedForms(demo: Demo) {
+  const { clock, foreman, superintendent, clinic, employees, trades } = demo;
   const crew = employees.slice(0, CREW_SIZE);
   const crewHours = crew.map(({ id, name, tradeId }) => ({
     employee: { id, name },
@@ -81,26 +81,26 @@ export async function seedForms({ foreman, superintendent, clinic, employees, tr
     otHours: '0',
   }));
 
-  async function submit(author: Member, daysAgo: number, template: Template, answers: Answers) {
-    const { date, endOfShift } = workingDaysAgo(daysAgo);
-    const signed = await withSignatures(
-      author,
-      template,
-      { date, ...answers },
-      { crew, signedAt: endOfShift },
-    );
+  async function submit(author: Member, instant: string, template: Template, answers: Answers) {
+    const at = clock.turnTo(instant);
+    const signed = await withSignatures(author, template, answers, { crew, signedAt: at });
 
-    await author.send(formChange(clinic.id, template, signed, { updatedAt: endOfShift }));
+    await author.send(formChange(clinic.id, template, signed, { updatedAt: at }));
   }
 
   for (const [index, notes] of DAILY_NOTES.entries()) {
     const daysAgo = DAILY_NOTES.length - index;
-    const variants = daysAgo <= DAYS_WITH_PHOTOS ? [index, index + 4] : [];
-    const photos = await Promise.all(variants.map((variant) => uploadPhoto(foreman, variant)));
+    const { date, morning, endOfShift } = workingDaysAgo(daysAgo);
 
-    if (daysAgo === 4) await submit(foreman, daysAgo, toolboxTalk, LADDER_TALK);
-    if (daysAgo === 3) await submit(superintendent, daysAgo, safetyReport, SAFETY_WALK);
-    if (daysAgo === 1) await submit(foreman, daysAgo, preTaskPlan, FEEDER_PULL);
-    await submit(foreman, daysAgo, dailyReport, { ...notes, photos, crew: newRows(...crewHours) });
+    if (daysAgo === 4) await submit(foreman, morning, toolboxTalk, { date, ...LADDER_TALK });
+    if (daysAgo === 3)
+      await submit(superintendent, endOfShift, safetyReport, { date, ...SAFETY_WALK });
+    if (daysAgo === 1) await submit(foreman, morning, preTaskPlan, { date, ...FEEDER_PULL });
+
+    clock.turnTo(morning);
+    const variants = daysAgo <= DAYS_WITH_PHOTOS ? [index, index + 4] : [];
+    const photos = await Promise.all(variants.map((variant) => clock.takePhoto(foreman, variant)));
+    const report = { date, ...notes, photos, crew: newRows(...crewHours) };
+    await submit(foreman, endOfShift, dailyReport, report);
   }
 }

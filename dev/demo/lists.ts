@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { TestCompany } from '../fixtures/company.ts';
 import { newEmployee, newMaterial, newTrade } from '../fixtures/lists.ts';
 
@@ -12,7 +13,7 @@ const JOURNEYMEN = [
 ];
 const APPRENTICES = ['Thị Hương Nguyễn', 'Alex Kim', 'Luis Ortega', 'Kayla Brandt'];
 
-export async function seedLists(company: TestCompany) {
+export async function seedLists(company: TestCompany, schoolId: string) {
   const trades = {
     foreman: newTrade('Foreman', { regularRate: '108', overtimeRate: '149' }),
     journeyman: newTrade('Journeyman electrician', { regularRate: '94.5', overtimeRate: '131' }),
@@ -66,10 +67,19 @@ export async function seedLists(company: TestCompany) {
     }),
   };
 
+  const { breaker } = materials;
+  const schoolBreaker = {
+    ...breaker,
+    id: randomUUID(),
+    projectId: schoolId,
+    overridesId: breaker.id,
+    unitPrice: '28.4',
+  };
+
   await company.addLists({
     trades: Object.values(trades),
     employees,
-    materials: Object.values(materials),
+    materials: [...Object.values(materials), schoolBreaker],
   });
   return { trades, employees, materials };
 }

@@ -6,10 +6,7 @@ import type { PurchaseOrder } from '@triplicate/domain/purchasing/order';
 import { signedContentOf } from '@triplicate/domain/purchasing/receipt';
 import type { MaterialRequest } from '@triplicate/domain/purchasing/request';
 import type { Supplier } from '@triplicate/domain/purchasing/supplier';
-import { history } from '@triplicate/server/history/tables';
-import { purchaseOrders } from '@triplicate/server/purchasing/tables';
-import { and, eq, gte } from 'drizzle-orm';
-import { uploadPhoto, uploadSignature } from '../fixtures/pictures.ts';
+import { uploadSignature } from '../fixtures/pictures.ts';
 import {
   addSupplier,
   issueOrder,
@@ -24,35 +21,15 @@ import { workingDaysAgo } from './days.ts';
 
 const LEAD_DAYS = 4;
 
-/** Runs a step, and moves what the server dated today back to that day. */
-async function onDay<Result>(
-  { company }: Demo,
-  daysAgo: number,
-  step: (at: string) => Promise<Result>,
-) {
-  const started = new Date();
-  const { endOfShift } = workingDaysAgo(daysAgo);
-  const result = await step(endOfShift);
-
-  await company.write(async ({ tx, stamp }) => {
-    const at = new Date(endOfShift);
-    await tx
-      .update(history)
-      .set({ at, stamp })
-      .where(and(eq(history.companyId, company.id), gte(history.at, started)));
-    await tx
-      .update(purchaseOrders)
-      .set({ issuedAt: at, stamp })
-      .where(and(eq(purchaseOrders.companyId, company.id), gte(purchaseOrders.issuedAt, started)));
-  });
-  return result;
+function turnTo({ clock }: Demo, daysAgo: number) {
+  return clock.turnTo(workingDaysAgo(daysAgo).morning);
 }
 
 function request(demo: Demo, daysAgo: number, projectId: string, lines: Goods[], note = '') {
   const neededBy = workingDaysAgo(daysAgo - LEAD_DAYS).date;
-  return onDay(demo, daysAgo, (updatedAt) =>
-    sendRequest(demo.foreman, projectId, { lines, neededBy, note }, { updatedAt }),
-  );
+  const updatedAt = turnTo(demo, daysAgo);
+
+  return sendRequest(demo.foreman, projectId, { lines, neededBy, note }, { updatedAt });
 }
 
 /** Orders those of the request's lines that have a list price. */
@@ -70,10 +47,11 @@ function order(demo: Demo, daysAgo: number, wanted: MaterialRequest, supplier: S
     note: 'Deliveries 6:30 to 14:00. Call Dana from the gate.',
   };
 
-  return onDay(demo, daysAgo, () => issueOrder(demo.manager, { ...draft, ...terms }));
+  turnTo(demo, daysAgo);
+  return issueOrder(demo.manager, { ...draft, ...terms });
 }
 
-function receive(
+async function receive(
   demo: Demo,
   daysAgo: number,
   delivered: PurchaseOrder,
@@ -83,17 +61,16 @@ function receive(
   const { foreman } = demo;
   const signed = signedContentOf(receiptContent(delivered, quantities, { note }));
 
-  return onDay(demo, daysAgo, async (at) => {
-    const signature = await uploadSignature(
-      foreman,
-      { signerName: foreman.name, signerRole: 'user', signedAt: at },
-      signed,
-    );
-    const photos = [await uploadPhoto(foreman, daysAgo)];
-    await foreman.send(
-      receiptChange(delivered, quantities, { note, photos, signature }, { updatedAt: at }),
-    );
-  });
+  const at = turnTo(demo, daysAgo);
+  const signature = await uploadSignature(
+    foreman,
+    { signerName: foreman.name, signerRole: 'user', signedAt: at },
+    signed,
+  );
+  const photos = [await demo.clock.takePhoto(foreman, daysAgo)];
+  await foreman.send(
+    receiptChange(delivered, quantities, { note, photos, signature }, { updatedAt: at }),
+  );
 }
 
 export async function seedPurchasing(demo: Demo) {
@@ -141,11 +118,10 @@ export async function seedPurchasing(demo: Demo) {
     'For the level 2 corridor.',
   );
   const mistake = await order(demo, 8, lights, narrows);
-  await onDay(demo, 7, () =>
-    manager.post(`/api/purchase-orders/${mistake.id}/void`, {
-      reason: 'Narrows quoted six weeks. Foss has them in stock.',
-    }),
-  );
+  turnTo(demo, 7);
+  await manager.post(`/api/purchase-orders/${mistake.id}/void`, {
+    reason: 'Narrows quoted six weeks. Foss has them in stock.',
+  });
   await receive(
     demo,
     4,
@@ -169,11 +145,10 @@ export async function seedPurchasing(demo: Demo) {
   await order(demo, 2, trimOut, narrows);
 
   const spare = await request(demo, 5, school.id, [unlistedGoods('Stepladder, 8 ft', '2')]);
-  await onDay(demo, 4, () =>
-    manager.post(`/api/material-requests/${spare.id}/cancel`, {
-      reason: 'We have two in the yard. Luis will bring them over.',
-    }),
-  );
+  turnTo(demo, 4);
+  await manager.post(`/api/material-requests/${spare.id}/cancel`, {
+    reason: 'We have two in the yard. Luis will bring them over.',
+  });
 
   await request(
     demo,

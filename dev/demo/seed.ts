@@ -2,6 +2,7 @@ import { companies } from '@triplicate/server/company/tables';
 import { mails } from '@triplicate/server/mail/tables';
 import type { LocalServer } from '../local-server.ts';
 import { seedApprovals } from './approvals.ts';
+import { borrowClock } from './clock.ts';
 import { seedCompany, type Demo } from './company.ts';
 import { seedForms } from './forms.ts';
 import { seedPurchasing } from './purchasing.ts';
@@ -11,13 +12,15 @@ import { seedTimecards } from './timecards.ts';
 
 /** The demo company and its work, entered through the server's own routes. */
 export async function seedDemo(server: LocalServer): Promise<Demo> {
-  const demo = await seedCompany(server);
+  const clock = borrowClock(server.services);
+  const demo = await seedCompany(server, clock);
   await seedForms(demo);
   await seedTemplates(demo);
   await seedApprovals(demo);
   await seedTimecards(demo);
   await seedTickets(demo);
   await seedPurchasing(demo);
+  clock.release();
 
   // Weeks of notifications would bury the sign-in codes in the inbox.
   await server.services.db.delete(mails);

@@ -23,7 +23,8 @@ const TRUCK_LOG = firstVersion({
 
 const INSPECTED_DAYS_AGO = [14, 9, 4];
 
-export async function seedTemplates({ manager, superintendent, school }: Demo) {
+export async function seedTemplates({ clock, manager, superintendent, school }: Demo) {
+  clock.turnTo(workingDaysAgo(25).morning);
   await publish(manager, LOCKOUT);
 
   const truckLog = await publish(manager, TRUCK_LOG);
@@ -34,7 +35,7 @@ export async function seedTemplates({ manager, superintendent, school }: Demo) {
   const inspection = await publish(manager, nextVersion(first, liftInspection));
 
   for (const daysAgo of INSPECTED_DAYS_AGO) {
-    const { date, endOfShift } = workingDaysAgo(daysAgo);
+    const { date, morning } = workingDaysAgo(daysAgo);
     const values = {
       date,
       lift: '19 ft scissor lift, unit 4471',
@@ -43,6 +44,7 @@ export async function seedTemplates({ manager, superintendent, school }: Demo) {
       result: 'Safe to use',
     };
 
-    await superintendent.send(formChange(school.id, inspection, values, { updatedAt: endOfShift }));
+    const updatedAt = clock.turnTo(morning);
+    await superintendent.send(formChange(school.id, inspection, values, { updatedAt }));
   }
 }

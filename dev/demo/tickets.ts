@@ -2,10 +2,7 @@ import type { Material } from '@triplicate/domain/lists/entries';
 import { entryInForce } from '@triplicate/domain/lists/prices';
 import { labourLine, materialLine, unlistedLine } from '@triplicate/domain/tickets/lines';
 import type { Ticket, TicketContent } from '@triplicate/domain/tickets/ticket';
-import { changeOrders } from '@triplicate/server/tickets/change-orders/tables';
-import { eq } from 'drizzle-orm';
 import { changeOrderAt, draftChangeOrder, setDefaultMarkups } from '../fixtures/change-orders.ts';
-import { uploadPhoto } from '../fixtures/pictures.ts';
 import { linkClient, openLinkOf } from '../fixtures/signing.ts';
 import { sendTicket, signedOnSite, ticketContent } from '../fixtures/tickets.ts';
 import type { Demo } from './company.ts';
@@ -13,13 +10,11 @@ import { workingDaysAgo } from './days.ts';
 import { EXTRA_WORK, type ExtraWork } from './extra-work.ts';
 
 function contentOf({ employees, trades, materials }: Demo, work: ExtraWork): TicketContent {
-  const { date, endOfShift } = workingDaysAgo(work.daysAgo);
   const crew = employees.filter((_, index) => index % 4 === work.daysAgo % 4);
   const listed: Record<string, Material> = materials;
 
   return ticketContent({
-    workDate: date,
-    createdAt: endOfShift,
+    workDate: workingDaysAgo(work.daysAgo).date,
     orderedBy: work.site === 'clinic' ? 'Ana Petrova' : 'Curtis Bell',
     description: work.description,
     labour: crew.map((employee) =>
@@ -37,10 +32,12 @@ function contentOf({ employees, trades, materials }: Demo, work: ExtraWork): Tic
 
 async function seedTicket(demo: Demo, work: ExtraWork): Promise<Ticket> {
   const author = work.site === 'clinic' ? demo.foreman : demo.superintendent;
-  const photos = work.photographed
-    ? [await uploadPhoto(author, work.daysAgo), await uploadPhoto(author, work.daysAgo + 1)]
-    : [];
-  const content = { ...contentOf(demo, work), photos };
+  const createdAt = demo.clock.turnTo(workingDaysAgo(work.daysAgo).endOfShift);
+  const variants = work.photographed ? [work.daysAgo, work.daysAgo + 1] : [];
+  const photos = await Promise.all(
+    variants.map((variant) => demo.clock.takePhoto(author, variant)),
+  );
+  const content = { ...contentOf(demo, work), createdAt, photos };
 
   return sendTicket(
     author,
@@ -53,20 +50,14 @@ async function seedTicket(demo: Demo, work: ExtraWork): Promise<Ticket> {
   );
 }
 
-async function seedChangeOrders({ server, manager, clinic, school }: Demo, tickets: Ticket[]) {
+async function seedChangeOrders(demo: Demo, tickets: Ticket[]) {
+  const { server, clock, manager, clinic, school } = demo;
   const atClinic = tickets.filter(({ projectId }) => projectId === clinic.id);
   const atSchool = tickets.filter(({ projectId }) => projectId === school.id);
   const clientOf = async ({ id }: { id: string }) =>
     linkClient(server, await openLinkOf(server, id));
 
-  async function sendDaysAgo(order: ReturnType<typeof changeOrderAt>, daysAgo: number) {
-    const then = new Date(workingDaysAgo(daysAgo).endOfShift);
-    await order.send();
-    await server.services.db
-      .update(changeOrders)
-      .set({ createdAt: then, sentAt: then })
-      .where(eq(changeOrders.id, order.id));
-  }
+  const turnTo = (daysAgo: number) => clock.turnTo(workingDaysAgo(daysAgo).morning);
 
   for (const { id } of [clinic, school]) {
     await setDefaultMarkups(manager, id, [
@@ -76,15 +67,22 @@ async function seedChangeOrders({ server, manager, clinic, school }: Demo, ticke
     ]);
   }
 
+  turnTo(21);
   const accepted = await draftChangeOrder(manager, atClinic.slice(0, 2));
-  await sendDaysAgo(accepted, 14);
+  turnTo(20);
+  await accepted.send();
+  turnTo(17);
   await (await clientOf(accepted)).sign('Walter Nakamura');
 
+  turnTo(10);
   const declined = await draftChangeOrder(manager, atSchool.slice(0, 1));
-  await sendDaysAgo(declined, 9);
+  turnTo(9);
+  await declined.send();
+  turnTo(6);
   await (
     await clientOf(declined)
   ).decline('Curtis Bell', 'We didn’t approve overtime. Please credit the premium.');
+  turnTo(2);
   await changeOrderAt(manager, await declined.revise()).edit({
     lines: [
       {
@@ -98,6 +96,7 @@ async function seedChangeOrders({ server, manager, clinic, school }: Demo, ticke
     ],
   });
 
+  turnTo(5);
   const sent = await draftChangeOrder(manager, atClinic.slice(2, 4));
   await sent.edit({
     subject: 'Power for the added imaging room',
@@ -113,7 +112,8 @@ async function seedChangeOrders({ server, manager, clinic, school }: Demo, ticke
       },
     ],
   });
-  await sendDaysAgo(sent, 4);
+  turnTo(4);
+  await sent.send();
 }
 
 export async function seedTickets(demo: Demo) {

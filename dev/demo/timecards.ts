@@ -1,6 +1,6 @@
 import type { Employee } from '@triplicate/domain/lists/entries';
 import { daysAfter, weekOf } from '@triplicate/domain/timecards/days';
-import { isPresent, type Timecard, type Worker } from '@triplicate/domain/timecards/timecard';
+import { isPresent, type Worker } from '@triplicate/domain/timecards/timecard';
 import type { Member } from '../fixtures/company.ts';
 import {
   absent,
@@ -10,6 +10,7 @@ import {
   signed,
   working,
 } from '../fixtures/timecards.ts';
+import type { Clock } from './clock.ts';
 import type { Demo } from './company.ts';
 import { workingDaysAgo } from './days.ts';
 
@@ -36,42 +37,50 @@ function dayOf(employee: Employee, place: number, daysAgo: number): Worker {
 }
 
 async function submitDay(
+  clock: Clock,
   author: Member,
   projectId: string,
   employees: Employee[],
   daysAgo: number,
 ) {
   const { date, endOfShift } = workingDaysAgo(daysAgo);
+  const at = clock.turnTo(endOfShift);
 
   const crew = await Promise.all(
     employees.map((employee, place) => {
       const worker = dayOf(employee, place, daysAgo);
       const signs = isPresent(worker) && !(place === 3 && daysAgo === 2);
-      return signs ? signed(author, { projectId, date }, worker, endOfShift) : worker;
+      return signs ? signed(author, { projectId, date }, worker, at) : worker;
     }),
   );
 
-  return sendTimecard(author, { projectId, date, crew }, { updatedAt: endOfShift });
+  return sendTimecard(author, { projectId, date, crew }, { updatedAt: at });
 }
 
 export async function seedTimecards(demo: Demo) {
-  const { foreman, superintendent, manager, clinic, school, employees } = demo;
+  const { clock, foreman, superintendent, manager, clinic, school, employees } = demo;
   const schoolCrew = employees.slice(6, 10);
   const clinicCrew = employees.filter((one) => !schoolCrew.includes(one));
-  const settled: Timecard[] = [];
+  const atSchool = (daysAgo: number) =>
+    submitDay(clock, superintendent, school.id, schoolCrew, daysAgo);
 
   for (let daysAgo = WORKING_DAYS; daysAgo > 0; daysAgo--) {
-    const card = await submitDay(foreman, clinic.id, clinicCrew, daysAgo);
-    if (daysAgo > 2) settled.push(card);
+    const cards = [await submitDay(clock, foreman, clinic.id, clinicCrew, daysAgo)];
+    if (daysAgo === 3) cards.push(await atSchool(daysAgo));
+
+    clock.turnTo(workingDaysAgo(daysAgo - 1).morning);
+    if (daysAgo > 2) await approveTimecards(manager, cards);
   }
 
-  settled.push(await submitDay(superintendent, school.id, schoolCrew, 3));
-  const miscoded = await submitDay(superintendent, school.id, schoolCrew, 2);
-  await submitDay(superintendent, school.id, schoolCrew, 1);
-
-  await approveTimecards(manager, settled);
+  const miscoded = await atSchool(2);
+  clock.turnTo(workingDaysAgo(1).morning);
   await rejectTimecard(manager, miscoded, `The lab feeders belong under ${CODES.wire}.`);
 
+  await atSchool(1);
+  // So that the week's grid has something to show on a Monday too.
+  await atSchool(0);
+
   const lastWeek = weekOf(workingDaysAgo(5).date, MONDAY);
+  clock.turnTo(workingDaysAgo(5).endOfShift);
   await manager.post('/api/payroll/exports', weekOf(daysAfter(lastWeek.from, -1), MONDAY));
 }
