@@ -13,6 +13,11 @@
     @apply break-words bg-page text-sm text-ink antialiased;
   }
 
+  html:has([data-action-bar]) {
+    --action-bar-height: 5rem;
+    scroll-padding-bottom: 6.5rem;
+  }
+
   :focus-visible {
     @apply outline outline-2 outline-offset-2 outline-accent;
   }

@@ -14,7 +14,7 @@ export type ButtonVariant = keyof typeof VARIANTS;
 /** For a link that should look like a button. */
 export function buttonClasses(variant: ButtonVariant = 'primary'): string {
   return clsx(
-    'inline-flex min-h-11 shrink-0 items-center justify-center gap-2 whitespace-nowrap rounded-button px-4 font-medium transition active:opacity-80 disabled:opacity-50',
+    'inline-flex min-h-11 shrink-0 items-center justify-center gap-2 whitespace-nowrap rounded-button px-4 font-medium motion-safe:transition active:opacity-80 disabled:opacity-50',
     VARIANTS[variant],
   );
 }

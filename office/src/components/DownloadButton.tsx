@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { IoDownloadOutline } from 'react-icons/io5';
 import { saveDownload } from '@/lib/download';
+import { pathWith } from '@/lib/paths';
 import { showFailure } from '@/store/toastStore';
 import { Button } from './Button';
 
@@ -28,11 +29,7 @@ export function ExportButtons({
   path: string;
   filter?: Record<string, string | undefined>;
 }) {
-  function urlOf(format: string) {
-    const query = new URLSearchParams({ format });
-    for (const [name, value] of Object.entries(filter)) if (value) query.set(name, value);
-    return `${path}?${query}`;
-  }
+  const urlOf = (format: string) => pathWith(path, { ...filter, format });
 
   return (
     <>

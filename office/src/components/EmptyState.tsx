@@ -16,8 +16,23 @@ export function EmptyState({ icon: Icon, title, message, children }: Props) {
         <Icon aria-hidden size={44} />
       </span>
       <h2 className="font-dm text-xl font-semibold">{title}</h2>
-      <p className="text-secondary">{message}</p>
+      <p className="text-balance text-secondary">{message}</p>
       {children && <div className="mt-3 flex flex-wrap justify-center gap-3">{children}</div>}
     </div>
+  );
+}
+
+interface ListProps extends Pick<Props, 'icon' | 'message'> {
+  /** What the list holds, in the plural. */
+  of: string;
+  filtered: boolean;
+}
+
+/** A list with nothing in it yet, or with nothing that passes its filters. */
+export function EmptyList({ icon, of, filtered, message }: ListProps) {
+  if (!filtered) return <EmptyState icon={icon} title={`No ${of} yet`} message={message} />;
+
+  return (
+    <EmptyState icon={icon} title={`No ${of} match`} message="Change the filters to see more." />
   );
 }

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { useId, type ComponentProps, type ReactNode } from 'react';
+import { IoChevronDown } from 'react-icons/io5';
 
 interface FieldProps {
   label: string;
@@ -96,9 +97,24 @@ export function Select(props: FieldProps & ComponentProps<'select'>) {
   const { frame, control } = useField(props);
   return (
     <Frame {...frame}>
-      <select {...control} />
+      <div className="relative">
+        <select {...control} className={clsx(control.className, 'appearance-none truncate pr-9')} />
+        <IoChevronDown
+          aria-hidden
+          size={16}
+          className="pointer-events-none absolute inset-y-0 right-3 my-auto text-secondary"
+        />
+      </div>
     </Frame>
   );
+}
+
+export function NamedOptions({ of = [] }: { of: { id: string; name: string }[] | undefined }) {
+  return of.map(({ id, name }) => (
+    <option key={id} value={id}>
+      {name}
+    </option>
+  ));
 }
 
 export function Checkbox({

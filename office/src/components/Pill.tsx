@@ -18,14 +18,17 @@ export function Pill({ label, tone }: Badge) {
   );
 }
 
-/** A record's status, and after it whatever the server flagged. */
-export function StatusPills({ status, flags }: { status: Badge; flags: Flag[] }) {
+export function Pills({ badges }: { badges: Badge[] }) {
   return (
     <span className="inline-flex flex-wrap gap-1.5">
-      <Pill {...status} />
-      {flags.map((flag) => (
-        <Pill key={flag} {...flagBadges[flag]} />
+      {badges.map((badge) => (
+        <Pill key={badge.label} {...badge} />
       ))}
     </span>
   );
+}
+
+/** A record's status, and after it whatever the server flagged. */
+export function StatusPills({ status, flags }: { status: Badge; flags: Flag[] }) {
+  return <Pills badges={[status, ...flags.map((flag) => flagBadges[flag])]} />;
 }

@@ -56,3 +56,12 @@ export function Td({ numeric, className, ...props }: ComponentProps<'td'> & { nu
     />
   );
 }
+
+/** Heads a column of buttons or checkboxes, for screen readers only. */
+export function HiddenTh({ label }: { label: string }) {
+  return (
+    <Th className="w-0">
+      <span className="sr-only">{label}</span>
+    </Th>
+  );
+}

@@ -32,7 +32,7 @@ export function Toasts() {
   return (
     <div
       aria-live="polite"
-      className="pointer-events-none fixed inset-x-4 bottom-6 z-50 flex justify-center"
+      className="pointer-events-none fixed inset-x-4 bottom-6 z-50 mb-[var(--action-bar-height,0)] flex justify-center"
     >
       {toast && <ToastCard {...toast} />}
     </div>

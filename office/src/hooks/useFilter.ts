@@ -14,3 +14,9 @@ export function useFilter(name: string): [string | undefined, (value: string | u
 
   return [params.get(name) ?? undefined, setFilter];
 }
+
+/** The same for a filter with fixed choices. Anything else in the address counts as none. */
+export function useChoice<Choice extends string>(name: string, choices: readonly Choice[]) {
+  const [asked] = useFilter(name);
+  return choices.find((choice) => choice === asked);
+}

@@ -4,7 +4,7 @@ import type { formListRoutes } from '@triplicate/server/forms/list-routes';
 import { hc } from 'hono/client';
 import { answerOf } from '@/lib/api';
 import { pagedByTime } from '@/lib/query-client';
-import { useFilter } from './useFilter';
+import { useChoice, useFilter } from './useFilter';
 
 const client = hc<typeof formListRoutes>('/api/forms');
 
@@ -12,19 +12,12 @@ const client = hc<typeof formListRoutes>('/api/forms');
 export function useFormFilter() {
   const [projectId] = useFilter('project');
   const [templateId] = useFilter('template');
-  const [status] = useFilter('status');
+  const status = useChoice('status', formStatuses);
   const [from] = useFilter('from');
   const [to] = useFilter('to');
   const [search] = useFilter('search');
 
-  return {
-    projectId,
-    templateId,
-    status: formStatuses.find((known) => known === status),
-    from,
-    to,
-    search,
-  };
+  return { projectId, templateId, status, from, to, search };
 }
 
 export function useFormList(filter: ReturnType<typeof useFormFilter>) {

@@ -97,7 +97,7 @@ export function useSaveMaterial(id: string | undefined) {
   });
 }
 
-export function useSetActive(kind: ListKind, { id, name }: { id: string; name: string }) {
+export function useSetEntryActive(kind: ListKind, { id, name }: { id: string; name: string }) {
   return useMutation({
     mutationFn: (active: boolean) =>
       answerOf(client[':kind'][':id'].active.$put({ param: { kind, id }, json: { active } })),

@@ -21,7 +21,7 @@ export function useSavePerson(id: string | undefined) {
   });
 }
 
-export function useSetActive(id: string) {
+export function useSetPersonActive(id: string) {
   return useMutation({
     mutationFn: (active: boolean) =>
       answerOf(client[':id'].active.$put({ param: { id }, json: { active } })),

@@ -12,7 +12,7 @@ const client = hc<typeof orderRoutes>('/api/purchase-orders');
 export function useOrderFilter() {
   const [projectId] = useFilter('project');
   const [supplierId] = useFilter('supplier');
-  const [show] = useFilter('show');
+  const [show] = useFilter('status');
   const [search] = useFilter('search');
   const [from] = useFilter('from');
   const [to] = useFilter('to');
@@ -27,6 +27,19 @@ export function useOrderLog(filter: ReturnType<typeof useOrderFilter>) {
       answerOf(client.index.$get({ query: { ...filter, before: pageParam } })),
     placeholderData: keepPreviousData,
     ...pagedByTime,
+  });
+}
+
+/** Sales tax goes by the site, so a new PO starts with the rate of the project's last one. */
+export function useLastTaxRate(projectId: string) {
+  return useQuery({
+    queryKey: ['lastTaxRate', projectId],
+    async queryFn() {
+      const { rows } = await answerOf(client.index.$get({ query: { projectId } }));
+      return rows.find(({ status }) => status !== 'void')?.taxRate ?? '';
+    },
+    // The editor keeps what it opens with, so it must not open with an old answer.
+    gcTime: 0,
   });
 }
 

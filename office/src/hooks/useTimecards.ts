@@ -2,21 +2,23 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { weekOf, type Period } from '@triplicate/domain/timecards/days';
 import type { Submission } from '@triplicate/domain/timecards/decisions';
 import type { TimecardStatus } from '@triplicate/domain/timecards/timecard';
-import { calendarDateSchema, dateIn, type CalendarDate } from '@triplicate/domain/values/dates';
+import { calendarDateSchema, type CalendarDate } from '@triplicate/domain/values/dates';
 import type { timecardRoutes } from '@triplicate/server/timecards/routes';
 import { hc } from 'hono/client';
 import { useViewer } from '@/context/ViewerContext';
 import { answerOf } from '@/lib/api';
 import { pagedByTime } from '@/lib/query-client';
 import { useFilter } from './useFilter';
+import { useToday } from './useToday';
 
 const client = hc<typeof timecardRoutes>('/api/timecards');
 
 /** The week that the page's address names by any of its days, or else this week. */
 export function useChosenWeek(): [Period, (date: CalendarDate | undefined) => void] {
-  const { timeZone, weekStartsOn } = useViewer().company;
+  const { weekStartsOn } = useViewer().company;
+  const today = useToday();
   const [chosen, choose] = useFilter('week');
-  const date = calendarDateSchema.safeParse(chosen).data ?? dateIn(timeZone, new Date());
+  const date = calendarDateSchema.safeParse(chosen).data ?? today;
 
   return [weekOf(date, weekStartsOn), choose];
 }

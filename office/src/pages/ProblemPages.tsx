@@ -1,7 +1,7 @@
 import { NOT_AVAILABLE } from '@triplicate/domain/auth/access';
 import { IoCompassOutline, IoConstructOutline, IoLockClosedOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
-import { Button, buttonClasses } from '@/components/Button';
+import { Button } from '@/components/Button';
+import { ButtonLink } from '@/components/ButtonLink';
 import { EmptyState } from '@/components/EmptyState';
 
 export function NotFoundPage() {
@@ -11,9 +11,7 @@ export function NotFoundPage() {
       title="There is no page here"
       message="Check the address, or start from the latest activity."
     >
-      <Link to="/" className={buttonClasses()}>
-        Go to Activity
-      </Link>
+      <ButtonLink to="/">Go to Activity</ButtonLink>
     </EmptyState>
   );
 }

@@ -1,6 +1,6 @@
 import { stackedRows, type Block, type BlockOf } from '@triplicate/domain/documents/document';
 import type { ReactNode } from 'react';
-import { Table, Td, Th } from '@/components/Table';
+import { PrintedTable } from '@/components/PrintedTable';
 import { Totals } from '@/components/Totals';
 import { pictureUrl } from './link';
 
@@ -9,30 +9,6 @@ function Labelled({ label, children }: { label: string; children: ReactNode }) {
     <div className="flex flex-col gap-1.5">
       <p className="text-sm text-secondary">{label}</p>
       {children}
-    </div>
-  );
-}
-
-function WideTable({ label, columns, rows }: BlockOf<'table'>) {
-  const head = columns.map((column, index) => (
-    <Th key={index} numeric={column.numeric}>
-      {column.label}
-    </Th>
-  ));
-
-  return (
-    <div className="text-sm max-sm:hidden">
-      <Table label={label} head={head}>
-        {rows.map((row, rowIndex) => (
-          <tr key={rowIndex}>
-            {columns.map(({ numeric }, index) => (
-              <Td key={index} numeric={numeric}>
-                {row[index]}
-              </Td>
-            ))}
-          </tr>
-        ))}
-      </Table>
     </div>
   );
 }
@@ -115,7 +91,9 @@ export function BlockView({ block }: { block: Block }) {
     case 'table':
       return (
         <Labelled label={block.label}>
-          <WideTable {...block} />
+          <div className="text-sm max-sm:hidden">
+            <PrintedTable {...block} />
+          </div>
           <NarrowTable {...block} />
         </Labelled>
       );

@@ -36,3 +36,12 @@ it('stays hidden once an admin hides it', async () => {
 
   expect((await admin.get('/api/company/checklist')).hidden).toBe(true);
 });
+
+it('leaves the trades step open while no trade has a rate', async () => {
+  const { company, admin } = await staffedCompany(server);
+  await company.addLists({ trades: [newTrade('Journeyman', { regularRate: null })] });
+
+  const { done } = await admin.get('/api/company/checklist');
+
+  expect(done.trades).toBe(false);
+});

@@ -1,6 +1,6 @@
 import type { Company } from '@triplicate/domain/company/company';
 import { isLocated } from '@triplicate/domain/company/settings';
-import { eq, exists } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/connect.ts';
 import { found } from '../http/refusals.ts';
@@ -12,14 +12,20 @@ import { writeToCompany } from './write.ts';
 
 /** Which steps of setting up are done. They are read from the data, so nobody has to tick them. */
 export async function getChecklist(db: Database, company: Company) {
-  const hasAny = (table: PgTable & { companyId: PgColumn }) =>
-    exists(db.select().from(table).where(eq(table.companyId, company.id))).mapWith(Boolean);
+  const hasAny = (table: PgTable & { companyId: PgColumn }, which?: SQL) =>
+    exists(
+      db
+        .select()
+        .from(table)
+        .where(and(eq(table.companyId, company.id), which)),
+    ).mapWith(Boolean);
 
   const [row] = await db
     .select({
       hidden: companies.checklistHidden,
       project: hasAny(projects),
-      trades: hasAny(trades),
+      // Importing employees adds their trades, but with no rates.
+      trades: hasAny(trades, isNotNull(trades.regularRate)),
       employees: hasAny(employees),
       materials: hasAny(materials),
       userCount: db.$count(users, eq(users.companyId, company.id)),

@@ -1,14 +1,11 @@
-import { useState } from 'react';
-import { IoCheckmarkDoneOutline } from 'react-icons/io5';
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
+import { IoCheckmarkOutline } from 'react-icons/io5';
+import { ConfirmButton } from '@/components/ConfirmButton';
 import { ReasonButton } from '@/components/ReasonButton';
 import { useApprove, useReject } from '@/hooks/useApprovals';
 
 export function DecisionButtons({ approvalId, title }: { approvalId: string; title: string }) {
   const approve = useApprove(approvalId);
   const reject = useReject(approvalId);
-  const [approving, setApproving] = useState(false);
 
   return (
     <>
@@ -18,18 +15,13 @@ export function DecisionButtons({ approvalId, title }: { approvalId: string; tit
         message="Its author gets your reason, and can edit the form and resubmit it."
         action={reject}
       />
-      <Button onClick={() => setApproving(true)}>Approve</Button>
-      {approving && (
-        <Dialog
-          icon={IoCheckmarkDoneOutline}
-          title={`Approve ${title}?`}
-          message="Your name and the time go on the form. You can’t take this back."
-          confirmLabel="Approve"
-          action={approve}
-          onConfirm={() => approve.mutate()}
-          onClose={() => setApproving(false)}
-        />
-      )}
+      <ConfirmButton
+        icon={IoCheckmarkOutline}
+        label="Approve"
+        title={`Approve ${title}?`}
+        message="Your name and the time go on the form. You can’t take this back."
+        action={approve}
+      />
     </>
   );
 }

@@ -4,11 +4,11 @@ import { roleLabels, type Person } from '@triplicate/domain/company/person';
 import type { Project } from '@triplicate/domain/projects/project';
 import type { Template } from '@triplicate/domain/templates/template';
 import { useState } from 'react';
-import { IoCheckmarkDoneOutline, IoPencilOutline } from 'react-icons/io5';
+import { IoCheckmarkDoneOutline, IoCreateOutline } from 'react-icons/io5';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CheckboxList } from '@/components/CheckboxList';
 import { Dialog } from '@/components/Dialog';
-import { Checkbox } from '@/components/Fields';
 import { Loaded } from '@/components/Loaded';
 import { useViewer } from '@/context/ViewerContext';
 import {
@@ -29,9 +29,11 @@ function ApproversDialog(props: RowProps & { approvers: Person[]; onClose(): voi
   const save = useSetDefaultApprovers();
   const [approverIds, setApproverIds] = useState(approvers.map(({ id }) => id));
 
-  function pick(id: string, picked: boolean) {
-    setApproverIds(picked ? [...approverIds, id] : approverIds.filter((other) => other !== id));
-  }
+  const options = possible.map(({ id, name, role }) => ({
+    id,
+    label: name,
+    hint: roleLabels[role],
+  }));
 
   return (
     <Dialog
@@ -45,17 +47,13 @@ function ApproversDialog(props: RowProps & { approvers: Person[]; onClose(): voi
       }
       onClose={onClose}
     >
-      <div role="group" aria-label="Approvers" className="max-h-72 overflow-y-auto px-1">
-        {possible.map(({ id, name, role }) => (
-          <Checkbox
-            key={id}
-            label={name}
-            hint={roleLabels[role]}
-            checked={approverIds.includes(id)}
-            onChange={(event) => pick(id, event.target.checked)}
-          />
-        ))}
-      </div>
+      <CheckboxList
+        label="Approvers"
+        options={options}
+        emptyMessage="Add people to the project’s team first."
+        value={approverIds}
+        onChange={setApproverIds}
+      />
     </Dialog>
   );
 }
@@ -81,7 +79,7 @@ function TemplateRow({ routes, ...row }: RowProps & { routes: DefaultApprovers[]
       </div>
       {canEdit && (
         <IconButton
-          icon={IoPencilOutline}
+          icon={IoCreateOutline}
           label={`Change ${template.name} approvers`}
           onClick={() => setEditing(true)}
         />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { IoSwapHorizontalOutline } from 'react-icons/io5';
 import { IconButton } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
-import { Select } from '@/components/Fields';
+import { NamedOptions, Select } from '@/components/Fields';
 import { Loaded } from '@/components/Loaded';
 import { usePossibleApprovers, useReassign } from '@/hooks/useApprovals';
 import { useFormDetail, type FormDetail } from '@/hooks/useForms';
@@ -29,11 +29,7 @@ function SubstituteSelect({ detail: { form, approvals, project }, value, onChang
           onChange={(event) => onChange(event.target.value)}
         >
           <option value="">Pick a person</option>
-          {substitutesFor(form, approvals, possible).map(({ id, name }) => (
-            <option key={id} value={id}>
-              {name}
-            </option>
-          ))}
+          <NamedOptions of={substitutesFor(form, approvals, possible)} />
         </Select>
       )}
     </Loaded>

@@ -4,7 +4,7 @@ import { IoSearchOutline } from 'react-icons/io5';
 import { Avatar } from '@/components/Avatar';
 import { EmptyState } from '@/components/EmptyState';
 import { Pill } from '@/components/Pill';
-import { Table, Td, Th } from '@/components/Table';
+import { HiddenTh, Table, Td, Th } from '@/components/Table';
 import { PersonActions } from './PersonActions';
 
 function accessOf(person: Person, projects: Project[]): string {
@@ -34,9 +34,7 @@ export function PeopleTable({ people, projects }: { people: Person[]; projects: 
           <Th>Person</Th>
           <Th>Role</Th>
           <Th>Projects</Th>
-          <Th>
-            <span className="sr-only">Actions</span>
-          </Th>
+          <HiddenTh label="Actions" />
         </>
       }
     >

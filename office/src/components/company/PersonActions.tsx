@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { IoCreateOutline, IoMailOutline, IoPersonRemoveOutline } from 'react-icons/io5';
 import { Button, IconButton } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
-import { useInviteAgain, useSetActive } from '@/hooks/usePeople';
+import { useInviteAgain, useSetPersonActive } from '@/hooks/usePeople';
 import { showFailure } from '@/store/toastStore';
 import { PersonDialog } from './PersonDialog';
 
 function DeactivateDialog({ person, onClose }: { person: Person; onClose(): void }) {
-  const setActive = useSetActive(person.id);
+  const setActive = useSetPersonActive(person.id);
 
   return (
     <Dialog
@@ -28,7 +28,7 @@ function DeactivateDialog({ person, onClose }: { person: Person; onClose(): void
 export function PersonActions({ person, projects }: { person: Person; projects: Project[] }) {
   const [dialog, setDialog] = useState<'edit' | 'deactivate' | null>(null);
   const inviteAgain = useInviteAgain(person.id);
-  const setActive = useSetActive(person.id);
+  const setActive = useSetPersonActive(person.id);
   const close = () => setDialog(null);
 
   return (

@@ -3,6 +3,9 @@ import { IoCheckmarkCircle, IoChevronForward, IoEllipseOutline } from 'react-ico
 import { Link } from 'react-router';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Meter } from '@/components/Meter';
+import { TextLink } from '@/components/TextLink';
+import { useViewer } from '@/context/ViewerContext';
 import { useChecklist, useHideChecklist } from '@/hooks/useCompany';
 
 const STEPS = [
@@ -70,6 +73,7 @@ function Step({ to, title, detail, done }: (typeof STEPS)[number] & { done: bool
 export function SetupChecklist() {
   const { data: checklist } = useChecklist();
   const hide = useHideChecklist();
+  const { user } = useViewer();
   if (!checklist || checklist.hidden) return null;
 
   const doneCount = STEPS.filter((step) => checklist.done[step.name]).length;
@@ -85,12 +89,7 @@ export function SetupChecklist() {
       }
     >
       <div className="flex items-center gap-3">
-        <div aria-hidden className="h-2 flex-1 overflow-hidden rounded-full bg-grey-tint">
-          <div
-            className="h-full rounded-full bg-gradient"
-            style={{ width: `${(100 * doneCount) / STEPS.length}%` }}
-          />
-        </div>
+        <Meter share={doneCount / STEPS.length} className="flex-1" />
         <p className="text-secondary">
           {doneCount} of {STEPS.length} done
         </p>
@@ -102,6 +101,11 @@ export function SetupChecklist() {
           </li>
         ))}
       </ol>
+      {user.name === user.email && (
+        <p className="text-secondary">
+          Records show you as {user.email}. <TextLink to="/people">Add your name</TextLink>
+        </p>
+      )}
     </Card>
   );
 }

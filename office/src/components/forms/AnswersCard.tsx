@@ -13,31 +13,9 @@ import { clsx } from 'clsx';
 import { Card } from '@/components/Card';
 import { Fact, Facts } from '@/components/Facts';
 import { Photos } from '@/components/media/Photos';
+import { PrintedTable } from '@/components/PrintedTable';
 import { SignatureView } from '@/components/signatures/SignatureView';
-import { Table, Td, Th } from '@/components/Table';
 import { useViewer } from '@/context/ViewerContext';
-
-function RowsTable({ label, columns, rows }: ReturnType<typeof printedRows>) {
-  const head = columns.map((column, index) => (
-    <Th key={index} numeric={column.numeric}>
-      {column.label}
-    </Th>
-  ));
-
-  return (
-    <Table label={label} head={head}>
-      {rows.map((cells, row) => (
-        <tr key={row} className="align-top">
-          {cells.map((text, column) => (
-            <Td key={column} numeric={columns[column]?.numeric}>
-              {text}
-            </Td>
-          ))}
-        </tr>
-      ))}
-    </Table>
-  );
-}
 
 interface AnswerProps {
   field: Field;
@@ -54,7 +32,7 @@ function AnswerView({ field, answer, signatures }: AnswerProps) {
 
   if (photos.length > 0) return <Photos photos={photos} />;
   if (field.kind === 'rows' && !isBlank(answer)) {
-    return <RowsTable {...printedRows(field, answer, company)} />;
+    return <PrintedTable {...printedRows(field, answer, company)} />;
   }
   if (signed.length > 0) {
     return (

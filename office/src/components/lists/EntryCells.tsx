@@ -2,16 +2,14 @@ import type { ListKind } from '@triplicate/domain/lists/kinds';
 import { IoArchiveOutline, IoArrowUndoOutline, IoCreateOutline } from 'react-icons/io5';
 import { IconButton } from '@/components/Button';
 import { Pill } from '@/components/Pill';
-import { Td, Th } from '@/components/Table';
-import { useSetActive } from '@/hooks/useLists';
+import { HiddenTh, Td, Th } from '@/components/Table';
+import { useSetEntryActive } from '@/hooks/useLists';
 
 export function EntryHeads() {
   return (
     <>
       <Th>Status</Th>
-      <Th className="w-0">
-        <span className="sr-only">Actions</span>
-      </Th>
+      <HiddenTh label="Actions" />
     </>
   );
 }
@@ -25,7 +23,7 @@ interface Props {
 /** The end of every list's row: the entry's status, and what can be done with it. */
 export function EntryCells({ kind, entry, onEdit }: Props) {
   const { name, active, overridesId } = entry;
-  const setActive = useSetActive(kind, entry);
+  const setActive = useSetEntryActive(kind, entry);
 
   return (
     <>

@@ -1,48 +1,30 @@
 import { listWords, type ListKind } from '@triplicate/domain/lists/kinds';
-import { Select } from '@/components/Fields';
-import { SearchFilter } from '@/components/SearchFilter';
-import { useFilter } from '@/hooks/useFilter';
+import { NamedOptions } from '@/components/Fields';
+import { FilterBar, SearchFilter, SelectFilter } from '@/components/Filters';
 import { useProjects } from '@/hooks/useProjects';
 import { formatCount } from '@/lib/counts';
 
 export function ListFilters({ kind, total }: { kind: ListKind; total: number | undefined }) {
-  const [projectId = '', setProjectId] = useFilter('project');
-  const [show = '', setShow] = useFilter('show');
-  const projects = useProjects().data ?? [];
+  const { data: projects } = useProjects();
   const noun = total === 1 ? listWords[kind].singular : kind;
 
   return (
-    <div className="flex flex-wrap items-center gap-3">
-      <Select
-        label="Whose list"
-        hideLabel
-        className="w-72"
-        value={projectId}
-        onChange={(event) => setProjectId(event.target.value)}
-      >
+    <FilterBar>
+      <SelectFilter name="project" label="Whose list" className="w-72">
         <option value="">Whole company</option>
         <optgroup label="One project">
-          {projects.map(({ id, name }) => (
-            <option key={id} value={id}>
-              {name}
-            </option>
-          ))}
+          <NamedOptions of={projects} />
         </optgroup>
-      </Select>
+      </SelectFilter>
       <SearchFilter label={`Search ${kind}`} />
-      <Select
-        label="Status"
-        hideLabel
-        value={show}
-        onChange={(event) => setShow(event.target.value)}
-      >
+      <SelectFilter name="show" label="Status" className="w-44">
         <option value="">Any status</option>
         <option value="active">Active</option>
         <option value="inactive">Inactive</option>
-      </Select>
+      </SelectFilter>
       <p role="status" className="ml-auto text-secondary">
         {total !== undefined && `${formatCount(total)} ${noun}`}
       </p>
-    </div>
+    </FilterBar>
   );
 }

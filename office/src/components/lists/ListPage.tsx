@@ -2,16 +2,16 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { listKinds, listWords, type ListKind } from '@triplicate/domain/lists/kinds';
 import type { ReactNode } from 'react';
 import { IoAdd, IoCloudUploadOutline, IoListOutline, IoSearchOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
-import { Button, buttonClasses } from '@/components/Button';
+import { Button } from '@/components/Button';
+import { ButtonLink } from '@/components/ButtonLink';
 import { ExportButtons } from '@/components/DownloadButton';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadedPages } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { TabLinks } from '@/components/TabLinks';
 import { Table } from '@/components/Table';
+import { TabLinks } from '@/components/TabLinks';
 import { useListFilter } from '@/hooks/useListFilter';
-import { importPath, listPath } from '@/lib/list-paths';
+import { importPath, listPath } from '@/lib/paths';
 import { EntryHeads } from './EntryCells';
 import { ListFilters } from './ListFilters';
 
@@ -37,9 +37,7 @@ function NoEntries({ kind }: { kind: ListKind }) {
       title={projectId ? `No ${kind} of its own` : `No ${kind} yet`}
       message="Import the spreadsheet that you already have, or add them one at a time."
     >
-      <Link to={importPath(kind, projectId)} className={buttonClasses()}>
-        Import a spreadsheet
-      </Link>
+      <ButtonLink to={importPath(kind, projectId)}>Import a spreadsheet</ButtonLink>
     </EmptyState>
   );
 }
@@ -74,10 +72,13 @@ export function ListPage<Entry extends { id: string }>({
       actions={
         <>
           <ExportButtons path={`/api/lists/${kind}/export`} filter={{ projectId }} />
-          <Link to={importPath(kind, projectId)} className={buttonClasses('outline')}>
-            <IoCloudUploadOutline aria-hidden size={18} />
+          <ButtonLink
+            to={importPath(kind, projectId)}
+            variant="outline"
+            icon={IoCloudUploadOutline}
+          >
             Import
-          </Link>
+          </ButtonLink>
           <Button icon={IoAdd} onClick={onAdd}>
             Add {listWords[kind].singular}
           </Button>

@@ -8,7 +8,7 @@ import { TextLink } from '@/components/TextLink';
 import { useViewer } from '@/context/ViewerContext';
 import { useFormats } from '@/hooks/useFormats';
 import { useMaterials, useTrades } from '@/hooks/useLists';
-import { listPath } from '@/lib/list-paths';
+import { listPath } from '@/lib/paths';
 
 interface OverridesProps<Entry> {
   label: string;

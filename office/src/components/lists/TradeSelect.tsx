@@ -1,5 +1,5 @@
 import type { Trade } from '@triplicate/domain/lists/entries';
-import { Select } from '@/components/Fields';
+import { NamedOptions, Select } from '@/components/Fields';
 import { useTradeChoices } from '@/hooks/useLists';
 
 interface Props {
@@ -23,11 +23,7 @@ export function TradeSelect({ label, noneLabel, projectId, value, onPick }: Prop
       onChange={(event) => onPick(trades.find(({ id }) => id === event.target.value))}
     >
       <option value="">{noneLabel}</option>
-      {trades.map((trade) => (
-        <option key={trade.id} value={trade.id}>
-          {trade.name}
-        </option>
-      ))}
+      <NamedOptions of={trades} />
     </Select>
   );
 }

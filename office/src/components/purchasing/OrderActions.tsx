@@ -7,21 +7,35 @@ import { DownloadButton } from '@/components/DownloadButton';
 import { ReasonButton } from '@/components/ReasonButton';
 import { useViewer } from '@/context/ViewerContext';
 import { useEmailOrder, useVoidOrder } from '@/hooks/usePurchaseOrders';
+import { useSuppliers } from '@/hooks/useSuppliers';
 import { showToast } from '@/store/toastStore';
+import { SupplierDialog } from './SupplierDialog';
 
 function EmailDialog({ order, onClose }: { order: PurchaseOrder; onClose(): void }) {
   const emailing = useEmailOrder(order.id);
+  const supplier = useSuppliers().data?.find(({ id }) => id === order.supplierId);
 
   function onSuccess({ recipient }: { recipient: string }) {
     onClose();
     showToast('success', `${order.number} is on its way`, recipient);
   }
 
+  // Once an address is saved, the question below takes this dialog's place.
+  if (supplier?.email === '') {
+    return (
+      <SupplierDialog
+        supplier={supplier}
+        message="Add an email address to send them this PO."
+        onClose={onClose}
+      />
+    );
+  }
+
   return (
     <Dialog
       icon={IoMailOutline}
       title={`Email ${order.number}?`}
-      message={`The PDF goes to the address that ${order.supplierName} has on the supplier list.`}
+      message={`The PDF goes to ${supplier?.email ?? order.supplierName}.`}
       confirmLabel="Send"
       action={emailing}
       onConfirm={() => emailing.mutate(undefined, { onSuccess })}

@@ -46,14 +46,12 @@ function RequestWarning({
 }
 
 interface Props {
-  /** What the editor opens with, given the new order's id. */
-  start(id: string): NewOrder;
+  defaultValues: NewOrder;
   suppliers: Supplier[];
   request?: MaterialRequest;
 }
 
-export function OrderEditor({ start, suppliers, request }: Props) {
-  const [defaultValues] = useState(() => start(crypto.randomUUID()));
+export function OrderEditor({ defaultValues, suppliers, request }: Props) {
   const [reviewing, setReviewing] = useState<NewOrder | null>(null);
   const form = useForm({ resolver: zodResolver(newOrderSchema), defaultValues });
   const issuing = useIssueOrder();

@@ -14,7 +14,7 @@ import { Card } from '@/components/Card';
 import { Input, Select } from '@/components/Fields';
 import { MaterialSearch } from '@/components/lists/MaterialSearch';
 import { Notice } from '@/components/Notice';
-import { Table, Td, Th } from '@/components/Table';
+import { HiddenTh, Table, Td, Th } from '@/components/Table';
 import { useFormats } from '@/hooks/useFormats';
 
 type OrderForm = UseFormReturn<NewOrder>;
@@ -85,9 +85,7 @@ export function OrderLinesCard({ form }: { form: OrderForm }) {
               <Th numeric className="pr-0">
                 Amount
               </Th>
-              <Th>
-                <span className="sr-only">Remove</span>
-              </Th>
+              <HiddenTh label="Remove" />
             </>
           }
         >

@@ -6,13 +6,13 @@ import { Card } from '@/components/Card';
 import { Fact, Facts } from '@/components/Facts';
 import { Photos } from '@/components/media/Photos';
 import { Notice } from '@/components/Notice';
+import { Pills } from '@/components/Pill';
 import { ReasonButton } from '@/components/ReasonButton';
 import { SignatureView } from '@/components/signatures/SignatureView';
 import { Table, Td, Th } from '@/components/Table';
 import { useViewer } from '@/context/ViewerContext';
 import { useFormats } from '@/hooks/useFormats';
 import { useVoidReceipt } from '@/hooks/usePurchaseOrders';
-import { Pills } from './Pills';
 
 export function ReceiptCard({
   receipt,
@@ -45,7 +45,7 @@ export function ReceiptCard({
         <Pills badges={badgesOfReceipt(receipt)} />
       </p>
       {receipt.voidReason !== null && (
-        <Notice tone="grey" title="This receipt was voided">
+        <Notice tone="grey" title="This receipt is void">
           {receipt.voidReason}
         </Notice>
       )}

@@ -5,7 +5,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { IoAdd } from 'react-icons/io5';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Checkbox, Select } from '@/components/Fields';
+import { Checkbox, NamedOptions, Select } from '@/components/Fields';
 import { SupplierDialog } from './SupplierDialog';
 
 export function SupplierCard({
@@ -36,11 +36,7 @@ export function SupplierCard({
         {...field}
       >
         <option value="">Pick a supplier</option>
-        {inUse.map(({ id, name }) => (
-          <option key={id} value={id}>
-            {name}
-          </option>
-        ))}
+        <NamedOptions of={inUse} />
       </Select>
       {picked?.email && (
         <Checkbox

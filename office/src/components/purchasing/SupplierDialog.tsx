@@ -9,19 +9,21 @@ import { IoStorefrontOutline } from 'react-icons/io5';
 import { Dialog } from '@/components/Dialog';
 import { Checkbox, Input } from '@/components/Fields';
 import { useSaveSupplier } from '@/hooks/useSuppliers';
+import { newId } from '@/lib/ids';
 
 interface Props {
   /** Left out to add one. */
   supplier?: Supplier;
-  onSaved(supplier: Supplier): void;
+  message?: string;
+  onSaved?(supplier: Supplier): void;
   onClose(): void;
 }
 
-export function SupplierDialog({ supplier, onSaved, onClose }: Props) {
+export function SupplierDialog({ supplier, message, onSaved, onClose }: Props) {
   const save = useSaveSupplier();
   const { register, handleSubmit, formState } = useForm({
     resolver: zodResolver(supplierSchema),
-    defaultValues: supplier ?? blankSupplier(crypto.randomUUID()),
+    defaultValues: supplier ?? blankSupplier(newId()),
   });
   const { errors } = formState;
 
@@ -29,6 +31,7 @@ export function SupplierDialog({ supplier, onSaved, onClose }: Props) {
     <Dialog
       icon={IoStorefrontOutline}
       title={supplier ? 'Edit supplier' : 'New supplier'}
+      message={message}
       confirmLabel={supplier ? 'Save' : 'Add supplier'}
       action={save}
       onConfirm={handleSubmit((typed) => save.mutate(typed, { onSuccess: onSaved }))}

@@ -4,6 +4,7 @@ import { Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { Loaded, Skeleton } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { useViewer, ViewerContext } from '@/context/ViewerContext';
+import { useFocusOnArrival } from '@/hooks/useFocusOnArrival';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useMe } from '@/hooks/useSession';
 import { NoCompanyPage } from '@/pages/auth/NoCompanyPage';
@@ -14,6 +15,7 @@ import { Sidebar } from './Sidebar';
 
 function Desk() {
   const connected = useLiveUpdates();
+  const content = useFocusOnArrival();
   const allowed = mayVisit(useViewer(), useLocation().pathname);
 
   return (
@@ -25,7 +27,12 @@ function Desk() {
         Skip to content
       </a>
       <Sidebar />
-      <main id="content" className="mx-auto min-w-0 max-w-7xl flex-1 space-y-5 p-4 md:p-8">
+      <main
+        ref={content}
+        id="content"
+        tabIndex={-1}
+        className="mx-auto min-w-0 max-w-7xl flex-1 space-y-5 p-4 outline-none md:p-8"
+      >
         {!connected && (
           <Notice tone="orange" title="Reconnecting. What you see may be out of date." />
         )}

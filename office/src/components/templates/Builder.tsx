@@ -4,9 +4,9 @@ import type { Template } from '@triplicate/domain/templates/template';
 import { useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { Navigate } from 'react-router';
+import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
 import { UnsavedChanges } from '@/components/UnsavedChanges';
 import { useBuilder } from '@/hooks/useBuilder';
 import { FieldInputs } from './FieldInputs';
@@ -42,8 +42,8 @@ export function Builder({ source, newest }: Props) {
 
   return (
     <div className="grid grid-cols-1 items-start gap-5 xl:grid-cols-[minmax(0,1fr)_20rem]">
-      <div>
-        <div ref={inputs} className="flex flex-col gap-5 [&_*]:scroll-mb-24">
+      <div className="space-y-5">
+        <div ref={inputs} className="flex flex-col gap-5">
           <NameInputs design={design} showProblems={showProblems} onChange={change} />
           <Card title="Fields">
             <PartList
@@ -66,15 +66,16 @@ export function Builder({ source, newest }: Props) {
           </Card>
         </div>
 
-        <div className="sticky bottom-0 z-20 space-y-3 bg-page py-4">
-          {saving.error && <Notice tone="red" title={saving.error.message} />}
-          <div className="flex items-center justify-between gap-4">
+        <ActionBar
+          summary={
             <p className="text-secondary">Forms that are already started keep their version.</p>
-            <Button busy={saving.isPending} onClick={saveOrShowFirstProblem}>
-              Save template
-            </Button>
-          </div>
-        </div>
+          }
+          error={saving.error}
+        >
+          <Button busy={saving.isPending} onClick={saveOrShowFirstProblem}>
+            Save template
+          </Button>
+        </ActionBar>
       </div>
 
       <Preview design={design} focusedKey={focusedKey} />

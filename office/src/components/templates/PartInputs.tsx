@@ -42,7 +42,7 @@ export function PartInputs<Of extends Part>({
         <Select
           label="Kind"
           hideLabel
-          className="w-40"
+          className="w-44"
           value={part.kind}
           onChange={(event) => onChange({ ...part, kind: kinds[event.target.selectedIndex] })}
         >

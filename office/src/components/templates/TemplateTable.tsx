@@ -1,11 +1,10 @@
 import { describeDesign } from '@triplicate/domain/templates/builder';
 import type { Template } from '@triplicate/domain/templates/template';
 import { IoDuplicateOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
-import { buttonClasses } from '@/components/Button';
+import { ButtonLink } from '@/components/ButtonLink';
 import { EmptyState } from '@/components/EmptyState';
 import { Pill } from '@/components/Pill';
-import { Table, Td, Th } from '@/components/Table';
+import { HiddenTh, Table, Td, Th } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
 import { ArchiveButton } from './ArchiveButton';
 
@@ -23,13 +22,9 @@ function TemplateRow({ template }: { template: Template }) {
         {archived ? <Pill tone="grey" label="Archived" /> : <Pill tone="violet" label="Active" />}
       </Td>
       <Td className="whitespace-nowrap text-right">
-        <Link
-          to={`/templates/new?from=${id}`}
-          aria-label={`Copy ${name}`}
-          className={buttonClasses('quiet')}
-        >
+        <ButtonLink to={`/templates/new?from=${id}`} aria-label={`Copy ${name}`} variant="quiet">
           Copy
-        </Link>
+        </ButtonLink>
         <ArchiveButton template={template} variant="quiet" />
       </Td>
     </tr>
@@ -59,9 +54,7 @@ export function TemplateTable({ templates }: { templates: Template[] }) {
           <Th>Template</Th>
           <Th>Version</Th>
           <Th>Status</Th>
-          <Th>
-            <span className="sr-only">Actions</span>
-          </Th>
+          <HiddenTh label="Actions" />
         </>
       }
     >

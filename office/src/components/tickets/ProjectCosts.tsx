@@ -3,8 +3,8 @@ import { TextLink } from '@/components/TextLink';
 import { useFormats } from '@/hooks/useFormats';
 import { useProjectName } from '@/hooks/useProjects';
 import type { CostReport } from '@/hooks/useTickets';
+import { ticketListPath } from '@/lib/paths';
 import { Cost } from './Cost';
-import { ticketListPath } from './paths';
 
 const COLUMNS = ['Open', 'Submitted', 'Priced', 'Labour', 'Material', 'Equipment', 'Total'];
 

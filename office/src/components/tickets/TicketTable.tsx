@@ -2,28 +2,27 @@ import { officePathOf } from '@triplicate/domain/history/history';
 import { changeOrderNumber } from '@triplicate/domain/tickets/change-orders/change-order';
 import { daysSince } from '@triplicate/domain/tickets/follow-up';
 import { signedBadge, ticketBadges, ticketTitle } from '@triplicate/domain/tickets/ticket';
-import { dateIn, formatDate } from '@triplicate/domain/values/dates';
+import { formatDate } from '@triplicate/domain/values/dates';
 import { countOf } from '@triplicate/domain/values/text';
 import { useState, type ReactNode } from 'react';
 import { IoCashOutline } from 'react-icons/io5';
+import { ActionBar, BarFigure } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { Pill, StatusPills } from '@/components/Pill';
-import { Table, Td, Th } from '@/components/Table';
+import { HiddenTh, Table, Td, Th } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
-import { useViewer } from '@/context/ViewerContext';
 import { useGatherTickets } from '@/hooks/useChangeOrders';
 import { useProjectName } from '@/hooks/useProjects';
 import type { ListedTicket } from '@/hooks/useTickets';
-import { ActionBar } from './ActionBar';
+import { useToday } from '@/hooks/useToday';
 import { Cost } from './Cost';
 
 const isFree = (ticket: ListedTicket) => ticket.status === 'submitted' && !ticket.changeOrder;
 
 function TicketRow({ ticket, checkbox }: { ticket: ListedTicket; checkbox: ReactNode }) {
   const { changeOrder } = ticket;
-  const { timeZone } = useViewer().company;
   const projectName = useProjectName();
-  const age = daysSince(ticket.workDate, dateIn(timeZone, new Date()));
+  const age = daysSince(ticket.workDate, useToday());
 
   return (
     <tr>
@@ -95,9 +94,7 @@ export function TicketTable({ tickets }: { tickets: ListedTicket[] }) {
         label="Tickets"
         head={
           <>
-            <Th>
-              <span className="sr-only">Select</span>
-            </Th>
+            <HiddenTh label="Select" />
             <Th>Ticket</Th>
             <Th>Work date</Th>
             <Th>Status</Th>
@@ -113,7 +110,7 @@ export function TicketTable({ tickets }: { tickets: ListedTicket[] }) {
       </Table>
 
       {projectId && (
-        <ActionBar summary={`${countOf(ticked.length, 'ticket')} selected`}>
+        <ActionBar summary={<BarFigure>{countOf(ticked.length, 'ticket')} selected</BarFigure>}>
           <Button
             icon={IoCashOutline}
             busy={gather.isPending}

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
+import { ProjectFilter } from '@/components/Filters';
 import { Page } from '@/components/Page';
-import { ProjectFilter } from '@/components/ProjectFilter';
 import { TabLinks } from '@/components/TabLinks';
 import { useFilter } from '@/hooks/useFilter';
-import { ticketListPath } from './paths';
+import { pathWith, ticketListPath } from '@/lib/paths';
 
 export function TicketsFrame({ children }: { children: ReactNode }) {
   const [projectId] = useFilter('project');
 
   const tabs = [
-    { to: projectId ? `/tickets?project=${projectId}` : '/tickets', label: 'Costs' },
+    { to: pathWith('/tickets', { project: projectId }), label: 'Costs' },
     { to: ticketListPath(projectId), label: 'Tickets' },
   ];
 

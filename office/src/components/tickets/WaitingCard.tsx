@@ -5,7 +5,7 @@ import { TextLink } from '@/components/TextLink';
 import { useFilter } from '@/hooks/useFilter';
 import { useFormats } from '@/hooks/useFormats';
 import type { CostReport } from '@/hooks/useTickets';
-import { ticketListPath } from './paths';
+import { ticketListPath } from '@/lib/paths';
 
 const TITLES = { unsigned: 'Waiting for a signature', unpriced: 'Waiting for a price' };
 

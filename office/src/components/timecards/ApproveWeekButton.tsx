@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Notice } from '@/components/Notice';
 import { useApproveTimecards } from '@/hooks/useTimecards';
+import { isOnTwoCards } from '@/lib/shifts';
 import { showToast } from '@/store/toastStore';
 
 function warningsOf({ rows }: WeekGrid): string[] {
@@ -15,11 +16,13 @@ function warningsOf({ rows }: WeekGrid): string[] {
   const waiting = days.flatMap((day) => day.shifts).filter((shift) => shift.status === 'submitted');
 
   const unsigned = waiting.filter((shift) => shift.unsigned).length;
+  const doubled = rows.filter((row) => row.days.some(isOnTwoCards)).length;
   const longDays = days.filter((day) => day.overDay).length;
   const longWeeks = rows.filter((row) => row.overWeek).length;
 
   return [
     unsigned > 0 && `${countOf(unsigned, 'signature')} missing`,
+    doubled > 0 && `${countOf(doubled, 'employee')} on two cards of one project and day`,
     longDays > 0 && `${countOf(longDays, 'day')} over 24 hours`,
     longWeeks > 0 && `${countOf(longWeeks, 'employee')} over 40 regular hours`,
   ].filter((warning) => warning !== false);

@@ -9,7 +9,7 @@ import { useProjectName } from '@/hooks/useProjects';
 
 export function EarlierExports({ exports }: Pick<PayrollPreview, 'exports'>) {
   const formats = useFormats();
-  const nameProject = useProjectName();
+  const projectName = useProjectName();
   if (exports.length === 0) return null;
 
   return (
@@ -35,7 +35,7 @@ export function EarlierExports({ exports }: Pick<PayrollPreview, 'exports'>) {
             <Td>
               {formatPeriod(earlier)}
               <p className="text-xs text-secondary">
-                {earlier.projectIds.map(nameProject).join(', ')}
+                {earlier.projectIds.map(projectName).join(', ')}
               </p>
             </Td>
             <Td numeric>{earlier.cards}</Td>

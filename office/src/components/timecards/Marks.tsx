@@ -3,6 +3,7 @@ import {
   IoAlertCircle,
   IoCheckmarkCircle,
   IoCloseCircle,
+  IoCopyOutline,
   IoCreateOutline,
   IoTimeOutline,
   IoWarning,
@@ -13,6 +14,7 @@ const MARKS = {
   approved: { label: 'Approved', Icon: IoCheckmarkCircle, color: 'text-green' },
   rejected: { label: 'Rejected', Icon: IoCloseCircle, color: 'text-red' },
   unsigned: { label: 'Not signed', Icon: IoCreateOutline, color: 'text-orange' },
+  twoCards: { label: 'On two cards of one project', Icon: IoCopyOutline, color: 'text-orange' },
   overDay: { label: 'Over 24 hours in a day', Icon: IoAlertCircle, color: 'text-red' },
   overWeek: { label: 'Over 40 regular hours', Icon: IoWarning, color: 'text-orange' },
 };

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { createSearchParams } from 'react-router';
+import { ProjectFilter } from '@/components/Filters';
 import { Page } from '@/components/Page';
-import { ProjectFilter } from '@/components/ProjectFilter';
 import { TabLinks } from '@/components/TabLinks';
 import { useFilter } from '@/hooks/useFilter';
+import { pathWith } from '@/lib/paths';
 
 const TABS = [
   { path: '/timecards', label: 'Week' },
@@ -15,13 +15,16 @@ const TABS = [
 export function TimecardsFrame({ children }: { children: ReactNode }) {
   const [project] = useFilter('project');
   const [week] = useFilter('week');
-  const carried = createSearchParams({ project: project ?? [], week: week ?? [] });
 
   return (
-    <Page title="Timecards" actions={<ProjectFilter />}>
+    <Page
+      title="Timecards"
+      subtitle="The crews’ hours, from approval to payroll."
+      actions={<ProjectFilter />}
+    >
       <TabLinks
         label="Timecards"
-        tabs={TABS.map(({ path, label }) => ({ to: `${path}?${carried}`, label }))}
+        tabs={TABS.map(({ path, label }) => ({ to: pathWith(path, { project, week }), label }))}
       />
       {children}
     </Page>

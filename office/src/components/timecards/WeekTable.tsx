@@ -5,6 +5,7 @@ import { clsx } from 'clsx';
 import { Link } from 'react-router';
 import { Table, Td, Th } from '@/components/Table';
 import { useProjectName } from '@/hooks/useProjects';
+import { isOnTwoCards } from '@/lib/shifts';
 import { Mark } from './Marks';
 
 type Day = WeekGrid['rows'][number]['days'][number];
@@ -37,17 +38,18 @@ function ShiftLink({ shift, projectName }: { shift: Day['shifts'][number]; proje
   );
 }
 
-function DayCell({ day, nameProject }: { day: Day; nameProject(id: string): string }) {
+function DayCell({ day, projectName }: { day: Day; projectName(id: string): string }) {
   return (
     <td className={clsx('whitespace-nowrap px-1 py-2 tabular-nums', day.overDay && 'bg-red-tint')}>
       <div className="flex items-center justify-end">
         {day.overDay && <Mark of="overDay" />}
+        {isOnTwoCards(day) && <Mark of="twoCards" />}
         <div className="flex flex-col items-end gap-0.5">
           {day.shifts.map((shift) => (
             <ShiftLink
               key={shift.cardId}
               shift={shift}
-              projectName={nameProject(shift.projectId)}
+              projectName={projectName(shift.projectId)}
             />
           ))}
         </div>
@@ -74,7 +76,7 @@ function TotalCells({ hours, overWeek }: { hours: Hours; overWeek?: boolean }) {
 }
 
 export function WeekTable({ grid }: { grid: WeekGrid }) {
-  const nameProject = useProjectName();
+  const projectName = useProjectName();
 
   return (
     <Table
@@ -100,7 +102,7 @@ export function WeekTable({ grid }: { grid: WeekGrid }) {
             <span className="block text-xs font-normal text-secondary">{row.number}</span>
           </th>
           {row.days.map((day) => (
-            <DayCell key={day.date} day={day} nameProject={nameProject} />
+            <DayCell key={day.date} day={day} projectName={projectName} />
           ))}
           <TotalCells hours={row.hours} overWeek={row.overWeek} />
         </tr>

@@ -1,13 +1,13 @@
 import { worksInOffice } from '@triplicate/domain/auth/access';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { useLocation, useMatch } from 'react-router';
-import { FormCell } from '@/components/approvals/FormCell';
 import { ReassignButton } from '@/components/approvals/ReassignButton';
 import { EmptyState } from '@/components/EmptyState';
+import { ProjectFilter } from '@/components/Filters';
+import { FormCell } from '@/components/forms/FormCell';
 import { LoadedPages } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { Pill } from '@/components/Pill';
-import { ProjectFilter } from '@/components/ProjectFilter';
 import { Table, Td, Th } from '@/components/Table';
 import { TabLinks } from '@/components/TabLinks';
 import { useViewer } from '@/context/ViewerContext';

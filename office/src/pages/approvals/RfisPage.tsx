@@ -1,46 +1,18 @@
 import { rfiBadges, rfiStates } from '@triplicate/domain/forms/rfi';
 import { formatDate } from '@triplicate/domain/values/dates';
 import { IoHelpCircleOutline } from 'react-icons/io5';
-import { FormCell } from '@/components/approvals/FormCell';
-import { EmptyState } from '@/components/EmptyState';
-import { Select } from '@/components/Fields';
+import { EmptyList } from '@/components/EmptyState';
 import { Figure, Figures } from '@/components/Figures';
+import { FilterBar, ProjectFilter, StatusFilter } from '@/components/Filters';
+import { FormCell } from '@/components/forms/FormCell';
 import { LoadedPages } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { Pill } from '@/components/Pill';
-import { ProjectFilter } from '@/components/ProjectFilter';
 import { Table, Td, Th } from '@/components/Table';
-import { useFilter } from '@/hooks/useFilter';
+import { useChoice, useFilter } from '@/hooks/useFilter';
 import { useFormats } from '@/hooks/useFormats';
 import { useProjectName } from '@/hooks/useProjects';
 import { useRfiCounts, useRfiLog } from '@/hooks/useRfis';
-
-const NONE_YET = {
-  title: 'No RFIs yet',
-  message: 'An RFI appears here once it is submitted from a phone, and approved if it needs to be.',
-};
-const NONE_MATCH = { title: 'No RFIs match', message: 'Change the filters to see more.' };
-
-function StateFilter() {
-  const [state = '', setState] = useFilter('state');
-
-  return (
-    <Select
-      label="Status"
-      hideLabel
-      className="w-44"
-      value={state}
-      onChange={(event) => setState(event.target.value)}
-    >
-      <option value="">Any status</option>
-      {rfiStates.map((option) => (
-        <option key={option} value={option}>
-          {rfiBadges[option].label}
-        </option>
-      ))}
-    </Select>
-  );
-}
 
 function Counts({ projectId }: { projectId: string | undefined }) {
   const { data: counts } = useRfiCounts(projectId);
@@ -56,26 +28,28 @@ function Counts({ projectId }: { projectId: string | undefined }) {
 
 export default function RfisPage() {
   const [projectId] = useFilter('project');
-  const [wanted] = useFilter('state');
-  const state = rfiStates.find((known) => known === wanted);
+  const state = useChoice('status', rfiStates);
   const log = useRfiLog({ projectId, state });
   const projectName = useProjectName();
   const formats = useFormats();
 
   return (
-    <Page
-      title="RFI log"
-      actions={
-        <>
-          <StateFilter />
-          <ProjectFilter />
-        </>
-      }
-    >
+    <Page title="RFIs" subtitle="Questions from the field, and which still need an answer.">
+      <FilterBar>
+        <ProjectFilter />
+        <StatusFilter badges={rfiBadges} />
+      </FilterBar>
       <Counts projectId={projectId} />
       <LoadedPages
         query={log}
-        empty={<EmptyState icon={IoHelpCircleOutline} {...(state ? NONE_MATCH : NONE_YET)} />}
+        empty={
+          <EmptyList
+            icon={IoHelpCircleOutline}
+            of="RFIs"
+            filtered={Boolean(state)}
+            message="An RFI appears here once it is submitted from a phone, and approved if it needs to be."
+          />
+        }
       >
         {(rows) => (
           <Table

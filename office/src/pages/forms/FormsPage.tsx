@@ -1,40 +1,24 @@
 import { worksInOffice } from '@triplicate/domain/auth/access';
-import { formBadges, formTitle } from '@triplicate/domain/forms/form';
+import { formBadges } from '@triplicate/domain/forms/form';
 import { IoDocumentTextOutline } from 'react-icons/io5';
 import { ExportButtons } from '@/components/DownloadButton';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyList } from '@/components/EmptyState';
+import { FormCell } from '@/components/forms/FormCell';
 import { FormFilters } from '@/components/forms/FormFilters';
 import { LoadedPages } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { StatusPills } from '@/components/Pill';
-import { ProjectFilter } from '@/components/ProjectFilter';
-import { SearchFilter } from '@/components/SearchFilter';
 import { Table, Td, Th } from '@/components/Table';
-import { TextLink } from '@/components/TextLink';
 import { useViewer } from '@/context/ViewerContext';
 import { useFormats } from '@/hooks/useFormats';
 import { useFormFilter, useFormList } from '@/hooks/useFormList';
 import { useProjectName } from '@/hooks/useProjects';
 
-const NONE_YET = {
-  title: 'No forms yet',
-  message: 'Forms appear here as soon as they are submitted from a phone.',
-};
-const NONE_MATCH = {
-  title: 'No forms match',
-  message: 'Change the search or the filters to see more.',
-};
-
 function AnswersExport() {
   const filter = useFormFilter();
-  if (!filter.templateId)
-    return <p className="py-3 text-secondary">Pick a template to export its answers.</p>;
+  if (filter.templateId) return <ExportButtons path="/api/forms/export" filter={filter} />;
 
-  return (
-    <div className="flex gap-3">
-      <ExportButtons path="/api/forms/export" filter={filter} />
-    </div>
-  );
+  return <p className="text-secondary">Pick a template to export its answers.</p>;
 }
 
 export default function FormsPage() {
@@ -44,23 +28,26 @@ export default function FormsPage() {
   const projectName = useProjectName();
   const formats = useFormats();
 
-  const empty = Object.values(filter).some(Boolean) ? NONE_MATCH : NONE_YET;
+  const filtered = Object.values(filter).some(Boolean);
 
   return (
     <Page
       title="Forms"
-      actions={
-        <>
-          <SearchFilter label="Search forms" />
-          <ProjectFilter />
-        </>
-      }
+      subtitle="Everything that the field has submitted, newest first."
+      actions={worksInOffice(viewer) && <AnswersExport />}
     >
-      <div className="flex flex-wrap items-end justify-between gap-3">
-        <FormFilters />
-        {worksInOffice(viewer) && <AnswersExport />}
-      </div>
-      <LoadedPages query={forms} empty={<EmptyState icon={IoDocumentTextOutline} {...empty} />}>
+      <FormFilters />
+      <LoadedPages
+        query={forms}
+        empty={
+          <EmptyList
+            icon={IoDocumentTextOutline}
+            of="forms"
+            filtered={filtered}
+            message="Forms appear here as soon as they are submitted from a phone."
+          />
+        }
+      >
         {(rows) => (
           <Table
             label="Forms"
@@ -76,10 +63,7 @@ export default function FormsPage() {
           >
             {rows.map((form) => (
               <tr key={form.id}>
-                <Td>
-                  <TextLink to={`/forms/${form.id}`}>{formTitle(form)}</TextLink>
-                  <p className="max-w-xs truncate text-xs text-secondary">{form.summary}</p>
-                </Td>
+                <FormCell form={form} />
                 <Td>{projectName(form.projectId)}</Td>
                 <Td>{form.authorName}</Td>
                 <Td className="whitespace-nowrap">{formats.instant(form.submittedAt)}</Td>

@@ -7,7 +7,7 @@ import { Page } from '@/components/Page';
 import { useFilter } from '@/hooks/useFilter';
 import { useChooseFile } from '@/hooks/useImport';
 import { useProjectName } from '@/hooks/useProjects';
-import { listPath } from '@/lib/list-paths';
+import { listPath } from '@/lib/paths';
 import { NotFoundPage } from '@/pages/ProblemPages';
 
 export default function ImportPage() {

@@ -1,6 +1,6 @@
 import { lazy } from 'react';
 import { replace, type RouteObject } from 'react-router';
-import { listPath } from '@/lib/list-paths';
+import { listPath } from '@/lib/paths';
 
 export const listPages: RouteObject[] = [
   { path: 'lists', loader: () => replace(listPath('employees')) },

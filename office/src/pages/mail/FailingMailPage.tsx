@@ -4,7 +4,7 @@ import { LoadedPages } from '@/components/Loaded';
 import { FailingMailRow } from '@/components/mail/FailingMailRow';
 import { FollowUpTabs } from '@/components/mail/FollowUpTabs';
 import { Page } from '@/components/Page';
-import { Table, Th } from '@/components/Table';
+import { HiddenTh, Table, Th } from '@/components/Table';
 import { useFailingMail } from '@/hooks/useFailingMail';
 
 export default function FailingMailPage() {
@@ -29,9 +29,7 @@ export default function FailingMailPage() {
                 <Th>Email</Th>
                 <Th>To</Th>
                 <Th>Cause</Th>
-                <Th>
-                  <span className="sr-only">Actions</span>
-                </Th>
+                <HiddenTh label="Actions" />
               </>
             }
           >

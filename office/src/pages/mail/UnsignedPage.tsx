@@ -2,13 +2,13 @@ import { officePathOf } from '@triplicate/domain/history/history';
 import { linkBadges } from '@triplicate/domain/signatures/request';
 import { IoCreateOutline } from 'react-icons/io5';
 import { EmptyState } from '@/components/EmptyState';
+import { ProjectFilter } from '@/components/Filters';
 import { LoadedPages } from '@/components/Loaded';
 import { FollowUpTabs } from '@/components/mail/FollowUpTabs';
 import { Page } from '@/components/Page';
 import { Pill } from '@/components/Pill';
-import { ProjectFilter } from '@/components/ProjectFilter';
 import { SendLinkButton } from '@/components/signatures/SendLinkButton';
-import { Table, Td, Th } from '@/components/Table';
+import { HiddenTh, Table, Td, Th } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
 import { useFilter } from '@/hooks/useFilter';
 import { useFormats } from '@/hooks/useFormats';
@@ -46,9 +46,7 @@ export default function UnsignedPage() {
                 <Th>Record</Th>
                 <Th>Sent to</Th>
                 <Th>Status</Th>
-                <Th>
-                  <span className="sr-only">Actions</span>
-                </Th>
+                <HiddenTh label="Actions" />
               </>
             }
           >

@@ -1,4 +1,4 @@
-import { worksInOffice } from '@triplicate/domain/auth/access';
+import { isAdmin, worksInOffice } from '@triplicate/domain/auth/access';
 import type { Project } from '@triplicate/domain/projects/project';
 import { matchesSearch } from '@triplicate/domain/values/search';
 import { useState } from 'react';
@@ -6,23 +6,27 @@ import { IoAdd, IoBusinessOutline } from 'react-icons/io5';
 import { useNavigate } from 'react-router';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { SearchFilter } from '@/components/Filters';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
+import { NoProjectsAssigned } from '@/components/projects/NoProjectsAssigned';
 import { ProjectDialog } from '@/components/projects/ProjectDialog';
 import { ProjectTable } from '@/components/projects/ProjectTable';
-import { SearchFilter } from '@/components/SearchFilter';
 import { useViewer } from '@/context/ViewerContext';
 import { useFilter } from '@/hooks/useFilter';
 import { useProjects } from '@/hooks/useProjects';
 
-const NONE_YET = {
-  title: 'No projects yet',
-  message: 'Add your first job with New project, and it appears on its team’s phones.',
-};
-const NONE_ASSIGNED = {
-  title: 'No projects assigned',
-  message: 'Ask your admin to add you to a project.',
-};
+function NoProjects() {
+  if (!isAdmin(useViewer())) return <NoProjectsAssigned />;
+
+  return (
+    <EmptyState
+      icon={IoBusinessOutline}
+      title="No projects yet"
+      message="Add your first job with New project, and it appears on its team’s phones."
+    />
+  );
+}
 
 export default function ProjectsPage() {
   const canCreate = worksInOffice(useViewer());
@@ -50,11 +54,7 @@ export default function ProjectsPage() {
     >
       <Loaded query={projects}>
         {(all) =>
-          all.length === 0 ? (
-            <EmptyState icon={IoBusinessOutline} {...(canCreate ? NONE_YET : NONE_ASSIGNED)} />
-          ) : (
-            <ProjectTable projects={all.filter(matches)} />
-          )
+          all.length === 0 ? <NoProjects /> : <ProjectTable projects={all.filter(matches)} />
         }
       </Loaded>
       {creating && (

@@ -1,14 +1,13 @@
 import type { Project } from '@triplicate/domain/projects/project';
-import { blankOrder } from '@triplicate/domain/purchasing/new-order';
 import { IoBusinessOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
+import { Link, Navigate } from 'react-router';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { OrderEditor } from '@/components/purchasing/OrderEditor';
+import { StartOrder } from '@/components/purchasing/StartOrder';
 import { useFilter } from '@/hooks/useFilter';
 import { useProjects } from '@/hooks/useProjects';
-import { useSuppliers } from '@/hooks/useSuppliers';
+import { pathWith } from '@/lib/paths';
 
 const isActive = (project: Project) => project.status === 'active';
 
@@ -46,8 +45,12 @@ function ProjectChoice({ projects }: { projects: Project[] }) {
 export default function BlankOrderPage() {
   const [projectId] = useFilter('project');
   const projectQuery = useProjects();
-  const supplierQuery = useSuppliers();
-  const project = projectQuery.data?.filter(isActive).find(({ id }) => id === projectId);
+  const active = projectQuery.data?.filter(isActive) ?? [];
+  const project = active.find(({ id }) => id === projectId);
+
+  if (!projectId && active.length === 1) {
+    return <Navigate replace to={pathWith('', { project: active[0]?.id })} />;
+  }
 
   return (
     <Page
@@ -56,15 +59,9 @@ export default function BlankOrderPage() {
       back={{ to: '/purchase-orders', label: 'Purchase orders' }}
     >
       {project ? (
-        <Loaded query={supplierQuery}>
-          {(suppliers) => (
-            <OrderEditor start={(id) => blankOrder(id, project)} suppliers={suppliers} />
-          )}
-        </Loaded>
+        <StartOrder key={project.id} project={project} />
       ) : (
-        <Loaded query={projectQuery}>
-          {(projects) => <ProjectChoice projects={projects.filter(isActive)} />}
-        </Loaded>
+        <Loaded query={projectQuery}>{() => <ProjectChoice projects={active} />}</Loaded>
       )}
     </Page>
   );

@@ -9,7 +9,7 @@ import { Notice } from '@/components/Notice';
 import { DetailColumns, Page } from '@/components/Page';
 import { OrderActions } from '@/components/purchasing/OrderActions';
 import { OrderProgressCard } from '@/components/purchasing/OrderProgressCard';
-import { OrderPills } from '@/components/purchasing/Pills';
+import { OrderPills } from '@/components/purchasing/PurchasingPills';
 import { ReceiptCard } from '@/components/purchasing/ReceiptCard';
 import { TextLink } from '@/components/TextLink';
 import { useOrderDetail } from '@/hooks/usePurchaseOrders';
@@ -44,7 +44,7 @@ export default function OrderPage() {
           actions={<OrderActions order={order} />}
         >
           {order.voidReason !== null && (
-            <Notice tone="grey" title="This PO was voided">
+            <Notice tone="grey" title="This PO is void">
               {order.voidReason}
             </Notice>
           )}

@@ -1,20 +1,13 @@
-import { entryInForce } from '@triplicate/domain/lists/prices';
-import { blankOrder, orderForRequest } from '@triplicate/domain/purchasing/new-order';
 import { requestTitle } from '@triplicate/domain/purchasing/request';
 import { useParams } from 'react-router';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
-import { OrderEditor } from '@/components/purchasing/OrderEditor';
+import { StartOrder } from '@/components/purchasing/StartOrder';
 import { useRequestDetail, type RequestDetail } from '@/hooks/useMaterialRequests';
-import { useSuppliers } from '@/hooks/useSuppliers';
 
-function OrderRequest({ request, project, materials }: RequestDetail) {
-  const supplierQuery = useSuppliers();
-  const start = (id: string) =>
-    orderForRequest(blankOrder(id, project), request, (materialId) =>
-      entryInForce(materials, materialId),
-    );
+function OrderRequest(requested: RequestDetail) {
+  const { request, project } = requested;
 
   return (
     <Page
@@ -27,9 +20,7 @@ function OrderRequest({ request, project, materials }: RequestDetail) {
           {request.note}
         </Notice>
       )}
-      <Loaded query={supplierQuery}>
-        {(suppliers) => <OrderEditor start={start} suppliers={suppliers} request={request} />}
-      </Loaded>
+      <StartOrder project={project} requested={requested} />
     </Page>
   );
 }

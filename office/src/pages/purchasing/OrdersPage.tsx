@@ -1,26 +1,17 @@
 import { formatDate } from '@triplicate/domain/values/dates';
-import { IoCartOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
-import { buttonClasses } from '@/components/Button';
+import { IoAdd, IoCartOutline } from 'react-icons/io5';
+import { ButtonLink } from '@/components/ButtonLink';
 import { ExportButtons } from '@/components/DownloadButton';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyList } from '@/components/EmptyState';
 import { LoadedPages } from '@/components/Loaded';
 import { OrderFilters } from '@/components/purchasing/OrderFilters';
-import { OrderPills } from '@/components/purchasing/Pills';
-import { PurchasingPage } from '@/components/purchasing/PurchasingPage';
+import { OrdersFrame } from '@/components/purchasing/OrdersFrame';
+import { OrderPills } from '@/components/purchasing/PurchasingPills';
 import { Table, Td, Th } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
 import { useFormats } from '@/hooks/useFormats';
 import { useOrderFilter, useOrderLog } from '@/hooks/usePurchaseOrders';
-
-const NONE_YET = {
-  title: 'No purchase orders yet',
-  message: 'Start one from a material request, or with New PO.',
-};
-const NONE_MATCH = {
-  title: 'No purchase orders match',
-  message: 'Change the filters to see more.',
-};
+import { pathWith } from '@/lib/paths';
 
 export default function OrdersPage() {
   const filter = useOrderFilter();
@@ -28,23 +19,30 @@ export default function OrdersPage() {
   const formats = useFormats();
 
   const filtered = Object.values(filter).some(Boolean);
-  const newOrderPath = filter.projectId ? `new?project=${filter.projectId}` : 'new';
+  const newOrderPath = pathWith('new', { project: filter.projectId });
 
   return (
-    <PurchasingPage
+    <OrdersFrame
       actions={
         <>
           <ExportButtons path="/api/purchase-orders/export" filter={filter} />
-          <Link to={newOrderPath} className={buttonClasses()}>
+          <ButtonLink to={newOrderPath} icon={IoAdd}>
             New PO
-          </Link>
+          </ButtonLink>
         </>
       }
     >
       <OrderFilters />
       <LoadedPages
         query={orders}
-        empty={<EmptyState icon={IoCartOutline} {...(filtered ? NONE_MATCH : NONE_YET)} />}
+        empty={
+          <EmptyList
+            icon={IoCartOutline}
+            of="purchase orders"
+            filtered={filtered}
+            message="Start one from a material request, or with New PO."
+          />
+        }
       >
         {(rows) => (
           <Table
@@ -81,6 +79,6 @@ export default function OrdersPage() {
           </Table>
         )}
       </LoadedPages>
-    </PurchasingPage>
+    </OrdersFrame>
   );
 }

@@ -2,8 +2,8 @@ import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import { isBuyer, orderBadges } from '@triplicate/domain/purchasing/order';
 import { requestTitle, unorderedBadge } from '@triplicate/domain/purchasing/request';
 import { formatDate } from '@triplicate/domain/values/dates';
-import { Link, useParams } from 'react-router';
-import { buttonClasses } from '@/components/Button';
+import { useParams } from 'react-router';
+import { ButtonLink } from '@/components/ButtonLink';
 import { Card } from '@/components/Card';
 import { Fact, Facts } from '@/components/Facts';
 import { HistoryCard } from '@/components/history/HistoryCard';
@@ -11,7 +11,7 @@ import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { DetailColumns, Page } from '@/components/Page';
 import { Pill } from '@/components/Pill';
-import { RequestPills } from '@/components/purchasing/Pills';
+import { RequestPills } from '@/components/purchasing/PurchasingPills';
 import { ReasonButton } from '@/components/ReasonButton';
 import { Table, Td, Th } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
@@ -35,11 +35,7 @@ function Actions({ request, project }: RequestDetail) {
         message={`${request.authorName} is told why. Lines that are already on a PO stay there.`}
         action={cancelling}
       />
-      {project.status === 'active' && (
-        <Link to="order" className={buttonClasses()}>
-          Start a PO
-        </Link>
-      )}
+      {project.status === 'active' && <ButtonLink to="order">Start a PO</ButtonLink>}
     </>
   );
 }

@@ -7,14 +7,13 @@ import {
 import { formatDate } from '@triplicate/domain/values/dates';
 import { IoCubeOutline } from 'react-icons/io5';
 import { EmptyState } from '@/components/EmptyState';
-import { Select } from '@/components/Fields';
+import { FilterBar, ProjectFilter, SelectFilter } from '@/components/Filters';
 import { LoadedPages } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { ProjectFilter } from '@/components/ProjectFilter';
-import { RequestPills } from '@/components/purchasing/Pills';
+import { RequestPills } from '@/components/purchasing/PurchasingPills';
 import { Table, Td, Th } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
-import { useFilter } from '@/hooks/useFilter';
+import { useChoice, useFilter } from '@/hooks/useFilter';
 import { useRequestQueue } from '@/hooks/useMaterialRequests';
 import { useProjectName } from '@/hooks/useProjects';
 
@@ -38,8 +37,7 @@ const VIEWS: Record<RequestStatus, { label: string; emptyTitle: string; emptyMes
 
 export default function RequestsPage() {
   const [projectId] = useFilter('project');
-  const [asked, setStatus] = useFilter('status');
-  const status = requestStatuses.find((known) => known === asked) ?? 'submitted';
+  const status = useChoice('status', requestStatuses) ?? 'submitted';
   const requests = useRequestQueue({ projectId, status });
   const projectName = useProjectName();
 
@@ -47,25 +45,17 @@ export default function RequestsPage() {
     <Page
       title="Material requests"
       subtitle="What the field has asked for, by the date that it is needed."
-      actions={
-        <>
-          <Select
-            label="Status"
-            hideLabel
-            className="w-48"
-            value={status}
-            onChange={(event) => setStatus(event.target.value)}
-          >
-            {requestStatuses.map((option) => (
-              <option key={option} value={option}>
-                {VIEWS[option].label}
-              </option>
-            ))}
-          </Select>
-          <ProjectFilter />
-        </>
-      }
     >
+      <FilterBar>
+        <ProjectFilter />
+        <SelectFilter name="status" label="Status">
+          {requestStatuses.map((option) => (
+            <option key={option} value={option}>
+              {VIEWS[option].label}
+            </option>
+          ))}
+        </SelectFilter>
+      </FilterBar>
       <LoadedPages
         query={requests}
         empty={

@@ -1,13 +1,13 @@
 import type { Supplier } from '@triplicate/domain/purchasing/supplier';
 import { useState } from 'react';
-import { IoCreateOutline, IoStorefrontOutline } from 'react-icons/io5';
+import { IoAdd, IoCreateOutline, IoStorefrontOutline } from 'react-icons/io5';
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { Pill } from '@/components/Pill';
-import { PurchasingPage } from '@/components/purchasing/PurchasingPage';
+import { OrdersFrame } from '@/components/purchasing/OrdersFrame';
 import { SupplierDialog } from '@/components/purchasing/SupplierDialog';
-import { Table, Td, Th } from '@/components/Table';
+import { HiddenTh, Table, Td, Th } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
 import { useSuppliers } from '@/hooks/useSuppliers';
 
@@ -36,9 +36,7 @@ function SupplierTable({
           <Th>Supplier</Th>
           <Th>Contact</Th>
           <Th>Email</Th>
-          <Th>
-            <span className="sr-only">Edit</span>
-          </Th>
+          <HiddenTh label="Edit" />
         </>
       }
     >
@@ -69,13 +67,19 @@ export default function SuppliersPage() {
   const close = () => setDialog(null);
 
   return (
-    <PurchasingPage actions={<Button onClick={() => setDialog({})}>New supplier</Button>}>
+    <OrdersFrame
+      actions={
+        <Button icon={IoAdd} onClick={() => setDialog({})}>
+          New supplier
+        </Button>
+      }
+    >
       <Loaded query={supplierQuery}>
         {(suppliers) => (
           <SupplierTable suppliers={suppliers} onEdit={(supplier) => setDialog({ supplier })} />
         )}
       </Loaded>
       {dialog && <SupplierDialog supplier={dialog.supplier} onSaved={close} onClose={close} />}
-    </PurchasingPage>
+    </OrdersFrame>
   );
 }

@@ -7,7 +7,7 @@ export const purchasingPages: RouteObject[] = [
   { path: 'material-requests/:id/order', Component: lazy(() => import('./OrderRequestPage')) },
   { path: 'purchase-orders', Component: lazy(() => import('./OrdersPage')) },
   { path: 'purchase-orders/new', Component: lazy(() => import('./BlankOrderPage')) },
-  { path: 'purchase-orders/costs', Component: lazy(() => import('./CostsPage')) },
+  { path: 'purchase-orders/costs', Component: lazy(() => import('./OrderCostsPage')) },
   { path: 'purchase-orders/suppliers', Component: lazy(() => import('./SuppliersPage')) },
   { path: 'purchase-orders/:id', Component: lazy(() => import('./OrderPage')) },
 ];

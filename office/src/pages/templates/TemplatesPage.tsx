@@ -1,6 +1,5 @@
 import { IoAdd } from 'react-icons/io5';
-import { Link } from 'react-router';
-import { buttonClasses } from '@/components/Button';
+import { ButtonLink } from '@/components/ButtonLink';
 import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { LibraryCard } from '@/components/templates/LibraryCard';
@@ -13,10 +12,9 @@ export default function TemplatesPage() {
       title="Templates"
       subtitle="The forms that the field can fill in."
       actions={
-        <Link to="/templates/new" className={buttonClasses()}>
-          <IoAdd aria-hidden size={18} />
+        <ButtonLink to="/templates/new" icon={IoAdd}>
           New template
-        </Link>
+        </ButtonLink>
       }
     >
       <Loaded query={useTemplates()}>

@@ -3,29 +3,21 @@ import {
   changeOrderStatuses,
 } from '@triplicate/domain/tickets/change-orders/change-order';
 import { countOf } from '@triplicate/domain/values/text';
-import { IoCashOutline } from 'react-icons/io5';
-import { Link } from 'react-router';
-import { buttonClasses } from '@/components/Button';
+import { IoAdd, IoCashOutline } from 'react-icons/io5';
+import { ButtonLink } from '@/components/ButtonLink';
 import { ExportButtons } from '@/components/DownloadButton';
-import { EmptyState } from '@/components/EmptyState';
-import { Select } from '@/components/Fields';
+import { EmptyList } from '@/components/EmptyState';
 import { Figure, Figures } from '@/components/Figures';
+import { FilterBar, ProjectFilter, StatusFilter } from '@/components/Filters';
 import { LoadedPages } from '@/components/Loaded';
 import { Page } from '@/components/Page';
-import { ProjectFilter } from '@/components/ProjectFilter';
 import { LogTable } from '@/components/tickets/change-orders/LogTable';
-import { ticketListPath } from '@/components/tickets/paths';
 import { useChangeOrderLog, useChangeOrderTotals } from '@/hooks/useChangeOrders';
-import { useFilter } from '@/hooks/useFilter';
+import { useChoice, useFilter } from '@/hooks/useFilter';
 import { useFormats } from '@/hooks/useFormats';
+import { ticketListPath } from '@/lib/paths';
 
 const LIVE_STATUSES = changeOrderStatuses.filter((status) => status !== 'void');
-
-const NONE_YET = {
-  title: 'No requests yet',
-  message: 'Choose New request, and tick the submitted T&M tickets to price.',
-};
-const NONE_MATCH = { title: 'No requests match', message: 'Change the filters to see more.' };
 
 function LogTotals({ projectId }: { projectId: string | undefined }) {
   const { data: totals } = useChangeOrderTotals(projectId);
@@ -52,8 +44,7 @@ function LogTotals({ projectId }: { projectId: string | undefined }) {
 
 export default function ChangeOrdersPage() {
   const [projectId] = useFilter('project');
-  const [asked, setStatus] = useFilter('status');
-  const status = changeOrderStatuses.find((option) => option === asked);
+  const status = useChoice('status', changeOrderStatuses);
   const log = useChangeOrderLog({ projectId, status });
 
   return (
@@ -63,33 +54,27 @@ export default function ChangeOrdersPage() {
       actions={
         <>
           <ExportButtons path="/api/change-orders/export" filter={{ projectId, status }} />
-          <Link to={ticketListPath(projectId, 'unpriced')} className={buttonClasses()}>
+          <ButtonLink to={ticketListPath(projectId, 'unpriced')} icon={IoAdd}>
             New request
-          </Link>
+          </ButtonLink>
         </>
       }
     >
-      <div className="flex flex-wrap gap-3">
+      <FilterBar>
         <ProjectFilter />
-        <Select
-          label="Status"
-          hideLabel
-          className="w-44"
-          value={status ?? ''}
-          onChange={(event) => setStatus(event.target.value)}
-        >
-          <option value="">Any status</option>
-          {changeOrderStatuses.map((option) => (
-            <option key={option} value={option}>
-              {changeOrderBadges[option].label}
-            </option>
-          ))}
-        </Select>
-      </div>
+        <StatusFilter badges={changeOrderBadges} />
+      </FilterBar>
       <LogTotals projectId={projectId} />
       <LoadedPages
         query={log}
-        empty={<EmptyState icon={IoCashOutline} {...(status ? NONE_MATCH : NONE_YET)} />}
+        empty={
+          <EmptyList
+            icon={IoCashOutline}
+            of="requests"
+            filtered={Boolean(status)}
+            message="Choose New request, and tick the submitted T&M tickets to price."
+          />
+        }
       >
         {(entries) => <LogTable entries={entries} />}
       </LoadedPages>

@@ -1,3 +1,4 @@
+import { worksInOffice } from '@triplicate/domain/auth/access';
 import { officePathOf } from '@triplicate/domain/history/history';
 import { changeOrderTitle } from '@triplicate/domain/tickets/change-orders/change-order';
 import { costLinesOf, costsOf, costTotals } from '@triplicate/domain/tickets/costs';
@@ -20,11 +21,11 @@ import { ClientSignatureCard } from '@/components/signatures/ClientSignatureCard
 import { SignatureView } from '@/components/signatures/SignatureView';
 import { TextLink } from '@/components/TextLink';
 import { CostTable } from '@/components/tickets/CostTable';
-import { ticketListPath } from '@/components/tickets/paths';
 import { Totals } from '@/components/Totals';
 import { useViewer } from '@/context/ViewerContext';
 import { useGatherTickets } from '@/hooks/useChangeOrders';
 import { useTicketDetail, useVoidTicket, type TicketDetail } from '@/hooks/useTickets';
+import { ticketListPath } from '@/lib/paths';
 
 function PricingActions({ ticket: { id, projectId } }: Pick<TicketDetail, 'ticket'>) {
   const gather = useGatherTickets();
@@ -91,7 +92,7 @@ function Notices({ ticket }: Pick<TicketDetail, 'ticket'>) {
         </Notice>
       )}
       {ticket.status === 'void' && (
-        <Notice tone="grey" title="Voided">
+        <Notice tone="grey" title="This ticket is void">
           {ticket.voidReason}
         </Notice>
       )}
@@ -109,17 +110,19 @@ function TicketView(detail: TicketDetail) {
   const { ticket, changeOrder } = detail;
   const viewer = useViewer();
 
+  const inOffice = worksInOffice(viewer);
+  const canPrice = inOffice && isStanding(ticket.status) && !changeOrder;
   const lines = costLinesOf(ticket);
 
   return (
     <Page
       title={ticketTitle(ticket)}
       subtitle={<StatusPills status={ticketBadges[ticket.status]} flags={ticket.flags} />}
-      back={{ to: ticketListPath(ticket.projectId), label: 'Tickets' }}
+      back={inOffice ? { to: ticketListPath(ticket.projectId), label: 'Tickets' } : undefined}
       actions={
         <>
           <DownloadButton label="Client’s PDF" url={`/api/tickets/${ticket.id}/pdf`} />
-          {isStanding(ticket.status) && !changeOrder && <PricingActions ticket={ticket} />}
+          {canPrice && <PricingActions ticket={ticket} />}
         </>
       }
     >

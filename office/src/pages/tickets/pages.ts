@@ -2,7 +2,7 @@ import { lazy } from 'react';
 import type { RouteObject } from 'react-router';
 
 export const ticketPages: RouteObject[] = [
-  { path: 'tickets', Component: lazy(() => import('./CostsPage')) },
+  { path: 'tickets', Component: lazy(() => import('./TicketCostsPage')) },
   { path: 'tickets/list', Component: lazy(() => import('./TicketsPage')) },
   { path: 'tickets/:id', Component: lazy(() => import('./TicketPage')) },
   { path: 'change-orders', Component: lazy(() => import('./ChangeOrdersPage')) },

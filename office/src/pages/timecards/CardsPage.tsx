@@ -2,53 +2,36 @@ import { formatHours } from '@triplicate/domain/timecards/hours';
 import { timecardBadges, timecardStatuses } from '@triplicate/domain/timecards/timecard';
 import { formatDate } from '@triplicate/domain/values/dates';
 import { IoTimeOutline } from 'react-icons/io5';
-import { EmptyState } from '@/components/EmptyState';
-import { Select } from '@/components/Fields';
+import { EmptyList } from '@/components/EmptyState';
+import { StatusFilter } from '@/components/Filters';
 import { LoadedPages } from '@/components/Loaded';
 import { Pill, StatusPills } from '@/components/Pill';
 import { Table, Td, Th } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
 import { TimecardsFrame } from '@/components/timecards/TimecardsFrame';
-import { useFilter } from '@/hooks/useFilter';
+import { useChoice, useFilter } from '@/hooks/useFilter';
 import { useProjectName } from '@/hooks/useProjects';
 import { useTimecardList } from '@/hooks/useTimecards';
 
-const STATUSES = timecardStatuses.filter((status) => status !== 'draft');
-
-const NONE_YET = {
-  title: 'No timecards yet',
-  message: 'Timecards appear here as soon as they are submitted from a phone.',
-};
-const NONE_MATCH = { title: 'No timecards match', message: 'Change the filters to see more.' };
-
 export default function CardsPage() {
   const [projectId] = useFilter('project');
-  const [chosenStatus, chooseStatus] = useFilter('status');
-  const status = STATUSES.find((option) => option === chosenStatus);
+  const status = useChoice('status', timecardStatuses);
   const cards = useTimecardList({ projectId, status });
-  const nameProject = useProjectName();
+  const projectName = useProjectName();
 
   return (
     <TimecardsFrame>
-      <Select
-        label="Status"
-        hideLabel
-        className="w-48"
-        value={status ?? ''}
-        onChange={(event) => chooseStatus(event.target.value)}
-      >
-        <option value="">Any status</option>
-        {STATUSES.map((option) => (
-          <option key={option} value={option}>
-            {timecardBadges[option].label}
-          </option>
-        ))}
-      </Select>
+      <StatusFilter badges={timecardBadges} except="draft" />
 
       <LoadedPages
         query={cards}
         empty={
-          <EmptyState icon={IoTimeOutline} {...(projectId || status ? NONE_MATCH : NONE_YET)} />
+          <EmptyList
+            icon={IoTimeOutline}
+            of="timecards"
+            filtered={Boolean(projectId || status)}
+            message="Timecards appear here as soon as they are submitted from a phone."
+          />
         }
       >
         {(rows) => (
@@ -71,7 +54,7 @@ export default function CardsPage() {
                   <TextLink to={`/timecards/${card.id}`}>{formatDate(card.date)}</TextLink>
                 </Td>
                 <Td>
-                  {nameProject(card.projectId)}
+                  {projectName(card.projectId)}
                   <p className="text-xs text-secondary">{card.authorName}</p>
                 </Td>
                 <Td numeric>{card.present}</Td>

@@ -1,13 +1,31 @@
+import { isAdmin } from '@triplicate/domain/auth/access';
 import { payPeriodSchema, type PayPeriod } from '@triplicate/domain/timecards/payroll';
 import { useState } from 'react';
 import { Input } from '@/components/Fields';
 import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
 import { EarlierExports } from '@/components/timecards/EarlierExports';
 import { PayrollRun } from '@/components/timecards/PayrollRun';
 import { TimecardsFrame } from '@/components/timecards/TimecardsFrame';
+import { useViewer } from '@/context/ViewerContext';
 import { useFilter } from '@/hooks/useFilter';
 import { usePayrollPreview } from '@/hooks/usePayroll';
+import { useProjects } from '@/hooks/useProjects';
 import { useChosenWeek } from '@/hooks/useTimecards';
+
+/** A clerk who is missing from one team would otherwise leave its crew unpaid without knowing. */
+function OwnProjectsOnly() {
+  const { data: projects } = useProjects();
+  if (!projects) return null;
+
+  const names = projects.filter(({ status }) => status === 'active').map(({ name }) => name);
+
+  return (
+    <Notice tone="blue" title="This covers only the projects that you are on">
+      {names.join(', ') || 'You are on no active project'}. An admin can add you to others.
+    </Notice>
+  );
+}
 
 function Payroll({ period }: { period: PayPeriod }) {
   return (
@@ -24,6 +42,7 @@ function Payroll({ period }: { period: PayPeriod }) {
 
 export default function PayrollPage() {
   const [projectId] = useFilter('project');
+  const seesAll = isAdmin(useViewer());
   const [week] = useChosenWeek();
   const [days, setDays] = useState(week);
   const { data: period, error } = payPeriodSchema.safeParse({ ...days, projectId });
@@ -45,6 +64,7 @@ export default function PayrollPage() {
         {dayInput('from', 'First day')}
         {dayInput('to', 'Last day')}
       </div>
+      {!seesAll && !projectId && <OwnProjectsOnly />}
       {period && <Payroll period={period} />}
     </TimecardsFrame>
   );

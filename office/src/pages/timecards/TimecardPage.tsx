@@ -19,7 +19,7 @@ import { DetailColumns, Page } from '@/components/Page';
 import { StatusPills } from '@/components/Pill';
 import { SignatureView } from '@/components/signatures/SignatureView';
 import { CrewTable } from '@/components/timecards/CrewTable';
-import { DecisionButtons } from '@/components/timecards/DecisionButtons';
+import { TimecardActions } from '@/components/timecards/TimecardActions';
 import { HoursFigures } from '@/components/timecards/HoursFigures';
 import { useViewer } from '@/context/ViewerContext';
 import { useFormats } from '@/hooks/useFormats';
@@ -27,7 +27,7 @@ import { useExportsOfCard } from '@/hooks/usePayroll';
 import { useTimecardDetail } from '@/hooks/useTimecards';
 
 function Notices({ card: { status, reason, crew } }: { card: Timecard }) {
-  const unsigned = yetToSign(crew);
+  const unsigned = status === 'void' ? [] : yetToSign(crew);
 
   return (
     <>
@@ -64,8 +64,8 @@ export default function TimecardPage() {
           back={inOffice ? { to: `/timecards?week=${card.date}`, label: 'Week' } : undefined}
           actions={
             <>
-              <DownloadButton label="PDF" url={`/api/timecards/${id}/pdf`} />
-              {inOffice && <DecisionButtons card={card} />}
+              <DownloadButton label="Download PDF" url={`/api/timecards/${id}/pdf`} />
+              {inOffice && <TimecardActions card={card} />}
             </>
           }
         >

@@ -39,6 +39,7 @@ const logColumns = {
   overReceived: orders.overReceived,
   afterVoid: orders.afterVoid,
   subtotal: orders.subtotal,
+  taxRate: orders.taxRate,
   tax: orders.tax,
   freight: orders.freight,
   total: orders.total,

@@ -1,12 +1,12 @@
 import type { ImportOutcome, ImportProgress } from '@triplicate/domain/lists/import/progress';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
+import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { Checkbox } from '@/components/Fields';
-import { Notice } from '@/components/Notice';
 import { useImport, type Upload } from '@/hooks/useImport';
 import { formatCount, rowsOf } from '@/lib/counts';
-import { listPath } from '@/lib/list-paths';
+import { listPath } from '@/lib/paths';
 import { showToast } from '@/store/toastStore';
 import { ProgressBar } from './ProgressBar';
 import type { StepProps } from './step';
@@ -64,18 +64,14 @@ export function ImportBar({ upload, preview, choices, rereading }: Props) {
   }
 
   return (
-    <div className="sticky bottom-4 space-y-3 rounded-card border border-divider bg-sheet px-5 py-3 shadow-lg">
-      {importing.error && <Notice tone="red" title={importing.error.message} />}
-      <div className="flex flex-wrap items-center justify-between gap-x-6 gap-y-3">
-        {status()}
-        <Button
-          disabled={!ready}
-          busy={importing.isPending}
-          onClick={() => importing.mutate({ ...choices, leaveOutProblems }, { onSuccess: finish })}
-        >
-          Import {rowsOf(changes)}
-        </Button>
-      </div>
-    </div>
+    <ActionBar summary={status()} error={importing.error}>
+      <Button
+        disabled={!ready}
+        busy={importing.isPending}
+        onClick={() => importing.mutate({ ...choices, leaveOutProblems }, { onSuccess: finish })}
+      >
+        Import {rowsOf(changes)}
+      </Button>
+    </ActionBar>
   );
 }

@@ -2,11 +2,11 @@ import { unpricedProblem } from '@triplicate/domain/tickets/change-orders/pricin
 import { formatCost } from '@triplicate/domain/tickets/costs';
 import { useState } from 'react';
 import { IoDownloadOutline, IoSendOutline } from 'react-icons/io5';
+import { ActionBar, BarFigure } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Input, TextArea } from '@/components/Fields';
 import { Notice } from '@/components/Notice';
-import { ActionBar } from '@/components/tickets/ActionBar';
 import { UnsavedChanges } from '@/components/UnsavedChanges';
 import { useChangeOrderDraft } from '@/hooks/useChangeOrderDraft';
 import type { ChangeOrderDetail } from '@/hooks/useChangeOrders';
@@ -38,7 +38,7 @@ export function DraftChangeOrder({ detail }: { detail: ChangeOrderDetail }) {
       pricing={draft.pricing}
       actions={
         <Button variant="outline" icon={IoDownloadOutline} busy={draft.isSaving} onClick={download}>
-          PDF
+          Download PDF
         </Button>
       }
     >
@@ -64,7 +64,11 @@ export function DraftChangeOrder({ detail }: { detail: ChangeOrderDetail }) {
       <DraftTickets draft={draft} detail={detail} />
       <AddedLinesCard draft={draft} />
       <MarkupsCard draft={draft} projectId={order.projectId} />
-      <ActionBar summary={`Total ${formatCost(total, costs.unpricedLines, company.currency)}`}>
+      <ActionBar
+        summary={
+          <BarFigure>Total {formatCost(total, costs.unpricedLines, company.currency)}</BarFigure>
+        }
+      >
         <Button variant="outline" busy={draft.isSaving} onClick={save}>
           Save draft
         </Button>

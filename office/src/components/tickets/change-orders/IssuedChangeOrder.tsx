@@ -2,11 +2,9 @@ import { canRevise } from '@triplicate/domain/tickets/change-orders/change-order
 import { ADDED_LINES } from '@triplicate/domain/tickets/change-orders/document';
 import { pricingOf } from '@triplicate/domain/tickets/change-orders/pricing';
 import { ticketTitle } from '@triplicate/domain/tickets/ticket';
-import { useState } from 'react';
 import { IoCreateOutline } from 'react-icons/io5';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Dialog } from '@/components/Dialog';
+import { ConfirmButton } from '@/components/ConfirmButton';
 import { DownloadButton } from '@/components/DownloadButton';
 import { Notice } from '@/components/Notice';
 import { CostTable } from '@/components/tickets/CostTable';
@@ -16,26 +14,17 @@ import { TicketCard } from './TicketCard';
 
 function ReviseButton({ order }: Pick<ChangeOrderDetail, 'order'>) {
   const revise = useReviseChangeOrder(order.id);
-  const [asking, setAsking] = useState(false);
   if (!canRevise(order)) return null;
 
   return (
-    <>
-      <Button icon={IoCreateOutline} onClick={() => setAsking(true)}>
-        Revise
-      </Button>
-      {asking && (
-        <Dialog
-          icon={IoCreateOutline}
-          title="Start a revision?"
-          message="You get a new draft with the same content. This request stays on record, and the client can no longer answer it."
-          confirmLabel="Start revision"
-          action={revise}
-          onConfirm={() => revise.mutate()}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      icon={IoCreateOutline}
+      label="Revise"
+      title="Start a revision?"
+      message="You get a new draft with the same content. This request stays on record, and the client can no longer answer it."
+      confirmLabel="Start revision"
+      action={revise}
+    />
   );
 }
 
@@ -50,13 +39,13 @@ export function IssuedChangeOrder({ detail }: { detail: ChangeOrderDetail }) {
       pricing={pricing}
       actions={
         <>
-          <DownloadButton label="PDF" url={`/api/change-orders/${order.id}/pdf`} />
+          <DownloadButton label="Download PDF" url={`/api/change-orders/${order.id}/pdf`} />
           <ReviseButton order={order} />
         </>
       }
     >
       {order.voidReason && (
-        <Notice tone="grey" title="Void">
+        <Notice tone="grey" title="This request is void">
           {order.voidReason}
         </Notice>
       )}

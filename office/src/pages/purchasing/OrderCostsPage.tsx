@@ -3,7 +3,8 @@ import { IoCartOutline } from 'react-icons/io5';
 import { EmptyState } from '@/components/EmptyState';
 import { Figure, Figures } from '@/components/Figures';
 import { Loaded } from '@/components/Loaded';
-import { PurchasingPage } from '@/components/purchasing/PurchasingPage';
+import { Meter } from '@/components/Meter';
+import { OrdersFrame } from '@/components/purchasing/OrdersFrame';
 import { Table, Td, Th } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
 import { useFormats } from '@/hooks/useFormats';
@@ -17,9 +18,7 @@ function ReceivedShare({ ordered, received }: ProjectCost) {
   const percent = Math.floor((100 * Number(received)) / Number(ordered));
   return (
     <div className="flex items-center gap-3 tabular-nums">
-      <div aria-hidden className="h-2 w-28 overflow-hidden rounded-full bg-grey-tint">
-        <div className="h-full bg-accent" style={{ width: `${percent}%` }} />
-      </div>
+      <Meter share={percent / 100} className="w-28" />
       {percent}%
     </div>
   );
@@ -89,10 +88,10 @@ function Costs({ projects }: { projects: ProjectCost[] }) {
   );
 }
 
-export default function CostsPage() {
+export default function OrderCostsPage() {
   return (
-    <PurchasingPage>
+    <OrdersFrame>
       <Loaded query={useOrderCosts()}>{(projects) => <Costs projects={projects} />}</Loaded>
-    </PurchasingPage>
+    </OrdersFrame>
   );
 }

@@ -10,7 +10,7 @@ import { showFailure } from '@/store/toastStore';
 const VOIDING = 'It is kept, but its hours leave the week grid and payroll. This can’t be undone.';
 const ALREADY_EXPORTED = 'These hours were already exported, so correct them in payroll too.';
 
-export function DecisionButtons({ card }: { card: Timecard }) {
+export function TimecardActions({ card }: { card: Timecard }) {
   const { id, round, status, authorName } = card;
   const approve = useApproveTimecards();
   const reject = useDecisionWithReason('reject', card);

@@ -8,13 +8,7 @@ const TABS = [
   { to: '/purchase-orders/suppliers', label: 'Suppliers' },
 ];
 
-export function PurchasingPage({
-  actions,
-  children,
-}: {
-  actions?: ReactNode;
-  children: ReactNode;
-}) {
+export function OrdersFrame({ actions, children }: { actions?: ReactNode; children: ReactNode }) {
   return (
     <Page
       title="Purchase orders"

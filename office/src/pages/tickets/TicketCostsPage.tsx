@@ -55,7 +55,7 @@ function Report({ overall, projects, toDate, waiting }: CostReport) {
   );
 }
 
-export default function CostsPage() {
+export default function TicketCostsPage() {
   const [projectId] = useFilter('project');
 
   return (
