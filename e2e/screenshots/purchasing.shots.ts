@@ -5,8 +5,6 @@ import { fillIn, follow, openTab } from '../support/purchasing.ts';
 import { shoot } from '../support/shoot.ts';
 import { test as base } from '../support/test.ts';
 
-const TABLET = { viewport: { width: 1024, height: 768 } };
-
 const test = base.extend({
   async demo({ server }, provide) {
     const demo = await seedCompany(server);
@@ -60,12 +58,6 @@ test('receiving', async ({ demo, openPhone }) => {
   await shoot(phone, 'phone/receive-signing');
   await tap(phone, 'Save signature', 'Receive');
   await shoot(phone, 'phone/receive-over');
-  await tap(phone, 'Cancel');
-  await phone.setViewportSize(TABLET.viewport);
-  await phone.getByRole('button', { name: 'Receive all that is left' }).scrollIntoViewIfNeeded();
-  await shoot(phone, 'tablet/receive');
-  await tap(phone, 'Back');
-  await shoot(phone, 'tablet/orders');
 });
 
 test('ordering on the phone', async ({ demo, openPhone }) => {

@@ -4,7 +4,6 @@ import { drawSignature, shown, tap } from '../support/phone.ts';
 import { shoot } from '../support/shoot.ts';
 import { test } from '../support/test.ts';
 
-const TABLET = { width: 820, height: 1180 };
 const TALL_DESK = { viewport: { width: 1360, height: 1400 } };
 
 const follow = (page, name) => page.getByRole('link', { name, exact: true }).click();
@@ -41,13 +40,8 @@ test('tickets on the phone', async ({ server, openPhone }) => {
   await shown(phone, 'Change the ticket').scrollIntoViewIfNeeded();
   await shoot(phone, 'phone/ticket-signed');
 
-  await phone.setViewportSize(TABLET);
-  await tap(phone, 'Change the ticket', 'Remove');
-  await shoot(phone, 'tablet/ticket-editor');
-  await tap(phone, 'Keep open');
-  await shoot(phone, 'tablet/tickets');
-  await tap(phone, 'New', 'Submit');
-  await shoot(phone, 'tablet/ticket-editor-blocked');
+  await tap(phone, 'Keep open', 'New', 'Submit');
+  await shoot(phone, 'phone/ticket-editor-blocked');
 });
 
 test('tickets in the office', async ({ server, openOffice, openBrowser }) => {

@@ -3,39 +3,30 @@ import { seedDemo } from '../../dev/demo/seed.ts';
 import { sendTimecard, working } from '../../dev/fixtures/timecards.ts';
 import { drawSignature, shown, tap } from '../support/phone.ts';
 import { shoot } from '../support/shoot.ts';
-import { PHONE, test } from '../support/test.ts';
+import { test } from '../support/test.ts';
 import { signInTurn } from '../support/timecards.ts';
-
-const TABLET = { width: 1024, height: 768 };
 
 test('timecards in the field', async ({ server, openPhone }) => {
   const { foreman } = await seedDemo(server);
   const phone = await openPhone(foreman.email);
 
-  async function shootBothSizes(name) {
-    await shoot(phone, `phone/${name}`);
-    await phone.setViewportSize(TABLET);
-    await shoot(phone, `tablet/${name}`);
-    await phone.setViewportSize(PHONE.viewport);
-  }
-
   await shown(phone, 'Up to date').waitFor();
   await tap(phone, /Pier 9/, /^Timecards/);
   await shoot(phone, 'phone/timecards-empty');
   await tap(phone, 'Back', 'Back', /Cedar Ridge/, /^Timecards/, /Rejected/);
-  await shootBothSizes('timecard');
+  await shoot(phone, 'phone/timecard');
 
   await tap(phone, 'Back', 'Back', 'Back', /Harbor View Clinic/, /^Timecards/);
-  await shootBothSizes('timecards');
+  await shoot(phone, 'phone/timecards');
   await phone.getByRole('tab', { name: 'Labour' }).click();
   await tap(phone, 'Previous week');
-  await shootBothSizes('timecards-labour');
+  await shoot(phone, 'phone/timecards-labour');
 
   await phone.getByRole('tab', { name: 'Cards' }).click();
   await tap(phone, 'New');
   await shoot(phone, 'phone/timecard-new');
   await tap(phone, /Same as last time/);
-  await shootBothSizes('timecard-editor');
+  await shoot(phone, 'phone/timecard-editor');
   await tap(phone, /Set hours for everyone/);
   await shoot(phone, 'phone/timecard-shared-hours');
 
@@ -48,13 +39,13 @@ test('timecards in the field', async ({ server, openPhone }) => {
   await tap(phone, 'Expand Siobhán O’Neill');
   await phone.getByRole('button', { name: 'Mark absent' }).last().click();
   await phone.getByRole('button', { name: 'Add line' }).scrollIntoViewIfNeeded();
-  await shootBothSizes('timecard-absence');
+  await shoot(phone, 'phone/timecard-absence');
 
   await tap(phone, 'Sick', /Collect signatures/);
   await signInTurn(phone, 1);
   await shown(phone, /^Signature 2 of/).waitFor();
   await drawSignature(phone);
-  await shootBothSizes('timecard-signing');
+  await shoot(phone, 'phone/timecard-signing');
   await tap(phone, 'Close', 'Expand Dana Reyes');
   await shoot(phone, 'phone/timecard-signed');
   await tap(phone, 'Submit');

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
+import { drawSignature } from './phone.ts';
 
-/** Saves the screen as it is now, light and dark, under screenshots/. */
-export async function shoot(page: Page, name: string) {
-  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+/** `SCREEN_SIZES=360x740,1180x820` also saves each phone screen at those sizes. */
+const OTHER_SIZES = process.env.SCREEN_SIZES?.split(',') ?? [];
 
+async function saveLightAndDark(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.screenshot({
@@ -12,4 +13,29 @@ export async function shoot(page: Page, name: string) {
       style: '#switches { display: none !important }',
     });
   }
+}
+
+async function saveOtherSizes(phone: Page, name: string) {
+  const ownSize = phone.viewportSize();
+
+  for (const size of OTHER_SIZES) {
+    const [width, height] = size.split('x').map(Number);
+    await phone.setViewportSize({ width, height });
+    await saveLightAndDark(phone, name.replace('phone/', `${size}/`));
+  }
+
+  await phone.setViewportSize(ownSize);
+  // Resizing empties the pad, and the journey may be about to save what it drew.
+  if (await phone.getByLabel('Signature pad').isVisible()) await drawSignature(phone);
+}
+
+/** Saves the screen as it is now, light and dark, under screenshots/. */
+export async function shoot(page: Page, name: string, { loading = false } = {}) {
+  await page
+    .getByRole('progressbar')
+    .first()
+    .waitFor({ state: loading ? 'visible' : 'hidden' });
+
+  await saveLightAndDark(page, name);
+  if (name.startsWith('phone/') && OTHER_SIZES.length > 0) await saveOtherSizes(page, name);
 }

@@ -20,7 +20,7 @@ export const DESK = { viewport: { width: 1360, height: 900 } };
 export const previewUrl = (server: LocalServer) =>
   `${process.env.PREVIEW_ORIGIN}/preview.html?api=${server.url}`;
 
-async function signIn(page: Page, { inbox }: LocalServer, email: string) {
+export async function signIn(page: Page, { inbox }: LocalServer, email: string) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByRole('textbox', { name: 'Code' }).fill(await inbox.takeCode(email));

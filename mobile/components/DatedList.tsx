@@ -3,9 +3,9 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NotLoadedYet } from '@/components/sync/NotLoadedYet';
 import type { PagedList } from '@/hooks/useLocal';
 import { useHasSynced, usePullToSync } from '@/hooks/useSync';
-import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
 const ROOM_FOR_FLOATING_BUTTON = 104;
@@ -42,11 +42,12 @@ export function DatedList<Item extends { id: string }>({
       keyExtractor={({ row }) => row.id}
       onEndReached={list.showMore}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{
         paddingHorizontal: 16,
         paddingBottom: bottom + ROOM_FOR_FLOATING_BUTTON,
       }}
-      ListEmptyComponent={hasSynced ? empty : <Skeleton />}
+      ListEmptyComponent={hasSynced ? empty : <NotLoadedYet />}
       renderItem={({ item: { row, first, last } }) => (
         <View>
           {first && (
@@ -54,7 +55,13 @@ export function DatedList<Item extends { id: string }>({
               {formatDate(dateOf(row))}
             </Text>
           )}
-          <View className={clsx('bg-card', first && 'rounded-t-card', last && 'rounded-b-card')}>
+          <View
+            className={clsx(
+              'overflow-hidden bg-card',
+              first && 'rounded-t-card',
+              last && 'rounded-b-card',
+            )}
+          >
             {!first && <View className="mx-4 h-px bg-divider" />}
             {renderRow(row)}
           </View>

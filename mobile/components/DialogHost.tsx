@@ -1,7 +1,8 @@
 import { toneClasses } from '@triplicate/domain/look/tokens';
 import { clsx } from 'clsx';
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useDialogStore, type Question } from '@/store/dialogStore';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -11,14 +12,8 @@ function Dialog({ question, answer }: { question: Question; answer(confirmed: bo
   const { icon, title, message, confirmLabel, cancelLabel = 'Cancel', danger } = question;
   const tone = danger ? 'red' : 'violet';
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      answer(false);
-      return true;
-    });
-    return () => back.remove();
-  }, [answer]);
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(() => answer(false));
 
   return (
     <View className="absolute inset-0 items-center justify-center bg-black/50 p-5">

@@ -21,6 +21,7 @@ export function FilterChips<Value extends string>({
     <View role="radiogroup">
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-4"
       >

@@ -24,7 +24,7 @@ export function Header({ title, subtitle, actions }: HeaderProps) {
         <View className="w-3" />
       )}
       <View className="flex-1">
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

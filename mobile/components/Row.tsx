@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
@@ -11,10 +12,12 @@ interface Props {
   value?: string;
   /** Pills, under the summary. */
   children?: ReactNode;
+  /** Its record is open beside the list. */
+  selected?: boolean;
   onPress?(): void;
 }
 
-export function Row({ title, summary, icon, value, children, onPress }: Props) {
+export function Row({ title, summary, icon, value, children, selected, onPress }: Props) {
   const content = (
     <View className="min-h-control flex-row items-center gap-3 p-4">
       {icon && (
@@ -32,7 +35,7 @@ export function Row({ title, summary, icon, value, children, onPress }: Props) {
         {children ? <View className="mt-1.5 flex-row flex-wrap gap-2">{children}</View> : null}
       </View>
       {value ? (
-        <Text variant="label" color="secondary">
+        <Text variant="label" color="secondary" className="max-w-[45%] text-right">
           {value}
         </Text>
       ) : null}
@@ -42,7 +45,12 @@ export function Row({ title, summary, icon, value, children, onPress }: Props) {
   if (!onPress) return content;
 
   return (
-    <Pressable role="button" onPress={() => void onPress()} className="active:opacity-60">
+    <Pressable
+      role="button"
+      onPress={() => void onPress()}
+      aria-selected={selected}
+      className={clsx('active:opacity-60', selected && 'bg-violet-tint')}
+    >
       {content}
     </Pressable>
   );

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InvalidFieldsContext } from '@/context/InvalidFieldsContext';
 import { useScrollToInvalid } from '@/hooks/useScrollToInvalid';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import type { HeaderProps } from './Header';
 import { Screen } from './Screen';
 
@@ -23,12 +24,15 @@ export function ScrollScreen({ children, footer, submitCount = 0, ...header }: P
   const [footerHeight, setFooterHeight] = useState(0);
   const { scrollRef, contentRef, invalidFields } = useScrollToInvalid(submitCount);
 
+  // On a phone's side, the keyboard leaves room for the field or for the footer, and not for both.
+  const liftsFooter = useWindowShape() !== 'sideways';
+
   return (
     <Screen {...header}>
       <KeyboardAwareScrollView
         ref={scrollRef}
         style={{ flex: 1 }}
-        bottomOffset={footerHeight + CARET_MARGIN}
+        bottomOffset={(liftsFooter ? footerHeight : 0) + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
       >
         <View
@@ -42,7 +46,7 @@ export function ScrollScreen({ children, footer, submitCount = 0, ...header }: P
       </KeyboardAwareScrollView>
 
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottom }}>
+        <KeyboardStickyView enabled={liftsFooter} offset={{ opened: bottom }}>
           <View className="border-t border-divider bg-page" style={{ paddingBottom: bottom }}>
             <View
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

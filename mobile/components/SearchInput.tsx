@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { Icon } from './Icon';
+import { MAX_TEXT_SCALE } from './Text';
 
 interface Props {
   label: string;
@@ -25,6 +26,7 @@ export function SearchInput({ label, value, onChange, autoFocus }: Props) {
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         clearButtonMode="while-editing"
         className="min-h-touch rounded-card border border-outline bg-card py-2 pl-11 pr-4 font-poppins text-[16px] text-ink"
       />

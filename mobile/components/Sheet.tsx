@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Props {
@@ -16,17 +17,10 @@ interface Props {
 
 /** Shown for as long as it is mounted. */
 export function Sheet({ title, onClose, tall, children }: Props) {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay onBack={onClose}>
       <Pressable aria-hidden onPress={onClose} className="absolute inset-0 bg-black/50" />
       <KeyboardAvoidingView
         behavior="padding"
@@ -34,6 +28,8 @@ export function Sheet({ title, onClose, tall, children }: Props) {
           flex: 1,
           justifyContent: 'flex-end',
           paddingTop: top + 24,
+          paddingRight: right,
+          paddingLeft: left,
           pointerEvents: 'box-none',
         }}
       >
@@ -56,6 +52,6 @@ export function Sheet({ title, onClose, tall, children }: Props) {
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }

@@ -26,6 +26,8 @@ export function Tabs<Value extends string>({ options, labelOf, value, onChange }
         >
           <Text
             variant="label"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             color={option === value ? 'accent' : 'secondary'}
             className="text-center"
           >

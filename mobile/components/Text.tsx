@@ -31,10 +31,23 @@ const COLORS = {
   'toast-detail': 'text-toast-detail',
 };
 
+/** How far the system's text size can enlarge text. iOS goes to 3.6, where no word fits a line. */
+export const MAX_TEXT_SCALE = 2;
+
+/** For text that is large already, or that shares a row with its like. */
+const MAX_TIGHT_SCALE = 1.5;
+const TIGHT_VARIANTS = ['display', 'title', 'button'];
+
 export type TextColor = keyof typeof COLORS;
 
 type Props = TextProps & { variant?: keyof typeof VARIANTS; color?: TextColor; className?: string };
 
 export function Text({ variant = 'body', color = 'ink', className, ...props }: Props) {
-  return <NativeText className={clsx(VARIANTS[variant], COLORS[color], className)} {...props} />;
+  return (
+    <NativeText
+      className={clsx(VARIANTS[variant], COLORS[color], className)}
+      maxFontSizeMultiplier={TIGHT_VARIANTS.includes(variant) ? MAX_TIGHT_SCALE : MAX_TEXT_SCALE}
+      {...props}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Icon } from './Icon';
@@ -46,5 +47,15 @@ for (const [type, { background, icon }] of Object.entries(TYPES)) {
 
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={bottom + ABOVE_FOOTER} />;
+  // The library avoids only iOS's keyboard, and not the footer that rides on it.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={Math.max(bottom, keyboardHeight) + ABOVE_FOOTER}
+    />
+  );
 }

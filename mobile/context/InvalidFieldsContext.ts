@@ -1,5 +1,5 @@
 import { createContext } from 'react';
 import type { HostInstance } from 'react-native';
 
-/** The fields of a form that show an error, so that the form can scroll to the first. */
-export const InvalidFieldsContext = createContext<Set<HostInstance> | null>(null);
+/** The fields of a form that show an error, with that error, so that the form can go to the first. */
+export const InvalidFieldsContext = createContext<Map<HostInstance, string> | null>(null);

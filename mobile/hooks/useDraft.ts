@@ -1,29 +1,21 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
 import { release } from '@/lib/sync/outbox';
-import { confirm } from '@/store/dialogStore';
+import { confirmLeavingUnsaved } from '@/store/questions';
 import { syncNow } from '@/store/syncStore';
 import { useAppState } from './useAppState';
 import { useShowFailure } from './useShowFailure';
 
 const AUTOSAVE_MS = 5000;
+const UNSAVED = 'Your latest changes could not be saved. What was saved earlier is kept.';
 
 interface Draft<Values> {
   recordId: string;
   /** What the editor holds now. */
   read(): Values;
   save(values: Values): void;
-}
-
-function confirmLeavingUnsaved(): Promise<boolean> {
-  return confirm({
-    icon: 'warning-outline',
-    title: 'Leave without saving?',
-    message: 'Your latest changes could not be saved. What was saved earlier is kept.',
-    confirmLabel: 'Leave',
-    danger: true,
-  });
 }
 
 /**
@@ -73,8 +65,23 @@ export function useDraft<Values>({ recordId, read, save }: Draft<Values>) {
     return true;
   }
 
+  function saveAndLeave() {
+    if (saveNow()) navigation.goBack();
+  }
+
+  /** Finishes with a write that queues the record for the office, and says so. */
+  function send(announcement: string, lastWrite: () => void) {
+    if (!finish(lastWrite)) return;
+
+    account.device.haptics.success();
+    showToast('success', announcement, 'It is saved on this device and syncs by itself.');
+  }
+
   const autosave = useEffectEvent(saveNow);
   useAppState('background', saveNow);
+
+  // On a tablet, the screen that takes this one's place reads the draft before this one unmounts.
+  useEffect(() => navigation.addListener('beforeRemove', () => autosave()), [navigation]);
 
   useEffect(() => {
     const timer = setInterval(() => autosave(), AUTOSAVE_MS);
@@ -97,8 +104,8 @@ export function useDraft<Values>({ recordId, read, save }: Draft<Values>) {
   }, [account, recordId]);
 
   usePreventRemove(saveFailed, async ({ data }) => {
-    if (saveNow() || (await confirmLeavingUnsaved())) navigation.dispatch(data.action);
+    if (saveNow() || (await confirmLeavingUnsaved(UNSAVED))) navigation.dispatch(data.action);
   });
 
-  return { saveNow, finish };
+  return { saveNow, saveAndLeave, send, finish };
 }

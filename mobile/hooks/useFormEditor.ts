@@ -2,10 +2,9 @@ import type { Answers } from '@triplicate/domain/forms/answers';
 import { withRework, type Form } from '@triplicate/domain/forms/form';
 import type { Routing } from '@triplicate/domain/forms/routing';
 import type { Template } from '@triplicate/domain/templates/template';
-import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
 import { deleteForm, saveForm, submitForm } from '@/lib/forms/drafts';
-import { confirm } from '@/store/dialogStore';
+import { confirmDeleting } from '@/store/questions';
 import { useAnswers } from './useAnswers';
 import { useDraft } from './useDraft';
 import { useRouting } from './useRouting';
@@ -22,14 +21,7 @@ export function useFormEditor(form: Form, { fields }: Template) {
   });
 
   function send(values: Answers, chosen: Routing) {
-    if (!draft.finish(() => submitForm(account, form, values, chosen))) return;
-
-    account.device.haptics.success();
-    showToast(
-      'success',
-      `${form.name} submitted`,
-      'It is saved on this device and syncs by itself.',
-    );
+    draft.send(`${form.name} submitted`, () => submitForm(account, form, values, chosen));
   }
 
   const submit = answers.handleSubmit((values) =>
@@ -37,13 +29,10 @@ export function useFormEditor(form: Form, { fields }: Template) {
   );
 
   async function remove() {
-    const confirmed = await confirm({
-      icon: 'trash-outline',
-      title: 'Delete this draft?',
-      message: 'It will be removed from all of your devices.',
-      confirmLabel: 'Delete',
-      danger: true,
-    });
+    const confirmed = await confirmDeleting(
+      'this draft',
+      'It will be removed from all of your devices.',
+    );
     if (confirmed) draft.finish(() => deleteForm(account, form));
   }
 
@@ -52,7 +41,8 @@ export function useFormEditor(form: Form, { fields }: Template) {
     routing,
     submitCount: answers.formState.submitCount,
     saveNow: draft.saveNow,
+    saveAndLeave: draft.saveAndLeave,
     submit,
-    remove,
+    remove: form.number === null ? remove : null,
   };
 }

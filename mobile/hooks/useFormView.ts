@@ -3,7 +3,6 @@ import { formDocument } from '@triplicate/domain/forms/document';
 import { isComplete, isEditable, type Form } from '@triplicate/domain/forms/form';
 import type { Template } from '@triplicate/domain/templates/template';
 import { useViewer } from '@/context/ViewerContext';
-import type { SyncState } from '@/lib/sync/unsent';
 import { useApprovalsOf } from './useApprovals';
 import { useAttachedSignatures } from './useAttachedSignatures';
 import { useProject } from './useProjects';
@@ -20,14 +19,12 @@ export function useFormView(form: Form, template: Template) {
   // Until a resubmit has synced, the phone has only the approvals of the round that it replaces.
   const approvals = unsent?.intent === 'submit' ? [] : latestRound(form, everyRound);
 
-  const syncState: SyncState = unsent?.state ?? 'synced';
   const projectIsOpen = project?.status === 'active';
   // A submit that the server refused never happened, so its author can still correct it.
   const refused = unsent?.refused ?? false;
   const editable = projectIsOpen ? isEditable(form.status) : form.status === 'draft';
 
   return {
-    syncState,
     approvals,
     document: formDocument({ form, template, project, company, approvals, clientSignatures }),
     approvalToDecide: projectIsOpen ? waitingOn(user.id, approvals) : undefined,

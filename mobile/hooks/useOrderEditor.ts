@@ -17,9 +17,9 @@ import { useViewer } from '@/context/ViewerContext';
 import { materialInForce } from '@/lib/lists/queries';
 import { issueOrder } from '@/lib/purchasing/buying';
 import { confirm } from '@/store/dialogStore';
+import { useKeptForm } from './useKeptForm';
 import { useSuppliers } from './usePurchasing';
 import { useExplain } from './useShowFailure';
-import { useKeptForm } from './useUnfinishedWork';
 
 export function useOrderEditor(project: Project, request: MaterialRequest | null) {
   const account = useAccount();
@@ -72,12 +72,12 @@ export function useOrderEditor(project: Project, request: MaterialRequest | null
     });
   }
 
-  const issue = form.handleSubmit(async (order) => {
+  const submit = form.handleSubmit(async (order) => {
     // Saving keeps the order's id, so a try after the app was killed is still the same order.
     if (saveNow() && (await review(order))) issuing.mutate(order, { onSuccess, onError });
   });
 
-  return { ...kept, control: form.control, issue, busy: issuing.isPending };
+  return { ...kept, control: form.control, submit, busy: issuing.isPending };
 }
 
 export type OrderControl = ReturnType<typeof useOrderEditor>['control'];

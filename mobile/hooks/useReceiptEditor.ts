@@ -14,8 +14,9 @@ import { useAccount } from '@/context/AccountContext';
 import { submitReceipt } from '@/lib/purchasing/receipts';
 import { unfinishedIdOf } from '@/lib/purchasing/unfinished';
 import { confirm } from '@/store/dialogStore';
+import { confirmChangingSigned } from '@/store/questions';
+import { useKeptForm } from './useKeptForm';
 import { useReceipt } from './usePurchasing';
-import { useKeptForm } from './useUnfinishedWork';
 
 function confirmOverReceipt(surpluses: OrderLine[]): Promise<boolean> {
   const lines = surpluses.map(
@@ -27,16 +28,6 @@ function confirmOverReceipt(surpluses: OrderLine[]): Promise<boolean> {
     title: 'Receive more than was ordered?',
     message: `${lines.join('\n')}\n\nThe office will see this PO as over-received.`,
     confirmLabel: 'Receive anyway',
-  });
-}
-
-function confirmUnsigning(): Promise<boolean> {
-  return confirm({
-    icon: 'create-outline',
-    title: 'Change a signed receipt?',
-    message: 'The signature will be removed, and the receipt can be signed again.',
-    confirmLabel: 'Change',
-    danger: true,
   });
 }
 
@@ -60,24 +51,22 @@ export function useReceiptEditor(order: OrderProgress, receiptId: string | undef
     receiptId,
   } as const;
 
-  const { form, finish, ...kept } = useKeptForm({
+  const { form, send, ...kept } = useKeptForm({
     editor,
     title: receiptTitle({ number: null, orderNumber: order.number }),
     resolver: zodResolver(typedReceiptSchema),
     start: () => typedReceiptOf(order, refused),
   });
 
-  /** Removes the signature if the user agrees, and gives whether they did. */
-  async function unsign(): Promise<boolean> {
-    const confirmed = await confirmUnsigning();
-    if (confirmed) form.setValue('signature', null);
-    return confirmed;
-  }
-
   /** Makes a change to what a signature covers, which costs the signature if there is one. */
-  function amend(change: () => void): void {
-    if (form.getValues('signature') === null) change();
-    else void unsign().then((confirmed) => confirmed && change());
+  async function amend(change: () => void) {
+    const signature = form.getValues('signature');
+
+    if (signature) {
+      if (!(await confirmChangingSigned('receipt', [signature.signerName]))) return;
+      form.setValue('signature', null);
+    }
+    change();
   }
 
   async function receiveAllLeft() {
@@ -87,7 +76,7 @@ export function useReceiptEditor(order: OrderProgress, receiptId: string | undef
       .some((typed, index) => typed !== '' && typed !== left[index]);
     if (differs && !(await confirmReplacing())) return;
 
-    amend(() => form.setValue('quantities', left, { shouldValidate: true }));
+    await amend(() => form.setValue('quantities', left, { shouldValidate: true }));
   }
 
   /** An action that runs only on a receipt that the server would take. */
@@ -101,17 +90,14 @@ export function useReceiptEditor(order: OrderProgress, receiptId: string | undef
   const submit = onceComplete(async (content) => {
     const surpluses = surplusesAfter(order, content.lines);
     if (surpluses.length > 0 && !(await confirmOverReceipt(surpluses))) return;
-    if (!finish(() => submitReceipt(account, editor, order, content))) return;
 
-    account.device.haptics.success();
-    showToast('success', 'Delivery received', 'It is saved on this device and syncs by itself.');
+    send('Delivery received', () => submitReceipt(account, editor, order, content));
   });
 
   return {
     ...kept,
     control: form.control,
     photoPlace: unfinishedIdOf(editor),
-    unsign,
     amend,
     receiveAllLeft,
     onceComplete,

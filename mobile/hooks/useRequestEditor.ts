@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { requestContentSchema, requestTitle } from '@triplicate/domain/purchasing/request';
-import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
 import { submitRequest } from '@/lib/purchasing/requests';
+import { useKeptForm } from './useKeptForm';
 import { useMaterialRequest } from './usePurchasing';
-import { useKeptForm } from './useUnfinishedWork';
 
 /** `requestId` is given to correct a request that the server refused. */
 export function useRequestEditor(projectId: string, requestId: string | undefined) {
@@ -12,7 +11,7 @@ export function useRequestEditor(projectId: string, requestId: string | undefine
   const refused = useMaterialRequest(requestId);
   const editor = { kind: 'materialRequest', projectId, requestId } as const;
 
-  const { form, finish, ...kept } = useKeptForm({
+  const { form, send, ...kept } = useKeptForm({
     editor,
     title: requestTitle({ number: null }),
     resolver: zodResolver(requestContentSchema),
@@ -20,12 +19,9 @@ export function useRequestEditor(projectId: string, requestId: string | undefine
       refused ? requestContentSchema.parse(refused) : { lines: [], neededBy: '', note: '' },
   });
 
-  const submit = form.handleSubmit((content) => {
-    if (!finish(() => submitRequest(account, editor, content))) return;
-
-    account.device.haptics.success();
-    showToast('success', 'Request submitted', 'It is saved on this device and syncs by itself.');
-  });
+  const submit = form.handleSubmit((content) =>
+    send('Request submitted', () => submitRequest(account, editor, content)),
+  );
 
   return { ...kept, control: form.control, submit };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import type { HostInstance } from 'react-native';
+import { AccessibilityInfo, type HostInstance } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 const MARGIN_ABOVE = 16;
@@ -17,7 +17,7 @@ function offsetIn(content: HostInstance, field: HostInstance): Promise<number> {
 export function useScrollToInvalid(submitCount: number) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<HostInstance>(null);
-  const [invalidFields] = useState(() => new Set<HostInstance>());
+  const [invalidFields] = useState(() => new Map<HostInstance, string>());
 
   useEffect(() => {
     if (submitCount === 0) return;
@@ -27,12 +27,17 @@ export function useScrollToInvalid(submitCount: number) {
       const content = contentRef.current;
       if (!content) return;
 
-      const offsets = await Promise.all(
-        [...invalidFields].map((field) => offsetIn(content, field)),
+      const problems = await Promise.all(
+        [...invalidFields].map(async ([field, error]) => ({
+          error,
+          offset: await offsetIn(content, field),
+        })),
       );
-      const first = Math.min(...offsets);
-      if (Number.isFinite(first))
-        scrollRef.current?.scrollTo({ y: Math.max(0, first - MARGIN_ABOVE) });
+      const [first] = problems.sort((one, other) => one.offset - other.offset);
+      if (!first || !Number.isFinite(first.offset)) return;
+
+      scrollRef.current?.scrollTo({ y: Math.max(0, first.offset - MARGIN_ABOVE) });
+      AccessibilityInfo.announceForAccessibility(first.error);
     });
 
     return () => cancelAnimationFrame(frame);

@@ -5,13 +5,11 @@ import {
   staleSignatures,
   withoutStaleSignatures,
 } from '@triplicate/domain/forms/signed-answers';
-import type { Signature } from '@triplicate/domain/signatures/signature';
 import type { Field } from '@triplicate/domain/templates/template';
-import { countOf } from '@triplicate/domain/values/text';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { showToast } from '@/components/Toasts';
-import { confirm } from '@/store/dialogStore';
+import { confirmChangingSigned } from '@/store/questions';
 import type { OpenAnswers } from './useAnswers';
 
 export interface SignedAnswers {
@@ -19,27 +17,6 @@ export interface SignedAnswers {
   checkReady(): boolean;
   /** What a signature made now would cover. */
   content(): Answers;
-}
-
-export function confirmRemovingSignature({ signerName }: Signature): Promise<boolean> {
-  return confirm({
-    icon: 'trash-outline',
-    title: 'Remove this signature?',
-    message: `${signerName} would have to sign again.`,
-    confirmLabel: 'Remove',
-    danger: true,
-  });
-}
-
-function confirmChangingSigned(stale: Signature[]): Promise<boolean> {
-  return confirm({
-    icon: 'create-outline',
-    title: 'Change a signed form?',
-    message: `This change removes ${countOf(stale.length, 'signature')}. Whoever signed will have to sign again.`,
-    confirmLabel: 'Change',
-    cancelLabel: 'Undo',
-    danger: true,
-  });
 }
 
 /** Keeps signatures true to the answers: a change after signing is undone, or it removes them. */
@@ -56,7 +33,10 @@ export function useSignedAnswers(fields: Field[], answers: OpenAnswers): SignedA
       const stale = staleSignatures(fields, getValues());
       if (stale.length > staleSignatures(fields, beforeChange).length) {
         asking = true;
-        const confirmed = await confirmChangingSigned(stale);
+        const confirmed = await confirmChangingSigned(
+          'form',
+          stale.map(({ signerName }) => signerName),
+        );
         setValues(confirmed ? withoutStaleSignatures(fields, getValues()) : beforeChange);
         asking = false;
       }

@@ -1,10 +1,11 @@
 import { useState } from 'react';
+import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
 import { retry } from '@/lib/sync/outbox';
 import { discard } from '@/lib/sync/settle';
 import { readState } from '@/lib/sync/state';
 import { countUnsent, findUnsent, listUnsent } from '@/lib/sync/unsent';
-import { confirm } from '@/store/dialogStore';
+import { confirmDiscardingUnsent } from '@/store/questions';
 import { syncNow } from '@/store/syncStore';
 import { useLocal } from './useLocal';
 
@@ -43,14 +44,7 @@ export function useUnsentActions(recordId: string) {
       void syncNow();
     },
     async discard() {
-      const confirmed = await confirm({
-        icon: 'trash-outline',
-        title: 'Discard this work?',
-        message: 'It never reached the office, and this device has the only copy.',
-        confirmLabel: 'Discard',
-        danger: true,
-      });
-      if (confirmed) discard(account, recordId);
+      if (await confirmDiscardingUnsent()) discard(account, recordId);
     },
   };
 }
@@ -61,8 +55,12 @@ export function usePullToSync() {
 
   async function onRefresh() {
     setRefreshing(true);
-    await syncNow();
+    const outcome = await syncNow();
     setRefreshing(false);
+
+    if (outcome === 'offline' || outcome === 'failed') {
+      showToast('warning', 'Couldn’t refresh', 'This is what was here at the last sync.');
+    }
   }
 
   return { refreshing, onRefresh };

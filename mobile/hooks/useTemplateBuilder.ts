@@ -9,16 +9,11 @@ import { useAccount } from '@/context/AccountContext';
 import { Refused, Unreachable } from '@/lib/api';
 import { archiveTemplate, saveTemplate } from '@/lib/templates/save';
 import { confirm, type Question } from '@/store/dialogStore';
+import { confirmLeavingUnsaved } from '@/store/questions';
 import { useSyncStore } from '@/store/syncStore';
 import { useShowFailure } from './useShowFailure';
 
-const LEAVE: Question = {
-  icon: 'warning-outline',
-  title: 'Leave without saving?',
-  message: 'Your changes to this template will be lost.',
-  confirmLabel: 'Leave',
-  danger: true,
-};
+const UNSAVED = 'Your changes to this template will be lost.';
 
 const ARCHIVE: Question = {
   icon: 'archive-outline',
@@ -64,7 +59,7 @@ export function useTemplateBuilder(source: Template | undefined) {
 
   usePreventRemove(!finished && (isChanged || reordering), async ({ data }) => {
     if (reordering) setReordering(false);
-    else if (await confirm(LEAVE)) navigation.dispatch(data.action);
+    else if (await confirmLeavingUnsaved(UNSAVED)) navigation.dispatch(data.action);
   });
 
   // An effect, because leaving has to wait for the render that lifts the question above.

@@ -9,11 +9,10 @@ import {
 } from '@triplicate/domain/tickets/ticket';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
 import { deleteTicket, saveTicket, submitTicket } from '@/lib/tickets/drafts';
 import { priceListOf } from '@/lib/tickets/queries';
-import { confirm } from '@/store/dialogStore';
+import { confirmChangingSigned, confirmDeleting } from '@/store/questions';
 import { useDraft } from './useDraft';
 
 export type TicketForm = UseFormReturn<TicketContent>;
@@ -42,35 +41,31 @@ export function useTicketEditor(ticket: Ticket) {
     draft.saveNow();
   }
 
-  async function removeSignature() {
-    const confirmed = await confirm({
-      icon: 'create-outline',
-      title: 'Remove the client’s signature?',
-      message:
-        'They signed the ticket as it stands. If you change it, they will have to sign again.',
-      confirmLabel: 'Remove',
-      danger: true,
-    });
-    if (confirmed) setSignature(null);
+  async function removeSignature({ signerName }: Signature) {
+    if (await confirmChangingSigned('ticket', [signerName])) setSignature(null);
   }
 
-  const submit = form.handleSubmit((entered) => {
-    if (!draft.finish(() => submitTicket(account, ticket, entered))) return;
-
-    account.device.haptics.success();
-    showToast('success', 'T&M ticket submitted', 'It is saved on this device and syncs by itself.');
-  });
+  const submit = form.handleSubmit((entered) =>
+    draft.send('T&M ticket submitted', () => submitTicket(account, ticket, entered)),
+  );
 
   async function remove() {
-    const confirmed = await confirm({
-      icon: 'trash-outline',
-      title: 'Delete this ticket?',
-      message: 'It will be removed for you, your team and the office.',
-      confirmLabel: 'Delete',
-      danger: true,
-    });
+    const confirmed = await confirmDeleting(
+      'this ticket',
+      'It will be removed for you, your team and the office.',
+    );
     if (confirmed) draft.finish(() => deleteTicket(account, ticket));
   }
 
-  return { form, signature, setSignature, removeSignature, saveNow: draft.saveNow, submit, remove };
+  return {
+    form,
+    signature,
+    setSignature,
+    removeSignature,
+    submitCount: form.formState.submitCount,
+    saveNow: draft.saveNow,
+    saveAndLeave: draft.saveAndLeave,
+    submit,
+    remove,
+  };
 }

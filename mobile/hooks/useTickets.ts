@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { costLinesOf, costsOf, formatCost } from '@triplicate/domain/tickets/costs';
+import type { Lines } from '@triplicate/domain/tickets/lines';
 import type { Ticket } from '@triplicate/domain/tickets/ticket';
-import { useAccount } from '@/context/AccountContext';
 import { useViewer } from '@/context/ViewerContext';
 import { startTicket } from '@/lib/tickets/drafts';
 import {
@@ -9,9 +9,10 @@ import {
   listTickets,
   type TicketFilter,
 } from '@/lib/tickets/queries';
+import { useDetail } from './useDetail';
 import { useLocal, useLocalList } from './useLocal';
 import { useProject } from './useProjects';
-import { useShowFailure } from './useShowFailure';
+import { useStartRecord } from './useStartRecord';
 import { useUnsent } from './useSync';
 
 export function useTicketList(filter: TicketFilter) {
@@ -43,18 +44,16 @@ export function useCanEditTicket(
 
 /** Makes an open ticket, and opens its editor. */
 export function useStartTicket(projectId: string) {
-  const account = useAccount();
-  const navigation = useNavigation();
-  const showFailure = useShowFailure();
+  const detail = useDetail();
+  const start = useStartRecord('ticket');
 
-  return () => {
-    // A second tap can land while the editor is on its way in.
-    if (!navigation.isFocused()) return;
+  return () =>
+    start((account) =>
+      detail.open('TicketEditor', { ticketId: startTicket(account, projectId).id }),
+    );
+}
 
-    try {
-      navigation.navigate('TicketEditor', { ticketId: startTicket(account, projectId).id });
-    } catch (error) {
-      showFailure('Couldn’t start the ticket', error);
-    }
-  };
+export function usePrintedCost(lines: Partial<Lines>): string {
+  const { total, unpricedLines } = costsOf(costLinesOf(lines));
+  return formatCost(total, unpricedLines, useViewer().company.currency);
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { namesOf } from '@triplicate/domain/timecards/crew';
 import {
   withoutStaleSignatures,
   yetToSign,
@@ -12,18 +13,25 @@ import {
   type Timecard,
   type Worker,
 } from '@triplicate/domain/timecards/timecard';
+import { countOf } from '@triplicate/domain/values/text';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import {
-  confirmDeletingDraft,
-  confirmLosingSignatures,
-  confirmSubmittingUnsigned,
-} from '@/components/timecards/questions';
 import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
 import { deleteTimecard, saveTimecard, submitTimecard } from '@/lib/timecards/drafts';
 import { workersElsewhere } from '@/lib/timecards/queries';
+import { confirm } from '@/store/dialogStore';
+import { confirmChangingSigned, confirmDeleting } from '@/store/questions';
 import { useDraft } from './useDraft';
+
+function confirmSubmittingUnsigned(unsigned: Worker[]): Promise<boolean> {
+  return confirm({
+    icon: 'create-outline',
+    title: `Submit with ${countOf(unsigned.length, 'signature')} missing?`,
+    message: `The office will see that ${namesOf(unsigned)} didn’t sign.`,
+    confirmLabel: 'Submit anyway',
+  });
+}
 
 /** The 24-hour rule depends on the date, so the other cards are read at each check. */
 function useCrewDayForm(card: Timecard) {
@@ -60,8 +68,8 @@ export function useTimecardEditor(card: Timecard) {
       return showToast('warning', 'This timecard is full', TOO_MANY_LINES);
 
     const nextCrew = withoutStaleSignatures(next);
-    const losing = losingSignatures(before.crew, nextCrew);
-    if (losing.length > 0 && !(await confirmLosingSignatures(losing))) return;
+    const losing = losingSignatures(before.crew, nextCrew).map((worker) => worker.employeeName);
+    if (losing.length > 0 && !(await confirmChangingSigned('timecard', losing))) return;
 
     // Only after a try to submit does the form check itself again at each change.
     if (submitCount === 0) form.clearErrors();
@@ -89,14 +97,14 @@ export function useTimecardEditor(card: Timecard) {
   const submit = form.handleSubmit(async (day) => {
     const unsigned = yetToSign(day.crew);
     if (unsigned.length > 0 && !(await confirmSubmittingUnsigned(unsigned))) return;
-    if (!draft.finish(() => submitTimecard(account, card, day))) return;
 
-    account.device.haptics.success();
-    showToast('success', 'Timecard submitted', 'It is saved on this device and syncs by itself.');
+    draft.send('Timecard submitted', () => submitTimecard(account, card, day));
   });
 
   async function remove() {
-    if (await confirmDeletingDraft()) draft.finish(() => deleteTimecard(account, card));
+    const loss = 'Its hours and signatures will be removed from all of your devices.';
+    if (await confirmDeleting('this draft', loss))
+      draft.finish(() => deleteTimecard(account, card));
   }
 
   return {
@@ -113,8 +121,10 @@ export function useTimecardEditor(card: Timecard) {
     keepSigned,
     stopSigning: () => setSigners([]),
     saveNow: draft.saveNow,
+    saveAndLeave: draft.saveAndLeave,
     submit,
-    remove,
+    remove: card.round === 0 ? remove : null,
   };
 }
+
 export type TimecardEditor = ReturnType<typeof useTimecardEditor>;

@@ -6,15 +6,18 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { useColors } from '@/hooks/useColors';
-import { approvalScreens } from './approvals/screens';
-import { formScreens } from './forms/screens';
+import { ApprovalsScreen } from './approvals/ApprovalsScreen';
+import { FormsScreen } from './forms/FormsScreen';
+import { listAndDetail } from './ListAndDetail';
 import { ProjectHomeScreen } from './projects/ProjectHomeScreen';
 import { ProjectsScreen } from './projects/ProjectsScreen';
-import { purchasingScreens } from './purchasing/screens';
+import { MaterialsScreen } from './purchasing/MaterialsScreen';
+import { recordScreens } from './record-screens';
 import { SettingsScreen } from './settings/SettingsScreen';
-import { templateScreens } from './templates/screens';
-import { ticketScreens } from './tickets/screens';
-import { timecardScreens } from './timecards/screens';
+import { TemplateBuilderScreen } from './templates/TemplateBuilderScreen';
+import { TemplatesScreen } from './templates/TemplatesScreen';
+import { TicketsScreen } from './tickets/TicketsScreen';
+import { TimecardsScreen } from './timecards/TimecardsScreen';
 
 const stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -23,12 +26,14 @@ const stack = createNativeStackNavigator({
     Projects: ProjectsScreen,
     ProjectHome: ProjectHomeScreen,
     Settings: SettingsScreen,
-    ...formScreens,
-    ...approvalScreens,
-    ...timecardScreens,
-    ...ticketScreens,
-    ...purchasingScreens,
-    ...templateScreens,
+    Templates: TemplatesScreen,
+    TemplateBuilder: TemplateBuilderScreen,
+    Forms: listAndDetail(FormsScreen),
+    Approvals: listAndDetail(ApprovalsScreen),
+    Timecards: listAndDetail(TimecardsScreen),
+    Tickets: listAndDetail(TicketsScreen),
+    Materials: listAndDetail(MaterialsScreen),
+    ...recordScreens,
   },
 });
 

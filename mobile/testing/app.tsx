@@ -1,13 +1,15 @@
 import path from 'node:path';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { App } from '@/App';
 import { nodePhone } from '@/dev/node/device';
 import { StandInDatePicker } from '@/dev/stand-ins/DatePicker';
 import { TapToSignPad } from '@/dev/stand-ins/SignaturePad';
 import { useDialogStore } from '@/store/dialogStore';
-import { setSession } from '@/store/sessionStore';
+import { setSession, useSessionStore } from '@/store/sessionStore';
 import { createMemoryServer } from '../../dev/memory-server/server.ts';
+
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 const appStateListeners = new Set();
 
@@ -15,6 +17,7 @@ beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   setSession({ status: 'opening' });
   useDialogStore.setState({ open: null });
+  Dimensions.set({ window: PHONE });
 
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
     appStateListeners.add(listener);
@@ -59,6 +62,18 @@ export async function type(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+export async function tick(...names) {
+  for (const name of names) await fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+export async function choose(name) {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function openTab(name) {
+  await fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
 export function sign() {
   return tap('Signature pad', 'Save signature');
 }
@@ -69,4 +84,16 @@ export function passTime(milliseconds) {
 
 export function moveAppTo(state) {
   return act(async () => appStateListeners.forEach((listener) => listener(state)));
+}
+
+export function resizeWindow(size) {
+  return act(async () => Dimensions.set({ window: { ...PHONE, ...size } }));
+}
+
+export function signedInAccount() {
+  return useSessionStore.getState().account;
+}
+
+export function storedRows(table) {
+  return signedInAccount().db.select().from(table).all();
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { newTemplate } from '../../dev/fixtures/forms.ts';
 import { newEmployee, newMaterial } from '../../dev/fixtures/lists.ts';
 import { newPhone, tap } from './app';
@@ -22,14 +22,6 @@ export async function startFormOf(...fields) {
   await phone.openSignedIn();
   await tap(/Harbor View Clinic/, /^Forms/, 'New', /Site check/);
   return phone;
-}
-
-export async function tick(...names) {
-  for (const name of names) await fireEvent.press(await screen.findByRole('checkbox', { name }));
-}
-
-export async function choose(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 /** Submits the open form, and gives its answers as the server stored them. */

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { outbox } from '@/lib/sync/tables';
-import { setSession, useSessionStore } from '@/store/sessionStore';
+import { setSession } from '@/store/sessionStore';
 import { issuedOrder } from '../../dev/fixtures/purchasing.ts';
-import { newPhone, tap } from './app';
+import { newPhone, signedInAccount, storedRows, tap } from './app';
 
 export function goToMaterials() {
   return tap(/Harbor View Clinic/, /^Materials/);
@@ -30,7 +30,7 @@ export async function startReceiving(lines) {
 
 /** Ends the app with no chance to save, and opens Materials again. */
 export async function killAndReopen(phone) {
-  useSessionStore.getState().account.close();
+  signedInAccount().close();
   await screen.unmount();
   setSession({ status: 'opening' });
 
@@ -40,6 +40,6 @@ export async function killAndReopen(phone) {
 
 /** The content of each record that is waiting to be sent. */
 export function unsentContents() {
-  const entries = useSessionStore.getState().account.db.select().from(outbox).all();
+  const entries = storedRows(outbox);
   return entries.map((entry) => entry.content);
 }

@@ -1,35 +1,22 @@
 import type { Project } from '@triplicate/domain/projects/project';
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chip } from '@/components/Chip';
+import { Checkbox } from '@/components/Checkbox';
 import { Field } from '@/components/fields/Field';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { useFormInput } from '@/hooks/useFormInput';
 import type { OpenRouting } from '@/hooks/useRouting';
 
-type Control = OpenRouting['control'];
+export function ClientOptions({
+  project,
+  control,
+}: {
+  project: Project;
+  control: OpenRouting['control'];
+}) {
+  const copy = useFormInput(control, 'copyClient');
+  const askToSign = useFormInput(control, 'requestClientSignature');
 
-interface OptionProps {
-  control: Control;
-  name: 'copyClient' | 'requestClientSignature';
-  label: string;
-}
-
-function Option({ control, name, label }: OptionProps) {
-  const { value, onChange } = useController({ control, name }).field;
-
-  return (
-    <Chip
-      role="checkbox"
-      label={label}
-      icon={value ? 'checkmark-circle' : 'ellipse-outline'}
-      selected={value}
-      onPress={() => onChange(!value)}
-    />
-  );
-}
-
-export function ClientOptions({ project, control }: { project: Project; control: Control }) {
   if (project.clientEmail === '') {
     return (
       <Notice
@@ -42,9 +29,9 @@ export function ClientOptions({ project, control }: { project: Project; control:
 
   return (
     <Field label="Client">
-      <View className="flex-row flex-wrap gap-x-2">
-        <Option control={control} name="copyClient" label="Copy the client" />
-        <Option control={control} name="requestClientSignature" label="Ask to sign" />
+      <View>
+        <Checkbox {...copy} label="Copy the client" />
+        <Checkbox {...askToSign} label="Ask to sign" />
       </View>
       <Text variant="caption" color="secondary">
         {`Either goes to ${project.clientEmail} with the PDF, once the form is complete.`}

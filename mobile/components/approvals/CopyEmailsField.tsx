@@ -1,14 +1,14 @@
 import { MAX_PEOPLE_PER_LIST, TOO_MANY_PEOPLE } from '@triplicate/domain/forms/routing';
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { TextField } from '@/components/fields/TextField';
 import { IconButton } from '@/components/IconButton';
+import { useFormInput } from '@/hooks/useFormInput';
 import type { OpenRouting } from '@/hooks/useRouting';
 import { RemovableChip } from './RemovableChip';
 
 export function CopyEmailsField({ routing: { control, addTypedEmail } }: { routing: OpenRouting }) {
-  const typed = useController({ control, name: 'typedEmail' });
-  const { value: emails, onChange } = useController({ control, name: 'copyEmails' }).field;
+  const typed = useFormInput(control, 'typedEmail');
+  const { value: emails, onChange } = useFormInput(control, 'copyEmails');
   const full = emails.length >= MAX_PEOPLE_PER_LIST;
 
   return (
@@ -25,9 +25,7 @@ export function CopyEmailsField({ routing: { control, addTypedEmail } }: { routi
         accessory={
           <IconButton icon="add" color="accent" label="Add address" onPress={addTypedEmail} />
         }
-        value={typed.field.value}
-        onChange={typed.field.onChange}
-        error={typed.fieldState.error?.message}
+        {...typed}
       />
       <View className="flex-row flex-wrap gap-x-2">
         {emails.map((email) => (

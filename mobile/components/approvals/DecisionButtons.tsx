@@ -3,12 +3,13 @@ import type { Approval } from '@triplicate/domain/approvals/approval';
 import { formTitle, type Form } from '@triplicate/domain/forms/form';
 import { withReasonSchema } from '@triplicate/domain/values/text';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { DictatedField } from '@/components/fields/DictatedField';
 import { Sheet } from '@/components/Sheet';
 import { useDecide } from '@/hooks/useDecide';
+import { useFormInput } from '@/hooks/useFormInput';
 
 export function DecisionButtons({ form, approval }: { form: Form; approval: Approval }) {
   const { approve, reject } = useDecide(form, approval);
@@ -19,7 +20,7 @@ export function DecisionButtons({ form, approval }: { form: Form; approval: Appr
     resolver: zodResolver(withReasonSchema),
     defaultValues: { reason: '' },
   });
-  const { field, fieldState } = useController({ control: rejection.control, name: 'reason' });
+  const typedReason = useFormInput(rejection.control, 'reason');
 
   const rejectWithReason = rejection.handleSubmit(({ reason }) => {
     setRejecting(false);
@@ -38,9 +39,7 @@ export function DecisionButtons({ form, approval }: { form: Form; approval: Appr
               multiline
               label="Reason"
               placeholder={`What should ${form.authorName} change?`}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
+              {...typedReason}
             />
           </ScrollView>
           <Button variant="danger" label="Reject form" onPress={rejectWithReason} />

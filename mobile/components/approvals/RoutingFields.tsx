@@ -1,8 +1,8 @@
 import type { Project } from '@triplicate/domain/projects/project';
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Section } from '@/components/Section';
 import { useViewer } from '@/context/ViewerContext';
+import { useFormInput } from '@/hooks/useFormInput';
 import { usePeople } from '@/hooks/useProjects';
 import type { OpenRouting } from '@/hooks/useRouting';
 import { ClientOptions } from './ClientOptions';
@@ -11,8 +11,8 @@ import { PeopleField } from './PeopleField';
 
 export function RoutingFields({ project, routing }: { project: Project; routing: OpenRouting }) {
   const { control } = routing;
-  const approverIds = useController({ control, name: 'approverIds' }).field;
-  const copyUserIds = useController({ control, name: 'copyUserIds' }).field;
+  const approverIds = useFormInput(control, 'approverIds');
+  const copyUserIds = useFormInput(control, 'copyUserIds');
   const { user } = useViewer();
   const colleagues = usePeople().filter(({ id }) => id !== user.id);
 

@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CODE_MINUTES, signInSchema } from '@triplicate/domain/auth/sign-in';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toasts';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useFormInput } from '@/hooks/useFormInput';
 import { useSignIn } from '@/hooks/useSession';
 import { useExplain } from '@/hooks/useShowFailure';
 
@@ -13,7 +15,8 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
   const { requestCode, signIn } = useSignIn();
   const explain = useExplain();
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email, code: '' } });
-  const { field, fieldState } = useController({ control: form.control, name: 'code' });
+  const code = useFormInput(form.control, 'code');
+  useBackButton(onBack);
 
   const showError = (error: unknown) => form.setError('code', { message: explain(error) });
   const verify = form.handleSubmit((credentials) => signIn(credentials).catch(showError));
@@ -29,9 +32,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
+        {...code}
         onSubmitEditing={() => verify()}
       />
       <Button label="Sign in" busy={form.formState.isSubmitting} onPress={verify} />

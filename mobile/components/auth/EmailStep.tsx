@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema } from '@triplicate/domain/auth/sign-in';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
 import { Text } from '@/components/Text';
+import { useFormInput } from '@/hooks/useFormInput';
 import { useSignIn } from '@/hooks/useSession';
 import { useExplain } from '@/hooks/useShowFailure';
 
@@ -11,7 +12,7 @@ export function EmailStep({ onSent }: { onSent(email: string): void }) {
   const { requestCode } = useSignIn();
   const explain = useExplain();
   const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: '' } });
-  const { field, fieldState } = useController({ control: form.control, name: 'email' });
+  const address = useFormInput(form.control, 'email');
 
   const send = form.handleSubmit(async ({ email }) => {
     try {
@@ -33,9 +34,7 @@ export function EmailStep({ onSent }: { onSent(email: string): void }) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
+        {...address}
         onSubmitEditing={() => send()}
       />
       <Button label="Send code" busy={form.formState.isSubmitting} onPress={send} />

@@ -1,15 +1,13 @@
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { DeniedNotice } from '@/components/DeniedNotice';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
-import { useDevice } from '@/context/DeviceContext';
 import { useDictation } from '@/hooks/useDictation';
 import { maxLengthOf, TextField, type TextFieldProps } from './TextField';
 
 /** A text field with a microphone. */
 export function DictatedField(props: TextFieldProps) {
-  const { openSettings } = useDevice();
   const { state, start, stop, type } = useDictation({
     text: props.value,
     maxLength: maxLengthOf(props),
@@ -37,13 +35,10 @@ export function DictatedField(props: TextFieldProps) {
         </View>
       )}
       {state === 'denied' && (
-        <Notice
-          tone="orange"
-          title="Triplicate can’t use the microphone"
+        <DeniedNotice
+          what="microphone"
           message="Allow the microphone and speech recognition in your device’s settings, or type instead."
-        >
-          <Button grow variant="outline" label="Open settings" onPress={openSettings} />
-        </Notice>
+        />
       )}
       {state === 'unavailable' && (
         <Notice

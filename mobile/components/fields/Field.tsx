@@ -31,7 +31,7 @@ export function Field({ label, required, error, children }: FieldProps & { child
     const field = ref.current;
     if (!error || !field) return;
 
-    invalidFields?.add(field);
+    invalidFields?.set(field, error);
     return () => void invalidFields?.delete(field);
   }, [error, invalidFields]);
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TINY_PICTURE } from '@/dev/node/device';
-import { setSession, useSessionStore } from '@/store/sessionStore';
-import { tap, type } from '@/testing/app';
+import { setSession } from '@/store/sessionStore';
+import { signedInAccount, tap, type } from '@/testing/app';
 import { startDailyReport } from '@/testing/daily-report';
 
 async function submittedPhotos({ server }) {
@@ -86,7 +86,7 @@ it('loses nothing when Android ends the app behind the camera', async () => {
   await tap('Add photo', 'Camera');
 
   // With its database closed first, the app gets no last chance to save.
-  useSessionStore.getState().account.close();
+  signedInAccount().close();
   await screen.unmount();
   setSession({ status: 'opening' });
   device.camera.interrupted = async () => [TINY_PICTURE];

@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@triplicate/domain/limits';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { MAX_TEXT_SCALE } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
 import { Field, inputBox, type InputProps } from './Field';
 
@@ -36,6 +37,7 @@ export function TextField({
           accessibilityHint={error}
           onChangeText={onChange}
           maxLength={maxLengthOf(input)}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           placeholderTextColor={colors.hint}
           cursorColor={colors.accent}
           textAlignVertical={input.multiline ? 'top' : 'center'}

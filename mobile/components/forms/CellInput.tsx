@@ -8,17 +8,17 @@ import {
 } from '@triplicate/domain/forms/answers';
 import type { Column } from '@triplicate/domain/templates/template';
 import { View } from 'react-native';
+import { CheckboxField } from '@/components/fields/CheckboxField';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DateField } from '@/components/fields/DateField';
 import { DictatedField } from '@/components/fields/DictatedField';
 import type { FieldProps } from '@/components/fields/Field';
+import { MultipleChoiceField } from '@/components/fields/MultipleChoiceField';
 import { NumberField } from '@/components/fields/NumberField';
+import { TimeField } from '@/components/fields/TimeField';
 import { Text } from '@/components/Text';
 import { useViewer } from '@/context/ViewerContext';
-import { CheckboxField } from './CheckboxField';
-import { MultipleChoiceField } from './MultipleChoiceField';
 import { PickField } from './PickField';
-import { TimeField } from './TimeField';
 
 function CurrencyCode() {
   const { currency } = useViewer().company;

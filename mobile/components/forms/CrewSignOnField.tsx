@@ -12,7 +12,7 @@ import { Sheet } from '@/components/Sheet';
 import { SignatureForm } from '@/components/signatures/SignatureForm';
 import { SignatureView } from '@/components/signatures/SignatureView';
 import { Text } from '@/components/Text';
-import { confirmRemovingSignature, type SignedAnswers } from '@/hooks/useSignedAnswers';
+import type { SignedAnswers } from '@/hooks/useSignedAnswers';
 
 interface MemberProps extends SignOn {
   onSign(): void;
@@ -76,9 +76,9 @@ export function CrewSignOnField({ projectId, signed, value: crew, onChange, ...f
     setSigner(waiting.find(({ id }) => id !== employee.id) ?? null);
   }
 
-  async function remove({ employee, signature }: SignOn) {
-    if (!signature) onChange(crew.filter((member) => member.employee.id !== employee.id));
-    else if (await confirmRemovingSignature(signature)) setSignature(employee, null);
+  function remove({ employee, signature }: SignOn) {
+    if (signature) setSignature(employee, null);
+    else onChange(crew.filter((member) => member.employee.id !== employee.id));
   }
 
   return (

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Field, type InputProps } from '@/components/fields/Field';
 import { useDevice } from '@/context/DeviceContext';
-import { confirm } from '@/store/dialogStore';
+import { confirmRemoving } from '@/store/questions';
 import { RowCard } from './RowCard';
 
 interface Props extends InputProps<AnswerRow[]> {
@@ -13,16 +13,6 @@ interface Props extends InputProps<AnswerRow[]> {
   columns: Column[];
   /** Another way to add rows, above the button. */
   children?: ReactNode;
-}
-
-function confirmRemovingRow(): Promise<boolean> {
-  return confirm({
-    icon: 'trash-outline',
-    title: 'Remove this row?',
-    message: 'What you entered in it will be lost.',
-    confirmLabel: 'Remove',
-    danger: true,
-  });
 }
 
 export function RowsField({
@@ -43,7 +33,10 @@ export function RowsField({
   }
 
   async function remove(row: AnswerRow) {
-    if (isBlankRow(row) || (await confirmRemovingRow())) {
+    if (
+      isBlankRow(row) ||
+      (await confirmRemoving('this row', 'What you entered in it will be lost.'))
+    ) {
       onChange(rows.filter(({ id }) => id !== row.id));
     }
   }

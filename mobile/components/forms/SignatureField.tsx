@@ -6,7 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { SignatureForm } from '@/components/signatures/SignatureForm';
 import { SignatureView } from '@/components/signatures/SignatureView';
 import { useViewer } from '@/context/ViewerContext';
-import { confirmRemovingSignature, type SignedAnswers } from '@/hooks/useSignedAnswers';
+import type { SignedAnswers } from '@/hooks/useSignedAnswers';
 
 interface Props extends InputProps<Signature | null> {
   signed: SignedAnswers;
@@ -21,14 +21,10 @@ export function SignatureField({ signed, value: signature, onChange, ...field }:
     onChange(collected);
   }
 
-  async function remove(removed: Signature) {
-    if (await confirmRemovingSignature(removed)) onChange(null);
-  }
-
   return (
     <Field {...field}>
       {signature ? (
-        <SignatureView signature={signature} onRemove={() => remove(signature)} />
+        <SignatureView signature={signature} onRemove={() => onChange(null)} />
       ) : (
         <Button
           variant={field.error ? 'dangerTint' : 'grey'}

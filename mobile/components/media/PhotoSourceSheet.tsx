@@ -1,10 +1,8 @@
 import { ActivityIndicator, Pressable, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { DeniedNotice } from '@/components/DeniedNotice';
 import { Icon, type IconName } from '@/components/Icon';
-import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useDevice } from '@/context/DeviceContext';
 import type { useAddPhotos } from '@/hooks/useAddPhotos';
 
 function SourceTile({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
@@ -22,20 +20,16 @@ function SourceTile({ icon, label, onPress }: { icon: IconName; label: string; o
 }
 
 export function PhotoSourceSheet({ adding }: { adding: ReturnType<typeof useAddPhotos> }) {
-  const { openSettings } = useDevice();
   const { step } = adding;
   if (step === 'closed') return null;
 
   return (
     <Sheet title="Add photo" onClose={adding.close}>
       {step === 'cameraDenied' && (
-        <Notice
-          tone="orange"
-          title="Triplicate can’t use the camera"
+        <DeniedNotice
+          what="camera"
           message="Allow the camera in your device’s settings, or choose a photo from the gallery."
-        >
-          <Button grow variant="outline" label="Open settings" onPress={openSettings} />
-        </Notice>
+        />
       )}
       {step === 'working' ? (
         <View className="min-h-area justify-center">

@@ -3,12 +3,13 @@ import { darkColors } from '@triplicate/domain/look/tokens';
 import { shownKeyOf, type Photo } from '@triplicate/domain/media/photo';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { Modal, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { Overlay } from '@/components/Overlay';
+import { MAX_TEXT_SCALE, Text } from '@/components/Text';
 import { PhotoMarkup } from './PhotoMarkup';
 import { Picture } from './Picture';
 
@@ -22,21 +23,14 @@ function BlackScreen({ onBack, children }: { onBack(): void; children: ReactNode
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onBack}
-    >
+    <Overlay onBack={onBack}>
       <StatusBar style="light" />
       <View className="flex-1 bg-black" style={padding}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           {children}
         </KeyboardAvoidingView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -53,6 +47,7 @@ function CaptionInput({
       placeholder="Add a caption"
       placeholderTextColor={darkColors.secondary}
       keyboardAppearance="dark"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       returnKeyType="done"
       maxLength={MAX_NAME_LENGTH}
       value={caption}

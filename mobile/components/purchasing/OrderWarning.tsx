@@ -18,7 +18,7 @@ export function OrderWarning({ control }: { control: OrderControl }) {
       <Notice
         tone="violet"
         title={`Issued as ${issued.number}`}
-        message="This order reached the server, so its draft can be discarded."
+        message="This order reached the server, so its draft can be deleted."
       />
     );
   if (problem) return <Notice tone="red" title="The request has changed" message={problem} />;

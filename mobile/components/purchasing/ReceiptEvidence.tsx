@@ -39,7 +39,7 @@ function ReceiptSignature({ order, editor }: Props) {
   return (
     <Field label="Signature">
       {signature.value ? (
-        <SignatureView signature={signature.value} onRemove={editor.unsign} />
+        <SignatureView signature={signature.value} onRemove={() => signature.onChange(null)} />
       ) : (
         <Button
           variant="grey"
@@ -88,7 +88,7 @@ export function ReceiptEvidence({ order, editor }: Props) {
         multiline
         label="Damaged or wrong goods"
         placeholder="Leave empty if all is in order"
-        onChange={(typed) => editor.amend(() => note.onChange(typed))}
+        onChange={(typed) => void editor.amend(() => note.onChange(typed))}
       />
       <PhotoField
         {...photos}

@@ -42,7 +42,7 @@ export function ReceiveLine({ line, editor }: { line: LineProgress; editor: Rece
           placeholder="0"
           value={value}
           error={error}
-          onChange={(typed) => editor.amend(() => onChange(typed))}
+          onChange={(typed) => void editor.amend(() => onChange(typed))}
         />
       </SideBySide>
       {surplus !== null && (

@@ -4,6 +4,7 @@ import { DictatedField } from '@/components/fields/DictatedField';
 import { LineCard } from '@/components/LineCard';
 import { useFormInput } from '@/hooks/useFormInput';
 import type { RequestControl } from '@/hooks/useRequestEditor';
+import { confirmRemovingLine } from '@/store/questions';
 import { GoodsFields } from './GoodsFields';
 import { LinesField } from './LinesField';
 
@@ -19,12 +20,19 @@ function RequestLineCard({ control, index, listed, onRemove }: LineProps) {
   const unit = useFormInput(control, `lines.${index}.unit`);
   const qty = useFormInput(control, `lines.${index}.qty`);
 
+  const title = name.value || 'Something not listed';
+
+  async function remove() {
+    if (await confirmRemovingLine(title, listed ? [qty.value] : [name.value, qty.value]))
+      onRemove();
+  }
+
   return (
     <LineCard
-      title={name.value || 'Something not listed'}
+      title={title}
       summary={qty.value ? `${qty.value} ${unit.value}` : 'No quantity yet'}
       invalid={Boolean(name.error ?? qty.error)}
-      onRemove={onRemove}
+      onRemove={remove}
     >
       <GoodsFields listed={listed} name={name} unit={unit} qty={qty} />
     </LineCard>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { summarizeLines } from '@triplicate/domain/purchasing/lines';
 import {
   requestBadges,
@@ -9,18 +8,16 @@ import {
 import { localDateOf } from '@triplicate/domain/values/dates';
 import { useState } from 'react';
 import { DatedList } from '@/components/DatedList';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyList } from '@/components/EmptyList';
 import { FilterChips } from '@/components/FilterChips';
 import { Row } from '@/components/Row';
 import { SyncPill } from '@/components/sync/SyncPill';
+import { useDetail } from '@/hooks/useDetail';
 import { useRequestList } from '@/hooks/usePurchasing';
 import { RequestPills } from './Pills';
 
-const NONE_YET = { title: 'No requests yet', message: 'Tap + to tell the office what you need.' };
-const NONE_MATCH = { title: 'No requests match', message: 'Change the filter to see more.' };
-
 export function RequestList({ projectId }: { projectId: string }) {
-  const navigation = useNavigation();
+  const detail = useDetail();
   const [status, setStatus] = useState<RequestStatus>();
   const list = useRequestList({ projectId, status });
 
@@ -36,12 +33,20 @@ export function RequestList({ projectId }: { projectId: string }) {
       <DatedList
         list={list}
         dateOf={(request) => localDateOf(new Date(request.submittedAt))}
-        empty={<EmptyState {...(status ? NONE_MATCH : NONE_YET)} />}
+        empty={
+          <EmptyList
+            projectId={projectId}
+            what="requests"
+            howToStart="Tap + to tell the office what you need."
+            filtered={status !== undefined}
+          />
+        }
         renderRow={(request) => (
           <Row
             title={requestTitle(request)}
             summary={`${request.authorName} · ${summarizeLines(request.lines)}`}
-            onPress={() => navigation.navigate('MaterialRequest', { requestId: request.id })}
+            selected={detail.shows(request.id)}
+            onPress={() => detail.open('MaterialRequest', { requestId: request.id })}
           >
             <RequestPills request={request} />
             <SyncPill state={request.syncState} />

@@ -3,7 +3,7 @@ import { matchesSearch } from '@triplicate/domain/values/search';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
+import { Checkbox } from '@/components/Checkbox';
 import { PressField } from '@/components/fields/PressField';
 import { PickerSheet } from '@/components/PickerSheet';
 import { useFormInput } from '@/hooks/useFormInput';
@@ -42,15 +42,7 @@ export function SupplierField({ control }: { control: OrderControl }) {
         onPress={() => setStep('picking')}
       />
       {supplier?.email ? (
-        <View className="items-start">
-          <Chip
-            role="checkbox"
-            label="Email them the PDF"
-            icon={emailing.value ? 'checkmark' : undefined}
-            selected={emailing.value}
-            onPress={() => emailing.onChange(!emailing.value)}
-          />
-        </View>
+        <Checkbox {...emailing} label="Email them the PDF" detail={supplier.email} />
       ) : null}
 
       {step === 'adding' && (

@@ -1,21 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useDetail } from '@/hooks/useDetail';
 import { useUnfinishedWork } from '@/hooks/useUnfinishedWork';
 import type { Editor } from '@/lib/purchasing/tables';
 
 /** Half-filled requests, receipts and orders, of one project or of all. Each opens where it was left. */
 export function UnfinishedWork({ projectId }: { projectId?: string }) {
-  const navigation = useNavigation();
-  const { entries, discard } = useUnfinishedWork();
+  const detail = useDetail();
+  const { entries, remove } = useUnfinishedWork();
   const shown = entries.filter(({ editor }) => !projectId || editor.projectId === projectId);
 
   function open(editor: Editor) {
-    if (editor.kind === 'materialRequest') navigation.navigate('RequestEditor', editor);
-    if (editor.kind === 'receipt') navigation.navigate('Receive', editor);
-    if (editor.kind === 'purchaseOrder') navigation.navigate('IssueOrder', editor);
+    if (editor.kind === 'materialRequest') detail.open('RequestEditor', editor);
+    if (editor.kind === 'receipt') detail.open('Receive', editor);
+    if (editor.kind === 'purchaseOrder') detail.open('IssueOrder', editor);
   }
 
   return shown.map(({ id, editor, title }) => (
@@ -32,8 +32,8 @@ export function UnfinishedWork({ projectId }: { projectId?: string }) {
       <IconButton
         icon="trash-outline"
         color="violet"
-        label={`Discard ${title}`}
-        onPress={() => discard(editor)}
+        label={`Delete ${title}`}
+        onPress={() => remove(editor)}
       />
     </View>
   ));

@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { newPhone, sign, tap, type } from '@/testing/app';
+import { sign, tap, type } from '@/testing/app';
+import { submitDailyReportOffline } from '@/testing/daily-report';
 
 async function handToClientOffline() {
-  const phone = newPhone();
-  phone.server.addProject();
-  await phone.openSignedIn();
-  await phone.setOnline(false);
-
-  await tap(/Harbor View Clinic/, /^Forms/, 'New', /Daily report/);
-  await type('Work completed', 'Pulled feeders');
-  await tap('Submit', /Pulled feeders/, 'Sign in person');
+  await submitDailyReportOffline();
+  await tap(/Pulled feeders/, 'Sign in person');
 }
 
 it('shows the client what they are signing', async () => {

@@ -1,9 +1,9 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AccountProvider } from '@/context/AccountContext';
 import { DeviceContext } from '@/context/DeviceContext';
 import { openAccount } from '@/lib/auth/account';
-import { newPhone, sign, tap } from '@/testing/app';
+import { newPhone, resizeWindow, sign, tap } from '@/testing/app';
 import { SignatureForm } from './SignatureForm';
 
 async function showPad() {
@@ -51,11 +51,8 @@ it('refuses an empty pad', async () => {
 it('asks for a new signature after the device is turned', async () => {
   const onSigned = await showPad();
   await tap('Signature pad');
-  const upright = Dimensions.get('window');
 
-  await act(async () =>
-    Dimensions.set({ window: { ...upright, width: upright.height, height: upright.width } }),
-  );
+  await resizeWindow({ width: 844, height: 390 });
   await tap('Save signature');
 
   expect(onSigned).not.toHaveBeenCalled();
@@ -68,4 +65,12 @@ it('makes one signature of two taps', async () => {
   await tap('Save signature');
 
   expect(onSigned).toHaveBeenCalledTimes(1);
+});
+
+it('folds the pad away while the keyboard is up', async () => {
+  jest.mocked(useKeyboardState).mockReturnValueOnce(true);
+
+  await showPad();
+
+  expect(screen.queryByRole('button', { name: 'Signature pad' })).toBeNull();
 });

@@ -1,17 +1,17 @@
 import type { Signature } from '@triplicate/domain/signatures/signature';
 import { storable } from '@triplicate/domain/values/text';
+import { clsx } from 'clsx';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
 import { Text } from '@/components/Text';
 import { useDevice } from '@/context/DeviceContext';
 import { useCollectSignature } from '@/hooks/useCollectSignature';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import type { SignaturePadHandle } from '@/lib/device';
 import type { Signing } from '@/lib/signatures/collect';
-
-const WIDTH_FOR_TWO_COLUMNS = 560;
-const HEIGHT_FOR_ONE_COLUMN = 560;
 
 interface Props extends Signing {
   /** Lets the signer type or correct their name. */
@@ -24,7 +24,9 @@ interface Props extends Signing {
 /** Collects one signature, inside a `Sheet`. Give it a `key` to start again for the next signer. */
 export function SignatureForm({ signerName, askName, onSigned, children, ...signing }: Props) {
   const { SignaturePad } = useDevice();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const sideways = useWindowShape() === 'sideways';
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const pad = useRef<SignaturePadHandle>(null);
   const [name, setName] = useState(signerName);
   const [timesCleared, setTimesCleared] = useState(0);
@@ -33,7 +35,8 @@ export function SignatureForm({ signerName, askName, onSigned, children, ...sign
     onSigned,
   );
 
-  const sideways = width > WIDTH_FOR_TWO_COLUMNS && height < HEIGHT_FOR_ONE_COLUMN;
+  // Above the keyboard, the pad would squeeze out the name. It is clipped, so that it keeps its ink.
+  const padFolded = typing && !sideways;
 
   return (
     <View className={sideways ? 'shrink flex-row gap-4' : 'shrink gap-3'}>
@@ -49,6 +52,7 @@ export function SignatureForm({ signerName, askName, onSigned, children, ...sign
             required
             autoCapitalize="words"
             autoCorrect={false}
+            returnKeyType="done"
             value={name}
             onChange={setName}
             error={problems.name}
@@ -56,7 +60,11 @@ export function SignatureForm({ signerName, askName, onSigned, children, ...sign
         )}
       </ScrollView>
 
-      <View className={sideways ? 'w-3/5 gap-3' : 'gap-3'}>
+      <View
+        aria-hidden={padFolded}
+        collapsable={false}
+        className={clsx('gap-3', sideways && 'w-3/5', padFolded && 'h-0 overflow-hidden')}
+      >
         <View className="h-44 overflow-hidden rounded-card border border-outline bg-white">
           {/* Turning the device could push the ink off the pad, so it asks for a new signature. */}
           <SignaturePad key={`${width} ${timesCleared}`} ref={pad} onRead={collect} />

@@ -5,14 +5,21 @@ import { IconButton } from '@/components/IconButton';
 import { Picture } from '@/components/media/Picture';
 import { Text } from '@/components/Text';
 import { useViewer } from '@/context/ViewerContext';
+import { confirmRemoving } from '@/store/questions';
 
 interface Props {
   signature: Omit<Signature, 'snapshot'>;
+  /** Called once the user has confirmed. */
   onRemove?(): void;
 }
 
 export function SignatureView({ signature: { id, signerName, signedAt }, onRemove }: Props) {
   const { timeZone } = useViewer().company;
+
+  async function remove() {
+    if (await confirmRemoving('this signature', `${signerName} would have to sign again.`))
+      onRemove?.();
+  }
 
   return (
     <View className="flex-row items-center gap-3">
@@ -31,7 +38,7 @@ export function SignatureView({ signature: { id, signerName, signedAt }, onRemov
           icon="trash-outline"
           color="secondary"
           label={`Remove the signature of ${signerName}`}
-          onPress={onRemove}
+          onPress={remove}
         />
       )}
     </View>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Field } from '@/components/fields/Field';
 import { LineCard } from '@/components/LineCard';
 import { Text } from '@/components/Text';
-import { confirm } from '@/store/dialogStore';
+import { confirmRemoving } from '@/store/questions';
 import { MoveButtons } from './MoveButtons';
 
 interface Props<Of> {
@@ -30,14 +30,8 @@ export function PartCards<Of extends Part>(props: Props<Of>) {
   const { label, parts, problem, showProblems, onChange, children } = props;
 
   async function remove(part: Of) {
-    const confirmed = await confirm({
-      icon: 'trash-outline',
-      title: `Remove ${nameOf(part)}?`,
-      message: 'Forms that are already filled in keep their answers.',
-      confirmLabel: 'Remove',
-      danger: true,
-    });
-    if (confirmed) onChange(without(parts, part));
+    const effect = 'Forms that are already filled in keep their answers.';
+    if (await confirmRemoving(nameOf(part), effect)) onChange(without(parts, part));
   }
 
   return (

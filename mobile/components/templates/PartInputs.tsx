@@ -2,9 +2,9 @@ import { hasOptions, type Part } from '@triplicate/domain/templates/builder';
 import { labelProblem, optionsProblem } from '@triplicate/domain/templates/builder-rules';
 import { fieldKindLabels } from '@triplicate/domain/templates/template';
 import { useState } from 'react';
+import { Checkbox } from '@/components/Checkbox';
 import { PressField } from '@/components/fields/PressField';
 import { TextField } from '@/components/fields/TextField';
-import { CheckboxField } from '@/components/forms/CheckboxField';
 import { kindIcons, KindSheet } from './KindSheet';
 
 interface Props<Of extends Part> {
@@ -44,7 +44,7 @@ export function PartInputs<Of extends Part>({ part, kinds, showProblems, onChang
         />
       )}
       {part.kind !== 'heading' && (
-        <CheckboxField
+        <Checkbox
           label="Required"
           value={part.required}
           onChange={(required) => onChange({ ...part, required })}

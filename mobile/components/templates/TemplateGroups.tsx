@@ -4,7 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Rows } from '@/components/Rows';
 import { Section } from '@/components/Section';
-import { Skeleton } from '@/components/Skeleton';
+import { NotLoadedYet } from '@/components/sync/NotLoadedYet';
 import { useTemplates } from '@/hooks/useTemplates';
 
 const ICONS: Record<Category, IconName> = {
@@ -25,7 +25,7 @@ interface Props {
 /** The company's templates, and the library's below them. */
 export function TemplateGroups({ ownTitle, libraryTitle, onPick }: Props) {
   const all = useTemplates();
-  if (all.length === 0) return <Skeleton />;
+  if (all.length === 0) return <NotLoadedYet />;
 
   const groups = [
     { title: ownTitle, templates: all.filter(({ companyId }) => companyId) },

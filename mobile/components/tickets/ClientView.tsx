@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { Signature } from '@triplicate/domain/signatures/signature';
 import { signedWorkOf, TICKET_CONSENT } from '@triplicate/domain/tickets/signed-work';
 import type { Ticket } from '@triplicate/domain/tickets/ticket';
@@ -20,6 +21,9 @@ interface Props {
 export function ClientView({ ticket, onSigned, onCancel }: Props) {
   const { company } = useViewer();
   const [signing, setSigning] = useState(false);
+
+  // Back leads to the editor, and not past it to the list.
+  usePreventRemove(true, onCancel);
 
   return (
     <ScrollScreen

@@ -5,8 +5,10 @@ import { NumberField } from '@/components/fields/NumberField';
 import { LineCard } from '@/components/LineCard';
 import { TradeField } from '@/components/lists/TradeField';
 import { SideBySide } from '@/components/SideBySide';
+import { useFormInput } from '@/hooks/useFormInput';
 import type { TicketForm } from '@/hooks/useTicketEditor';
-import { confirmRemoving, usePrintedCost, useTicketInput } from '@/hooks/useTicketInput';
+import { usePrintedCost } from '@/hooks/useTickets';
+import { confirmRemovingLine } from '@/store/questions';
 
 interface Props {
   form: TicketForm;
@@ -18,8 +20,8 @@ interface Props {
 
 export function LabourCard({ form, projectId, index, onReplace, onRemove }: Props) {
   const line = useWatch({ control: form.control, name: `labour.${index}` });
-  const regular = useTicketInput(form, `labour.${index}.regHours`);
-  const overtime = useTicketInput(form, `labour.${index}.otHours`);
+  const regular = useFormInput(form.control, `labour.${index}.regHours`);
+  const overtime = useFormInput(form.control, `labour.${index}.otHours`);
   const cost = usePrintedCost({ labour: [line] });
 
   const changeTrade = (trade: Trade) => onReplace({ ...line, ...ratesOf(trade) });
@@ -31,7 +33,7 @@ export function LabourCard({ form, projectId, index, onReplace, onRemove }: Prop
   }
 
   async function remove() {
-    if (await confirmRemoving(line.employeeName, [line.regHours, line.otHours])) onRemove();
+    if (await confirmRemovingLine(line.employeeName, [line.regHours, line.otHours])) onRemove();
   }
 
   return (

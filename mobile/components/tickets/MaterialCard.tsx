@@ -7,8 +7,10 @@ import { TextField } from '@/components/fields/TextField';
 import { LineCard } from '@/components/LineCard';
 import { SideBySide } from '@/components/SideBySide';
 import { useViewer } from '@/context/ViewerContext';
+import { useFormInput } from '@/hooks/useFormInput';
 import type { TicketForm } from '@/hooks/useTicketEditor';
-import { confirmRemoving, usePrintedCost, useTicketInput } from '@/hooks/useTicketInput';
+import { usePrintedCost } from '@/hooks/useTickets';
+import { confirmRemovingLine } from '@/store/questions';
 
 const { material: MATERIAL, equipment: EQUIPMENT } = costTypeLabels;
 
@@ -21,13 +23,13 @@ interface Props {
 export function ListedCard({ form, index, onRemove }: Props) {
   const { currency } = useViewer().company;
   const line = useWatch({ control: form.control, name: `materials.${index}` });
-  const quantity = useTicketInput(form, `materials.${index}.quantity`);
+  const quantity = useFormInput(form.control, `materials.${index}.quantity`);
   const cost = usePrintedCost({ materials: [line] });
 
   const summary = line.unitPrice === null ? cost : `${cost} at ${formatUnitPrice(line, currency)}`;
 
   async function remove() {
-    if (await confirmRemoving(line.name, [line.quantity])) onRemove();
+    if (await confirmRemovingLine(line.name, [line.quantity])) onRemove();
   }
 
   return (
@@ -47,15 +49,15 @@ export function ListedCard({ form, index, onRemove }: Props) {
 }
 
 export function UnlistedCard({ form, index, onRemove }: Props) {
-  const name = useTicketInput(form, `materials.${index}.name`);
-  const quantity = useTicketInput(form, `materials.${index}.quantity`);
-  const unit = useTicketInput(form, `materials.${index}.unit`);
-  const equipment = useTicketInput(form, `materials.${index}.equipment`);
+  const name = useFormInput(form.control, `materials.${index}.name`);
+  const quantity = useFormInput(form.control, `materials.${index}.quantity`);
+  const unit = useFormInput(form.control, `materials.${index}.unit`);
+  const equipment = useFormInput(form.control, `materials.${index}.equipment`);
 
-  const title = name.value || 'Unlisted item';
+  const title = name.value || 'Something not listed';
 
   async function remove() {
-    if (await confirmRemoving(title, [name.value, quantity.value])) onRemove();
+    if (await confirmRemovingLine(title, [name.value, quantity.value])) onRemove();
   }
 
   return (

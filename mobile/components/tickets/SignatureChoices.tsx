@@ -1,10 +1,9 @@
-import { Pressable, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { Checkbox } from '@/components/Checkbox';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useFormInput } from '@/hooks/useFormInput';
 import type { TicketForm } from '@/hooks/useTicketEditor';
-import { useTicketInput } from '@/hooks/useTicketInput';
 
 interface Props {
   form: TicketForm;
@@ -13,7 +12,7 @@ interface Props {
 }
 
 export function SignatureChoices({ form, clientEmail, onSignInPerson }: Props) {
-  const { value: byEmail, onChange } = useTicketInput(form, 'requestSignature');
+  const byEmail = useFormInput(form.control, 'requestSignature');
 
   return (
     <Section title="Client signature">
@@ -27,25 +26,11 @@ export function SignatureChoices({ form, clientEmail, onSignInPerson }: Props) {
         onPress={onSignInPerson}
       />
       {clientEmail ? (
-        <Pressable
-          role="checkbox"
-          aria-checked={byEmail}
-          onPress={() => onChange(!byEmail)}
-          className="min-h-touch flex-row items-center gap-3 active:opacity-60"
-        >
-          <Icon
-            name={byEmail ? 'checkbox' : 'square-outline'}
-            size={26}
-            color={byEmail ? 'accent' : 'outline'}
-          />
-          <View className="flex-1">
-            <Text variant="label">Ask for the signature by email</Text>
-            <Text
-              variant="caption"
-              color="secondary"
-            >{`${clientEmail} gets a link after you submit.`}</Text>
-          </View>
-        </Pressable>
+        <Checkbox
+          {...byEmail}
+          label="Ask for the signature by email"
+          detail={`${clientEmail} gets a link after you submit.`}
+        />
       ) : (
         <Text variant="caption" color="secondary">
           To ask by email, have the office add the client’s address to the project.

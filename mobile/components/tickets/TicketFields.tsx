@@ -1,17 +1,17 @@
 import { DateField } from '@/components/fields/DateField';
 import { DictatedField } from '@/components/fields/DictatedField';
 import { TextField } from '@/components/fields/TextField';
+import { useFormInput } from '@/hooks/useFormInput';
 import type { TicketForm } from '@/hooks/useTicketEditor';
-import { useTicketInput } from '@/hooks/useTicketInput';
 import { LabourSection } from './LabourSection';
 import { MaterialSection } from './MaterialSection';
 import { RunningCost } from './RunningCost';
 
 /** The inputs for all that a client's signature would cover. */
 export function TicketFields({ form, projectId }: { form: TicketForm; projectId: string }) {
-  const workDate = useTicketInput(form, 'workDate');
-  const orderedBy = useTicketInput(form, 'orderedBy');
-  const description = useTicketInput(form, 'description');
+  const workDate = useFormInput(form.control, 'workDate');
+  const orderedBy = useFormInput(form.control, 'orderedBy');
+  const description = useFormInput(form.control, 'description');
 
   return (
     <>

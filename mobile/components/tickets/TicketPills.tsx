@@ -5,16 +5,13 @@ import {
   type Ticket,
 } from '@triplicate/domain/tickets/ticket';
 import { Pill } from '@/components/Pill';
-import { SyncPill } from '@/components/sync/SyncPill';
 import { useAttachedSignatures } from '@/hooks/useAttachedSignatures';
-import type { SyncState } from '@/lib/sync/unsent';
 
 interface Props {
   ticket: Pick<Ticket, 'id' | 'status' | 'signed'> & { recovered: boolean };
-  syncState: SyncState;
 }
 
-export function TicketPills({ ticket, syncState }: Props) {
+export function TicketPills({ ticket }: Props) {
   // One that is still on this device counts too.
   const signed = useAttachedSignatures(ticket.id).length > 0 || ticket.signed;
 
@@ -23,7 +20,6 @@ export function TicketPills({ ticket, syncState }: Props) {
       <Pill {...ticketBadges[ticket.status]} />
       {(signed || isStanding(ticket.status)) && <Pill {...signedBadge(signed)} />}
       {ticket.recovered && ticket.status === 'open' && <Pill tone="violet" label="Recovered" />}
-      <SyncPill state={syncState} />
     </>
   );
 }

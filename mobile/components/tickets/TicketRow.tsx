@@ -1,15 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { formatCost } from '@triplicate/domain/tickets/costs';
 import { ticketTitle } from '@triplicate/domain/tickets/ticket';
 import { Row } from '@/components/Row';
+import { SyncPill } from '@/components/sync/SyncPill';
 import { Text } from '@/components/Text';
 import { useViewer } from '@/context/ViewerContext';
+import { useDetail } from '@/hooks/useDetail';
 import { useCanEditTicket } from '@/hooks/useTickets';
 import type { ListedTicket } from '@/lib/tickets/queries';
 import { TicketPills } from './TicketPills';
 
 export function TicketRow({ ticket }: { ticket: ListedTicket }) {
-  const navigation = useNavigation();
+  const detail = useDetail();
   const { currency } = useViewer().company;
   const screen = useCanEditTicket(ticket) ? 'TicketEditor' : 'Ticket';
 
@@ -19,12 +20,17 @@ export function TicketRow({ ticket }: { ticket: ListedTicket }) {
     <Row
       title={ticket.number === null ? title : `${title} · ${ticket.reference}`}
       summary={[ticket.authorName, ticket.description].filter(Boolean).join(' · ')}
-      onPress={() => navigation.navigate(screen, { ticketId: ticket.id })}
+      selected={detail.shows(ticket.id)}
+      onPress={() => detail.open(screen, { ticketId: ticket.id })}
     >
-      <Text variant="name" className="w-full">
-        {formatCost(ticket.costTotal, ticket.unpricedLines, currency)}
-      </Text>
-      <TicketPills ticket={ticket} syncState={ticket.syncState} />
+      {/* The ticket beside the list may be handed to the client, who must see no price. */}
+      {!detail.screenBeside && (
+        <Text variant="name" className="w-full">
+          {formatCost(ticket.costTotal, ticket.unpricedLines, currency)}
+        </Text>
+      )}
+      <TicketPills ticket={ticket} />
+      <SyncPill state={ticket.syncState} />
     </Row>
   );
 }

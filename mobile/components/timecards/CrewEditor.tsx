@@ -21,7 +21,7 @@ import { showToast } from '@/components/Toasts';
 import { useTrades } from '@/hooks/useLists';
 import type { TimecardEditor } from '@/hooks/useTimecardEditor';
 import { useLastCrew } from '@/hooks/useTimecards';
-import { confirmRemoving } from './questions';
+import { confirmRemoving } from '@/store/questions';
 import { SharedHoursSheet } from './SharedHoursSheet';
 import { WorkerCard } from './WorkerCard';
 

@@ -6,12 +6,13 @@ import {
   type SharedHours,
 } from '@triplicate/domain/timecards/crew';
 import type { Worker } from '@triplicate/domain/timecards/timecard';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import * as z from 'zod';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useFormInput } from '@/hooks/useFormInput';
 import { HoursFields } from './HoursFields';
 import { SuggestingField } from './SuggestingField';
 
@@ -28,10 +29,7 @@ interface Props {
 
 export function SharedHoursSheet({ crew, costCodes, onApply, onClose }: Props) {
   const form = useForm({ resolver, defaultValues: { shared: USUAL_DAY } });
-  const { value: shared, onChange } = useController({
-    control: form.control,
-    name: 'shared',
-  }).field;
+  const { value: shared, onChange } = useFormInput(form.control, 'shared');
   const change = (changes: Partial<SharedHours>) => onChange({ ...shared, ...changes });
   const leftAlone = crew.filter((worker) => !takesSharedHours(worker));
 

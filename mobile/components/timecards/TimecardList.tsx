@@ -1,20 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { describeAttendance } from '@triplicate/domain/timecards/crew';
 import { describeTotal, hoursOf } from '@triplicate/domain/timecards/hours';
 import { yetToSign } from '@triplicate/domain/timecards/signing';
 import { timecardBadges, type Timecard } from '@triplicate/domain/timecards/timecard';
 import { ClockArt } from '@/components/Artwork';
 import { DatedList } from '@/components/DatedList';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyList } from '@/components/EmptyList';
 import { FloatingButton } from '@/components/FloatingButton';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { SyncPill } from '@/components/sync/SyncPill';
+import { useDetail } from '@/hooks/useDetail';
 import { useIsOpenProject } from '@/hooks/useProjects';
 import { useTimecardList } from '@/hooks/useTimecards';
-
-const NONE_YET = { title: 'No timecards yet', message: 'Tap + to enter today’s crew and hours.' };
-const NONE_EVER = { title: 'No timecards', message: 'This project closed without any.' };
 
 function summaryOf({ authorName, crew }: Timecard): string {
   const unsigned = yetToSign(crew).length;
@@ -22,12 +19,12 @@ function summaryOf({ authorName, crew }: Timecard): string {
 }
 
 export function TimecardList({ projectId }: { projectId: string }) {
-  const navigation = useNavigation();
+  const detail = useDetail();
   const isOpen = useIsOpenProject(projectId);
   const list = useTimecardList(projectId);
 
   function open({ id: timecardId, status }: Timecard) {
-    navigation.navigate(isOpen && status === 'draft' ? 'TimecardEditor' : 'Timecard', {
+    detail.open(isOpen && status === 'draft' ? 'TimecardEditor' : 'Timecard', {
       timecardId,
     });
   }
@@ -37,11 +34,19 @@ export function TimecardList({ projectId }: { projectId: string }) {
       <DatedList
         list={list}
         dateOf={(card) => card.date}
-        empty={<EmptyState art={ClockArt} {...(isOpen ? NONE_YET : NONE_EVER)} />}
+        empty={
+          <EmptyList
+            projectId={projectId}
+            art={ClockArt}
+            what="timecards"
+            howToStart="Tap + to enter today’s crew and hours."
+          />
+        }
         renderRow={(card) => (
           <Row
             title={`${describeAttendance(card.crew)} · ${describeTotal(hoursOf(card.crew))}`}
             summary={summaryOf(card)}
+            selected={detail.shows(card.id)}
             onPress={() => open(card)}
           >
             <Pill {...timecardBadges[card.status]} />
@@ -51,10 +56,7 @@ export function TimecardList({ projectId }: { projectId: string }) {
         )}
       />
       {isOpen && (
-        <FloatingButton
-          label="New"
-          onPress={() => navigation.navigate('NewTimecard', { projectId })}
-        />
+        <FloatingButton label="New" onPress={() => detail.open('NewTimecard', { projectId })} />
       )}
     </>
   );

@@ -8,8 +8,8 @@ import { Button } from '@/components/Button';
 import { LineCard } from '@/components/LineCard';
 import { SignatureView } from '@/components/signatures/SignatureView';
 import { useViewer } from '@/context/ViewerContext';
+import { confirmRemoving } from '@/store/questions';
 import { LineFields } from './LineFields';
-import { confirmRemoving } from './questions';
 import { SuggestingField } from './SuggestingField';
 import { WorkerLines } from './WorkerLines';
 

@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { outbox } from '@/lib/sync/tables';
-import { useSessionStore } from '@/store/sessionStore';
-import { tap, type } from '@/testing/app';
+import { openTab, storedRows, tap, type } from '@/testing/app';
 import { phoneOnTeam } from '@/testing/approvals';
 
-const unsent = () => useSessionStore.getState().account.db.select().from(outbox).all();
+const unsent = () => storedRows(outbox);
 
 /** One form waits on Dana, and another on Omar. The phone has lost its signal. */
 async function offlineWithOneWaiting(projectDetails = {}) {
@@ -40,7 +39,7 @@ it('shows an offline approval as pending', async () => {
   await openForm();
 
   await tap('Approve', 'Approve');
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Decided' }));
+  await openTab('Decided');
 
   expect(
     await screen.findByRole('button', { name: /Daily report #7.*Approved.*pending/ }),

@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { decisionBadges, type Decision } from '@triplicate/domain/approvals/approval';
 import { formTitle } from '@triplicate/domain/forms/form';
 import { localDateOf } from '@triplicate/domain/values/dates';
@@ -14,6 +14,7 @@ import { Screen } from '@/components/Screen';
 import { SyncPill } from '@/components/sync/SyncPill';
 import { Tabs } from '@/components/Tabs';
 import { useOwnApprovals, useRefusedDecisions } from '@/hooks/useApprovals';
+import { useDetail } from '@/hooks/useDetail';
 import { useProject } from '@/hooks/useProjects';
 
 const TABS = ['Waiting', 'Decided'] as const;
@@ -37,7 +38,7 @@ const EMPTY = {
 
 export function ApprovalsScreen({ route }: StaticScreenProps<{ projectId: string }>) {
   const { projectId } = route.params;
-  const navigation = useNavigation();
+  const detail = useDetail();
   const project = useProject(projectId);
   const [tab, setTab] = useState<Tab>('Waiting');
   const list = useOwnApprovals(projectId, DECISIONS[tab]);
@@ -62,7 +63,8 @@ export function ApprovalsScreen({ route }: StaticScreenProps<{ projectId: string
           <Row
             title={formTitle(form)}
             summary={[form.authorName, form.summary].filter(Boolean).join(' · ')}
-            onPress={() => navigation.navigate('Form', { formId })}
+            selected={detail.shows(formId)}
+            onPress={() => detail.open('Form', { formId })}
           >
             <Pill {...decisionBadges[decision]} />
             {round > 1 && <Pill tone="violet" label="Resubmitted" />}

@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { dailyReport } from '@triplicate/domain/templates/library';
 import { forms } from '@/lib/forms/tables';
-import { useSessionStore } from '@/store/sessionStore';
-import { passTime, tap, type } from '@/testing/app';
+import { passTime, storedRows, tap, tick, type } from '@/testing/app';
 import { phoneOnTeam } from '@/testing/approvals';
 
 const ADDRESS = 'Copy someone with no account';
-
-async function check(name) {
-  await fireEvent.press(await screen.findByRole('checkbox', { name }));
-}
 
 async function fillInReport(phone = phoneOnTeam()) {
   await phone.openProject();
@@ -29,7 +24,7 @@ it('sends the form to an approver picked from the team', async () => {
   const phone = await fillInReport();
 
   await tap('Add approver');
-  await check(/Omar Haddad/);
+  await tick(/Omar Haddad/);
   await tap('Done');
 
   expect(await submitted(phone)).toMatchObject({
@@ -65,15 +60,15 @@ it('shows a default approver with no way to drop them', async () => {
 it('autosaves copies and client options with the answers', async () => {
   const { sam } = await fillInReport();
   await tap('Add colleague');
-  await check(/Sam Whitaker/);
+  await tick(/Sam Whitaker/);
   await tap('Done');
   await type(ADDRESS, ' Lena@Studio.test');
   await tap('Add address');
-  await check('Ask to sign');
+  await tick('Ask to sign');
 
   await passTime(5000);
 
-  expect(useSessionStore.getState().account.db.select().from(forms).get()).toMatchObject({
+  expect(storedRows(forms)[0]).toMatchObject({
     copyUserIds: [sam.id],
     copyEmails: ['lena@studio.test'],
     copyClient: false,

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { moveAppTo, newPhone, tap, type } from '@/testing/app';
 
 async function askForCode(phone) {
@@ -47,4 +48,15 @@ it('stays signed in when the keychain was locked at the start', async () => {
   await moveAppTo('active');
 
   expect(await screen.findByText('No projects assigned')).toBeVisible();
+});
+
+it('goes from the code back to the email on Android’s back button', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await askForCode(newPhone());
+  await screen.findByLabelText('Code');
+  const [, pressBack] = listen.mock.lastCall;
+
+  await act(async () => pressBack());
+
+  expect(screen.getByLabelText('Email')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { column, field } from '@triplicate/domain/templates/fields';
-import { passTime, tap, type } from '@/testing/app';
-import { choose, startFormOf, submittedAnswers, tick } from '@/testing/forms';
+import { choose, passTime, tap, tick, type } from '@/testing/app';
+import { startFormOf, submittedAnswers } from '@/testing/forms';
 
 const required = true;
 

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { field } from '@triplicate/domain/templates/fields';
 import { forms } from '@/lib/forms/tables';
-import { useSessionStore } from '@/store/sessionStore';
-import { sign, tap, type } from '@/testing/app';
-import { startFormOf, submittedAnswers, tick } from '@/testing/forms';
+import { sign, storedRows, tap, tick, type } from '@/testing/app';
+import { startFormOf, submittedAnswers } from '@/testing/forms';
 
 const FIELDS = [
   field('number', 'hours', 'Hours', { required: true }),
@@ -54,7 +53,7 @@ it('stores a signature without waiting for the autosave', async () => {
 
   await signAsForeman();
 
-  const { values } = useSessionStore.getState().account.db.select().from(forms).get();
+  const { values } = storedRows(forms)[0];
   expect(values.foreman.signerName).toBe('Dana Reyes');
 });
 
@@ -78,7 +77,7 @@ describe('changing an answer after signing', () => {
   it('can be undone, which keeps the signature', async () => {
     await changeSignedForm();
 
-    await tap('Undo');
+    await tap('Cancel');
 
     expect(screen.getByLabelText('Hours')).toHaveDisplayValue('7,5');
     expect(screen.getByLabelText('Signature of Dana Reyes')).toBeVisible();

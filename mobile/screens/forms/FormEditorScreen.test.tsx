@@ -1,19 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { forms } from '@/lib/forms/tables';
-import { useSessionStore } from '@/store/sessionStore';
-import { moveAppTo, newPhone, passTime, tap, type } from '@/testing/app';
+import { moveAppTo, passTime, signedInAccount, storedRows, tap, type } from '@/testing/app';
+import { startDailyReport } from '@/testing/daily-report';
 
-const database = () => useSessionStore.getState().account.db;
-const storedWork = () => database().select().from(forms).get().values.work;
-
-async function startDailyReport() {
-  const phone = newPhone();
-  phone.server.addProject();
-  await phone.openSignedIn();
-  await tap(/Harbor View Clinic/, /^Forms/, 'New', /Daily report/);
-  return phone;
-}
+const storedWork = () => storedRows(forms)[0].values.work;
 
 describe('a report with two photos, submitted in airplane mode', () => {
   async function submitOffline() {
@@ -104,7 +95,7 @@ describe('when the disk is full during an autosave', () => {
     await passTime(5000);
 
     // SQLite takes this as "no more pages than there are now".
-    database().run(sql`pragma max_page_count = 1`);
+    signedInAccount().db.run(sql`pragma max_page_count = 1`);
     await type('Work completed', 'é'.repeat(10_000));
     await passTime(5000);
   }

@@ -1,15 +1,13 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { formTitle } from '@triplicate/domain/forms/form';
 import type { Template } from '@triplicate/domain/templates/template';
 import { useState } from 'react';
 import { ReasonNotice } from '@/components/approvals/ReasonNotice';
 import { RoutingFields } from '@/components/approvals/RoutingFields';
-import { Button } from '@/components/Button';
+import { EditorScreen } from '@/components/EditorScreen';
 import { AnswerFields } from '@/components/forms/AnswerFields';
 import { Gone } from '@/components/Gone';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { RecoveredNotice } from '@/components/sync/RecoveredNotice';
 import { SyncProblem } from '@/components/sync/SyncProblem';
 import { useFormEditor } from '@/hooks/useFormEditor';
 import { useFormWithTemplate } from '@/hooks/useForms';
@@ -17,40 +15,14 @@ import { useProject } from '@/hooks/useProjects';
 import type { LocalForm } from '@/lib/forms/tables';
 
 function Editor({ form, template }: { form: LocalForm; template: Template }) {
-  const navigation = useNavigation();
   const project = useProject(form.projectId);
   const editor = useFormEditor(form, template);
 
-  function saveAndLeave() {
-    if (editor.saveNow()) navigation.goBack();
-  }
-
   return (
-    <ScrollScreen
-      title={formTitle(form)}
-      subtitle={project?.name}
-      actions={
-        form.number === null && (
-          <IconButton icon="trash-outline" label="Delete draft" onPress={editor.remove} />
-        )
-      }
-      submitCount={editor.submitCount}
-      footer={
-        <>
-          <Button grow variant="outline" label="Save draft" onPress={saveAndLeave} />
-          <Button grow label="Submit" onPress={editor.submit} />
-        </>
-      }
-    >
+    <EditorScreen title={formTitle(form)} subtitle={project?.name} editor={editor}>
       <SyncProblem recordId={form.id} />
       <ReasonNotice form={form} />
-      {form.recovered && form.number === null && (
-        <Notice
-          tone="violet"
-          title="Recovered draft"
-          message="This form was changed on another device. This draft keeps what you had entered here."
-        />
-      )}
+      {form.recovered && form.number === null && <RecoveredNotice what="form" />}
       <AnswerFields
         form={form}
         template={template}
@@ -58,7 +30,7 @@ function Editor({ form, template }: { form: LocalForm; template: Template }) {
         saveDraft={editor.saveNow}
       />
       {project && <RoutingFields project={project} routing={editor.routing} />}
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 

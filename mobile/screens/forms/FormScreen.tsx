@@ -1,7 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { formBadges, formTitle, type Form } from '@triplicate/domain/forms/form';
 import type { Template } from '@triplicate/domain/templates/template';
-import { View } from 'react-native';
 import { ApprovalsSection } from '@/components/approvals/ApprovalsSection';
 import { CopiesSection } from '@/components/approvals/CopiesSection';
 import { DecisionButtons } from '@/components/approvals/DecisionButtons';
@@ -14,10 +13,9 @@ import { AnswerList } from '@/components/forms/AnswerList';
 import { Gone } from '@/components/Gone';
 import { HistorySection } from '@/components/HistorySection';
 import { Pill } from '@/components/Pill';
+import { RecordStatus } from '@/components/RecordStatus';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { ClientSignature } from '@/components/signatures/ClientSignature';
-import { SyncPill } from '@/components/sync/SyncPill';
-import { SyncProblem } from '@/components/sync/SyncProblem';
 import { useFormWithTemplate } from '@/hooks/useForms';
 import { useFormView } from '@/hooks/useFormView';
 
@@ -44,12 +42,10 @@ function FormView({ form, template }: { form: Form; template: Template }) {
       actions={<DocumentActions document={document} />}
       footer={view.canEdit ? <EditButton form={form} /> : decisionButtons}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <RecordStatus recordId={form.id}>
         <Pill {...formBadges[form.status]} />
         {view.canEdit && form.rework && <Pill tone="violet" label="Edits not resubmitted" />}
-        <SyncPill state={view.syncState} />
-      </View>
-      <SyncProblem recordId={form.id} />
+      </RecordStatus>
       <RefusedDecisions projectId={form.projectId} formId={form.id} />
       <ReasonNotice form={form} />
       <RfiAnswerNotice form={form} />

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { dailyReport, rfi } from '@triplicate/domain/templates/library';
-import { newPhone, tap, type } from '@/testing/app';
-import { choose } from '@/testing/forms';
+import { choose, newPhone, tap, type } from '@/testing/app';
+import { phoneOnTeam } from '@/testing/approvals';
 
 async function openForms() {
   const { server, device, openSignedIn } = newPhone();
@@ -84,4 +84,13 @@ it('says so when nothing matches', async () => {
   await type('Search forms', 'crane');
 
   expect(screen.getByText('No forms match')).toBeVisible();
+});
+
+it('takes no form on a closed project', async () => {
+  await phoneOnTeam({ status: 'closed' }).openProject();
+
+  await tap(/^Forms/);
+
+  await screen.findByText('This project closed without any.');
+  expect(screen.queryByRole('button', { name: 'New' })).toBeNull();
 });

@@ -1,10 +1,10 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { formBadges, formTitle } from '@triplicate/domain/forms/form';
 import { localDateOf } from '@triplicate/domain/values/dates';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DatedList } from '@/components/DatedList';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyList } from '@/components/EmptyList';
 import { FloatingButton } from '@/components/FloatingButton';
 import { FormFilters } from '@/components/forms/FormFilters';
 import { IconButton } from '@/components/IconButton';
@@ -13,20 +13,14 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SearchInput } from '@/components/SearchInput';
 import { SyncPill } from '@/components/sync/SyncPill';
+import { useDetail } from '@/hooks/useDetail';
 import { useFormList } from '@/hooks/useForms';
 import { useProject } from '@/hooks/useProjects';
 import type { FormFilter } from '@/lib/forms/queries';
 
-const NONE_YET = { title: 'No forms yet', message: 'Tap + to fill in the first one.' };
-const NONE_KEPT = { title: 'No forms', message: 'This project closed without any.' };
-const NONE_MATCH = {
-  title: 'No forms match',
-  message: 'Change the search or the filters to see more.',
-};
-
 export function FormsScreen({ route }: StaticScreenProps<{ projectId: string }>) {
   const { projectId } = route.params;
-  const navigation = useNavigation();
+  const detail = useDetail();
   const project = useProject(projectId);
   const [filter, setFilter] = useState<FormFilter>({ projectId });
   const list = useFormList(filter);
@@ -34,8 +28,7 @@ export function FormsScreen({ route }: StaticScreenProps<{ projectId: string }>)
   const { category, status, period, search } = filter;
   const setSearch = (typed: string | undefined) => setFilter({ ...filter, search: typed });
   const isOpen = project?.status === 'active';
-  const noneAtAll = isOpen ? NONE_YET : NONE_KEPT;
-  const empty = category || status || period || search ? NONE_MATCH : noneAtAll;
+  const filtered = Boolean(category || status || period || search);
 
   const searchButton =
     search === undefined ? (
@@ -55,13 +48,21 @@ export function FormsScreen({ route }: StaticScreenProps<{ projectId: string }>)
       <DatedList
         list={list}
         dateOf={(form) => localDateOf(new Date(form.createdAt))}
-        empty={<EmptyState {...empty} />}
+        empty={
+          <EmptyList
+            projectId={projectId}
+            what="forms"
+            howToStart="Tap + to fill in the first one."
+            filtered={filtered}
+          />
+        }
         renderRow={(form) => (
           <Row
             title={formTitle(form)}
             summary={[form.authorName, form.summary].filter(Boolean).join(' · ')}
+            selected={detail.shows(form.id)}
             onPress={() =>
-              navigation.navigate(form.status === 'draft' ? 'FormEditor' : 'Form', {
+              detail.open(form.status === 'draft' ? 'FormEditor' : 'Form', {
                 formId: form.id,
               })
             }
@@ -73,10 +74,7 @@ export function FormsScreen({ route }: StaticScreenProps<{ projectId: string }>)
         )}
       />
       {isOpen && (
-        <FloatingButton
-          label="New"
-          onPress={() => navigation.navigate('TemplatePicker', { projectId })}
-        />
+        <FloatingButton label="New" onPress={() => detail.open('TemplatePicker', { projectId })} />
       )}
     </Screen>
   );

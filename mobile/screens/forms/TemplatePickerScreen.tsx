@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { TemplateGroups } from '@/components/templates/TemplateGroups';
 import { useViewer } from '@/context/ViewerContext';
-import { useStartForm } from '@/hooks/useStartForm';
+import { useStartForm } from '@/hooks/useForms';
 
 export function TemplatePickerScreen({ route }: StaticScreenProps<{ projectId: string }>) {
   const viewer = useViewer();

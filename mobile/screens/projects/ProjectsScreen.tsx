@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { ProjectCard } from '@/components/projects/ProjectCard';
 import { Screen } from '@/components/Screen';
 import { SearchInput } from '@/components/SearchInput';
-import { Skeleton } from '@/components/Skeleton';
+import { NotLoadedYet } from '@/components/sync/NotLoadedYet';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useViewer } from '@/context/ViewerContext';
 import { useProjects } from '@/hooks/useProjects';
@@ -29,7 +29,7 @@ function NoProjects({ searching }: { searching: boolean }) {
         message="Try another name or number."
       />
     );
-  if (user.projectIds.length > 0) return <Skeleton />;
+  if (user.projectIds.length > 0) return <NotLoadedYet />;
   return (
     <EmptyState
       art={HardHatArt}
@@ -73,6 +73,7 @@ export function ProjectsScreen() {
         keyExtractor={(project) => project.id}
         numColumns={columns}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: 10, paddingBottom: bottom + 16 }}
         ListEmptyComponent={<NoProjects searching={search !== ''} />}
         renderItem={({ item }) => (

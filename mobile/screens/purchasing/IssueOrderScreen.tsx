@@ -1,14 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { Project } from '@triplicate/domain/projects/project';
 import { requestTitle, type MaterialRequest } from '@triplicate/domain/purchasing/request';
-import { Button } from '@/components/Button';
+import { EditorScreen } from '@/components/EditorScreen';
 import { Gone } from '@/components/Gone';
-import { IconButton } from '@/components/IconButton';
 import { OrderLines } from '@/components/purchasing/OrderLines';
 import { OrderCharges, OrderDelivery } from '@/components/purchasing/OrderTerms';
 import { OrderWarning } from '@/components/purchasing/OrderWarning';
 import { SupplierField } from '@/components/purchasing/SupplierField';
-import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { useOrderEditor } from '@/hooks/useOrderEditor';
 import { useProject } from '@/hooks/useProjects';
@@ -19,17 +17,11 @@ function Editor({ project, request }: { project: Project; request: MaterialReque
   const { control, ...editor } = useOrderEditor(project, request);
 
   return (
-    <ScrollScreen
+    <EditorScreen
       title="New purchase order"
       subtitle={request ? `For ${requestTitle(request)}` : project.name}
-      actions={<IconButton icon="trash-outline" label="Discard draft" onPress={editor.discard} />}
-      submitCount={editor.submitCount}
-      footer={
-        <>
-          <Button grow variant="outline" label="Save draft" onPress={editor.saveAndLeave} />
-          <Button grow label="Review" busy={editor.busy} onPress={editor.issue} />
-        </>
-      }
+      editor={editor}
+      submitLabel="Review"
     >
       <OrderWarning control={control} />
       <SupplierField control={control} />
@@ -41,7 +33,7 @@ function Editor({ project, request }: { project: Project; request: MaterialReque
       )}
       <OrderCharges control={control} />
       <OrderDelivery control={control} />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 

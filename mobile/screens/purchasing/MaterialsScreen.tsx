@@ -1,34 +1,38 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { canSeeKind } from '@triplicate/domain/auth/access';
 import { isBuyer } from '@triplicate/domain/purchasing/order';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { FloatingButton } from '@/components/FloatingButton';
+import { Gone } from '@/components/Gone';
 import { OrderList } from '@/components/purchasing/OrderList';
 import { RequestList } from '@/components/purchasing/RequestList';
 import { UnfinishedWork } from '@/components/purchasing/UnfinishedWork';
 import { Screen } from '@/components/Screen';
 import { Tabs } from '@/components/Tabs';
 import { useViewer } from '@/context/ViewerContext';
+import { useDetail } from '@/hooks/useDetail';
 import { useProject } from '@/hooks/useProjects';
 
 const TABS = ['Orders', 'Requests'] as const;
 
 export function MaterialsScreen({ route }: StaticScreenProps<{ projectId: string }>) {
   const { projectId } = route.params;
-  const navigation = useNavigation();
+  const detail = useDetail();
   const viewer = useViewer();
   const project = useProject(projectId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('Orders');
+  if (!canSeeKind(viewer, 'purchaseOrder')) return <Gone what="list" />;
 
   const newOrder = {
     label: 'New PO',
-    onPress: () => navigation.navigate('IssueOrder', { projectId }),
+    onPress: () => detail.open('IssueOrder', { projectId }),
   };
   const newRequest = {
     label: 'New request',
     onPress() {
       setTab('Requests');
-      navigation.navigate('RequestEditor', { projectId });
+      detail.open('RequestEditor', { projectId });
     },
   };
   const mainAction = tab === 'Orders' && isBuyer(viewer) ? newOrder : newRequest;

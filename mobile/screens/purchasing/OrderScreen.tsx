@@ -12,7 +12,6 @@ import { DocumentActions } from '@/components/documents/DocumentActions';
 import { Fact } from '@/components/Fact';
 import { Gone } from '@/components/Gone';
 import { HistorySection } from '@/components/HistorySection';
-import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
 import { OrderReceipts } from '@/components/purchasing/OrderReceipts';
 import { OrderTotals } from '@/components/purchasing/OrderTotals';
@@ -21,6 +20,7 @@ import { Row } from '@/components/Row';
 import { Rows } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Section } from '@/components/Section';
+import { VoidNotice } from '@/components/VoidNotice';
 import { useViewer } from '@/context/ViewerContext';
 import { useProject } from '@/hooks/useProjects';
 import { useOrder } from '@/hooks/usePurchasing';
@@ -67,9 +67,7 @@ function OrderView({ order }: { order: OrderProgress }) {
       <View className="flex-row flex-wrap gap-2">
         <OrderPills order={order} />
       </View>
-      {order.voidReason !== null && (
-        <Notice tone="grey" title="The office voided this PO" message={order.voidReason} />
-      )}
+      <VoidNotice reason={order.voidReason} />
 
       <Lines order={order} />
       <OrderReceipts orderId={order.id} />

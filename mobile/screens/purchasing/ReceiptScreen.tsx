@@ -3,20 +3,18 @@ import { accessProblem } from '@triplicate/domain/auth/access';
 import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import { receiptTitle } from '@triplicate/domain/purchasing/receipt';
 import { formatInstant } from '@triplicate/domain/values/dates';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Fact } from '@/components/Fact';
 import { Gone } from '@/components/Gone';
 import { HistorySection } from '@/components/HistorySection';
 import { PhotoGrid } from '@/components/media/PhotoGrid';
-import { Notice } from '@/components/Notice';
 import { ReceiptPills } from '@/components/purchasing/Pills';
+import { RecordStatus } from '@/components/RecordStatus';
 import { Row } from '@/components/Row';
 import { Rows } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SignatureView } from '@/components/signatures/SignatureView';
-import { SyncPill } from '@/components/sync/SyncPill';
-import { SyncProblem } from '@/components/sync/SyncProblem';
+import { VoidNotice } from '@/components/VoidNotice';
 import { useViewer } from '@/context/ViewerContext';
 import { useReceipt } from '@/hooks/usePurchasing';
 import { useUnsent } from '@/hooks/useSync';
@@ -39,14 +37,10 @@ export function ReceiptScreen({ route }: StaticScreenProps<{ receiptId: string }
       subtitle={receipt.receiverName}
       footer={canEdit && <Button grow label="Edit" onPress={edit} />}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <RecordStatus recordId={receiptId}>
         <ReceiptPills receipt={receipt} />
-        <SyncPill state={unsent?.state ?? 'synced'} />
-      </View>
-      <SyncProblem recordId={receiptId} />
-      {receipt.voidReason !== null && (
-        <Notice tone="grey" title="The office voided this receipt" message={receipt.voidReason} />
-      )}
+      </RecordStatus>
+      <VoidNotice reason={receipt.voidReason} />
 
       <Rows>
         {receipt.lines.map((line) => (

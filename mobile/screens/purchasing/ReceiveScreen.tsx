@@ -6,12 +6,12 @@ import {
 } from '@triplicate/domain/purchasing/progress';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { EditorScreen } from '@/components/EditorScreen';
 import { Gone } from '@/components/Gone';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { ReceiptEvidence } from '@/components/purchasing/ReceiptEvidence';
 import { ReceiveLine } from '@/components/purchasing/ReceiveLine';
-import { ScrollScreen } from '@/components/ScrollScreen';
 import { useOrder, useReceipts } from '@/hooks/usePurchasing';
 import { useReceiptEditor } from '@/hooks/useReceiptEditor';
 
@@ -20,26 +20,18 @@ function Editor({ order, receiptId }: { order: OrderProgress; receiptId: string 
   const editor = useReceiptEditor(order, receiptId);
 
   return (
-    <ScrollScreen
+    <EditorScreen
       title={`Receive ${order.number}`}
       subtitle={order.supplierName}
       actions={
-        <>
-          <IconButton
-            icon="document-text-outline"
-            label="View PO"
-            onPress={() => navigation.navigate('Order', { orderId: order.id }, { pop: true })}
-          />
-          <IconButton icon="trash-outline" label="Discard draft" onPress={editor.discard} />
-        </>
+        <IconButton
+          icon="document-text-outline"
+          label="View PO"
+          onPress={() => navigation.navigate('Order', { orderId: order.id }, { pop: true })}
+        />
       }
-      submitCount={editor.submitCount}
-      footer={
-        <>
-          <Button grow variant="outline" label="Save draft" onPress={editor.saveAndLeave} />
-          <Button grow label="Receive" onPress={editor.submit} />
-        </>
-      }
+      editor={editor}
+      submitLabel="Receive"
     >
       {order.status === 'void' && (
         <Notice
@@ -63,7 +55,7 @@ function Editor({ order, receiptId }: { order: OrderProgress; receiptId: string 
         ))}
       </View>
       <ReceiptEvidence order={order} editor={editor} />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 

@@ -71,7 +71,7 @@ it('keeps a half-filled request when the app is killed', async () => {
 
 it.each([
   ['submitted', submitForJanuary15],
-  ['discarded', () => tap('Discard draft', 'Discard')],
+  ['deleted', () => tap('Delete draft', 'Delete')],
 ])('starts empty once the last request was %s', async (_how, end) => {
   await askForConduit();
   await passTime(5000);
@@ -81,4 +81,12 @@ it.each([
 
   await screen.findByText('Request material');
   expect(screen.queryByLabelText('Quantity (ft)')).toBeNull();
+});
+
+it('asks before removing a line that has a quantity', async () => {
+  await askForConduit();
+
+  await tap(/^Remove EMT/);
+
+  expect(await screen.findByText('What you entered on this line will be lost.')).toBeVisible();
 });

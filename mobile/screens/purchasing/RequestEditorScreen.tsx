@@ -1,8 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { EditorScreen } from '@/components/EditorScreen';
 import { RequestDetails, RequestLines } from '@/components/purchasing/RequestFields';
-import { ScrollScreen } from '@/components/ScrollScreen';
 import { useProject } from '@/hooks/useProjects';
 import { useRequestEditor } from '@/hooks/useRequestEditor';
 
@@ -14,20 +12,9 @@ export function RequestEditorScreen({
   const editor = useRequestEditor(projectId, requestId);
 
   return (
-    <ScrollScreen
-      title="Request material"
-      subtitle={project?.name}
-      actions={<IconButton icon="trash-outline" label="Discard draft" onPress={editor.discard} />}
-      submitCount={editor.submitCount}
-      footer={
-        <>
-          <Button grow variant="outline" label="Save draft" onPress={editor.saveAndLeave} />
-          <Button grow label="Submit" onPress={editor.submit} />
-        </>
-      }
-    >
+    <EditorScreen title="Request material" subtitle={project?.name} editor={editor}>
       <RequestLines projectId={projectId} control={editor.control} />
       <RequestDetails control={editor.control} />
-    </ScrollScreen>
+    </EditorScreen>
   );
 }

@@ -9,7 +9,6 @@ import {
   type RequestLine,
 } from '@triplicate/domain/purchasing/request';
 import { formatDate } from '@triplicate/domain/values/dates';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Fact } from '@/components/Fact';
 import { Gone } from '@/components/Gone';
@@ -17,12 +16,11 @@ import { HistorySection } from '@/components/HistorySection';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
 import { RequestPills } from '@/components/purchasing/Pills';
+import { RecordStatus } from '@/components/RecordStatus';
 import { Row } from '@/components/Row';
 import { Rows } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Section } from '@/components/Section';
-import { SyncPill } from '@/components/sync/SyncPill';
-import { SyncProblem } from '@/components/sync/SyncProblem';
 import { useViewer } from '@/context/ViewerContext';
 import { useIsOpenProject } from '@/hooks/useProjects';
 import { useMaterialRequest, useOrdersForRequest } from '@/hooks/usePurchasing';
@@ -75,17 +73,11 @@ function RequestView({ request }: { request: MaterialRequest }) {
       subtitle={request.authorName}
       footer={editButton || orderButton}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <RecordStatus recordId={request.id}>
         <RequestPills request={request} />
-        <SyncPill state={unsent?.state ?? 'synced'} />
-      </View>
-      <SyncProblem recordId={request.id} />
+      </RecordStatus>
       {request.cancelReason !== null && (
-        <Notice
-          tone="grey"
-          title="The office cancelled this request"
-          message={request.cancelReason}
-        />
+        <Notice tone="grey" title="Cancelled by the office" message={request.cancelReason} />
       )}
 
       <Rows>

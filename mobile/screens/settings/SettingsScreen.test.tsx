@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { moveAppTo, newPhone, passTime, tap, type } from '@/testing/app';
+import { submitDailyReportOffline } from '@/testing/daily-report';
 
 async function settingsWithUnsentReport() {
-  const phone = newPhone();
-  phone.server.addProject();
-  await phone.openSignedIn();
-  await phone.setOnline(false);
-
-  await tap(/Harbor View Clinic/, /^Forms/, 'New', /Daily report/);
-  await type('Work completed', 'Pulled feeders');
-  await tap('Submit', 'Back', /^Sync:/);
+  const phone = await submitDailyReportOffline();
+  await tap('Back', /^Sync:/);
   return phone;
 }
 
@@ -88,4 +83,14 @@ it.each([
   await happen();
 
   expect(await screen.findByText('Harbor View Clinic')).toBeVisible();
+});
+
+it('leads an admin to the templates', async () => {
+  const phone = newPhone();
+  phone.server.viewer.user.role = 'admin';
+  await phone.openSignedIn();
+
+  await tap('Settings', /Templates/);
+
+  expect(await screen.findByText('Start from the library')).toBeVisible();
 });

@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { isAdmin } from '@triplicate/domain/auth/access';
 import { roleLabels } from '@triplicate/domain/company/person';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { UnfinishedWork } from '@/components/purchasing/UnfinishedWork';
+import { Row } from '@/components/Row';
+import { Rows } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Section } from '@/components/Section';
 import { StorageSection } from '@/components/settings/StorageSection';
@@ -15,7 +19,9 @@ import { useSignOut } from '@/hooks/useSession';
 import { syncNow, useSyncStore } from '@/store/syncStore';
 
 export function SettingsScreen() {
-  const { user, company } = useViewer();
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const { user, company } = viewer;
   const { appVersion } = useDevice();
   const syncing = useSyncStore((sync) => sync.progress !== null);
   const signOut = useSignOut();
@@ -50,6 +56,18 @@ export function SettingsScreen() {
       <UnsentSection />
       <UnfinishedWork />
       <StorageSection />
+      {isAdmin(viewer) && (
+        <Section title="Company">
+          <Rows>
+            <Row
+              icon="construct-outline"
+              title="Templates"
+              summary="Build and edit your company’s forms"
+              onPress={() => navigation.navigate('Templates')}
+            />
+          </Rows>
+        </Section>
+      )}
 
       <Button
         variant="dangerTint"

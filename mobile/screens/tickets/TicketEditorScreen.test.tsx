@@ -1,17 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { tickets } from '@/lib/tickets/tables';
 import { blankTimecard, saveTimecard } from '@/lib/timecards/drafts';
-import { useSessionStore } from '@/store/sessionStore';
-import { newPhone, sign, tap, type } from '@/testing/app';
+import { newPhone, sign, signedInAccount, storedRows, tap, tick, type } from '@/testing/app';
 import { newEmployee, newMaterial, newTrade } from '../../../dev/fixtures/lists.ts';
 
 const electrician = newTrade('Electrician', { regularRate: '50', overtimeRate: '75' });
 const jose = newEmployee('José Peña', { tradeId: electrician.id });
 
-const account = () => useSessionStore.getState().account;
-const storedTickets = () => account().db.select().from(tickets).all();
+const storedTickets = () => storedRows(tickets);
 const total = (text) => screen.findByLabelText(`Total: ${text}`);
-const tick = async (name) => fireEvent.press(await screen.findByRole('checkbox', { name }));
 
 async function openProject(prepare = (_server, _project) => {}) {
   const phone = newPhone();
@@ -114,7 +111,7 @@ it('takes new rates while the ticket is open', async () => {
 
 it('starts its labour from that day’s timecard', async () => {
   const { project } = await openProject();
-  const card = blankTimecard(account(), project.id);
+  const card = blankTimecard(signedInAccount(), project.id);
   const line = {
     tradeId: electrician.id,
     tradeName: 'Electrician',
@@ -129,7 +126,7 @@ it('starts its labour from that day’s timecard', async () => {
     signature: null,
     lines: [line],
   };
-  await act(async () => saveTimecard(account(), card, { date: card.date, crew: [worker] }));
+  await act(async () => saveTimecard(signedInAccount(), card, { date: card.date, crew: [worker] }));
 
   await tap(/^T&M tickets/, 'New', 'Copy that day’s timecard');
 
@@ -218,11 +215,11 @@ describe('once the client has signed', () => {
   it('warns that a change removes the signature', async () => {
     await tap('Change the ticket');
 
-    expect(await screen.findByText('Remove the client’s signature?')).toBeVisible();
+    expect(await screen.findByText('Change a signed ticket?')).toBeVisible();
   });
 
   it('saves a change without the signature', async () => {
-    await tap('Change the ticket', 'Remove');
+    await tap('Change the ticket', 'Change');
     await type('Regular hours', '9');
     await tap('Keep open');
 
@@ -262,4 +259,22 @@ it('deletes an open ticket', async () => {
   await tap('Delete ticket', 'Delete');
 
   expect(await screen.findByText('No T&M tickets yet')).toBeVisible();
+});
+
+it('goes back from the client’s view to the editor', async () => {
+  await writeTicket();
+
+  await tap('Sign in person', 'Back');
+
+  expect(await screen.findByLabelText('Extra work')).toHaveDisplayValue('Moved the feeders');
+});
+
+it('takes the open list away when the module is turned off', async () => {
+  const phone = await openProject();
+  await tap(/^T&M tickets/);
+  phone.server.viewer.company.modules.pm = false;
+
+  await phone.setOnline(true);
+
+  expect(await screen.findByText('This list is no longer here')).toBeVisible();
 });

@@ -1,12 +1,11 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { Signature } from '@triplicate/domain/signatures/signature';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
+import { EditorScreen } from '@/components/EditorScreen';
 import { PhotoField } from '@/components/fields/PhotoField';
 import { Gone } from '@/components/Gone';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { RecoveredNotice } from '@/components/sync/RecoveredNotice';
 import { SyncProblem } from '@/components/sync/SyncProblem';
 import { ClientView } from '@/components/tickets/ClientView';
 import { SignatureChoices } from '@/components/tickets/SignatureChoices';
@@ -14,24 +13,19 @@ import { TicketCosts } from '@/components/tickets/TicketCosts';
 import { TicketFields } from '@/components/tickets/TicketFields';
 import { TicketSignature } from '@/components/tickets/TicketSignature';
 import { TicketWork } from '@/components/tickets/TicketWork';
+import { useFormInput } from '@/hooks/useFormInput';
 import { useProject } from '@/hooks/useProjects';
 import { useTicketEditor } from '@/hooks/useTicketEditor';
-import { useTicketInput } from '@/hooks/useTicketInput';
 import { useTicket } from '@/hooks/useTickets';
 import type { LocalTicket } from '@/lib/tickets/tables';
 
 function Editor({ opened }: { opened: LocalTicket }) {
-  const navigation = useNavigation();
   const project = useProject(opened.projectId);
   const { form, signature, ...editor } = useTicketEditor(opened);
-  const photos = useTicketInput(form, 'photos');
+  const photos = useFormInput(form.control, 'photos');
   const [withClient, setWithClient] = useState(false);
 
   const ticket = { ...opened, ...form.getValues() };
-
-  function saveAndLeave() {
-    if (editor.saveNow()) navigation.goBack();
-  }
 
   function keepSignature(signed: Signature) {
     editor.setSignature(signed);
@@ -45,26 +39,15 @@ function Editor({ opened }: { opened: LocalTicket }) {
   }
 
   return (
-    <ScrollScreen
+    <EditorScreen
       title={`T&M ticket ${ticket.reference}`}
       subtitle={project?.name}
-      actions={<IconButton icon="trash-outline" label="Delete ticket" onPress={editor.remove} />}
-      submitCount={form.formState.submitCount}
-      footer={
-        <>
-          <Button grow variant="outline" label="Keep open" onPress={saveAndLeave} />
-          <Button grow label="Submit" onPress={editor.submit} />
-        </>
-      }
+      editor={editor}
+      removeLabel="Delete ticket"
+      saveLabel="Keep open"
     >
       <SyncProblem recordId={ticket.id} />
-      {ticket.recovered && (
-        <Notice
-          tone="violet"
-          title="Recovered draft"
-          message="This ticket was changed on another device. This copy keeps what you had entered here."
-        />
-      )}
+      {ticket.recovered && <RecoveredNotice what="ticket" />}
 
       {signature ? (
         <>
@@ -74,7 +57,7 @@ function Editor({ opened }: { opened: LocalTicket }) {
               variant="grey"
               icon="create-outline"
               label="Change the ticket"
-              onPress={editor.removeSignature}
+              onPress={() => editor.removeSignature(signature)}
             />
             <TicketCosts ticket={ticket} />
           </TicketSignature>
@@ -97,7 +80,7 @@ function Editor({ opened }: { opened: LocalTicket }) {
           onSignInPerson={form.handleSubmit(() => setWithClient(true))}
         />
       )}
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 

@@ -1,25 +1,23 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { ticketDocument } from '@triplicate/domain/tickets/document';
 import { isStanding } from '@triplicate/domain/tickets/ticket';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { DocumentActions } from '@/components/documents/DocumentActions';
 import { Gone } from '@/components/Gone';
 import { HistorySection } from '@/components/HistorySection';
 import { PhotoGrid } from '@/components/media/PhotoGrid';
-import { Notice } from '@/components/Notice';
+import { RecordStatus } from '@/components/RecordStatus';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Section } from '@/components/Section';
 import { ClientSignature } from '@/components/signatures/ClientSignature';
-import { SyncProblem } from '@/components/sync/SyncProblem';
 import { TicketCosts } from '@/components/tickets/TicketCosts';
 import { TicketPills } from '@/components/tickets/TicketPills';
 import { TicketSignature } from '@/components/tickets/TicketSignature';
 import { TicketWork } from '@/components/tickets/TicketWork';
+import { VoidNotice } from '@/components/VoidNotice';
 import { useViewer } from '@/context/ViewerContext';
 import { useAttachedSignatures } from '@/hooks/useAttachedSignatures';
 import { useProject } from '@/hooks/useProjects';
-import { useUnsent } from '@/hooks/useSync';
 import { useCanEditTicket, useTicket } from '@/hooks/useTickets';
 import type { LocalTicket } from '@/lib/tickets/tables';
 
@@ -28,7 +26,6 @@ function TicketView({ ticket }: { ticket: LocalTicket }) {
   const navigation = useNavigation();
   const { company } = useViewer();
   const project = useProject(projectId);
-  const unsent = useUnsent(id);
   const attached = useAttachedSignatures(id);
   const canEdit = useCanEditTicket(ticket);
 
@@ -45,13 +42,10 @@ function TicketView({ ticket }: { ticket: LocalTicket }) {
       actions={<DocumentActions document={document} />}
       footer={canEdit && <Button grow label="Edit" onPress={edit} />}
     >
-      <View className="flex-row flex-wrap gap-2">
-        <TicketPills ticket={ticket} syncState={unsent?.state ?? 'synced'} />
-      </View>
-      <SyncProblem recordId={id} />
-      {ticket.status === 'void' && (
-        <Notice tone="grey" title="Voided by the office" message={ticket.voidReason} />
-      )}
+      <RecordStatus recordId={id}>
+        <TicketPills ticket={ticket} />
+      </RecordStatus>
+      <VoidNotice reason={ticket.voidReason} />
 
       <TicketWork ticket={ticket} />
       <TicketCosts ticket={ticket} />

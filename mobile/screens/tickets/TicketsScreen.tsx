@@ -1,40 +1,34 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { canSeeKind } from '@triplicate/domain/auth/access';
 import { ticketBadges } from '@triplicate/domain/tickets/ticket';
 import { useState } from 'react';
 import { TicketArt } from '@/components/Artwork';
 import { DatedList } from '@/components/DatedList';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyList } from '@/components/EmptyList';
 import { FloatingButton } from '@/components/FloatingButton';
+import { Gone } from '@/components/Gone';
 import { Screen } from '@/components/Screen';
 import { Tabs } from '@/components/Tabs';
 import { TicketRow } from '@/components/tickets/TicketRow';
+import { useViewer } from '@/context/ViewerContext';
+import { useDetail } from '@/hooks/useDetail';
 import { useProject } from '@/hooks/useProjects';
 import { useStartTicket, useTicketList } from '@/hooks/useTickets';
 
 const TABS = ['all', 'open', 'submitted', 'priced'] as const;
 
-const EMPTY = {
-  all: {
-    title: 'No T&M tickets yet',
-    message: 'Tap + to write up extra work on the day it is done.',
-  },
-  open: { title: 'No open tickets', message: 'A ticket stays here until its author submits it.' },
-  submitted: {
-    title: 'No submitted tickets',
-    message: 'Submit a ticket, and it waits here to be priced.',
-  },
-  priced: {
-    title: 'No priced tickets',
-    message: 'Tickets move here once the office has priced them.',
-  },
-};
-
 export function TicketsScreen({ route }: StaticScreenProps<{ projectId: string }>) {
   const { projectId } = route.params;
+  const viewer = useViewer();
+  const detail = useDetail();
   const project = useProject(projectId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('all');
   const list = useTicketList({ projectId, status: tab === 'all' ? undefined : tab });
   const start = useStartTicket(projectId);
+  if (!canSeeKind(viewer, 'ticket')) return <Gone what="list" />;
+
+  // Each tap stores a ticket, so the button goes once there is an editor beside it.
+  const canStart = project?.status === 'active' && detail.screenBeside !== 'TicketEditor';
 
   return (
     <Screen title="T&M tickets" subtitle={project?.name}>
@@ -47,10 +41,18 @@ export function TicketsScreen({ route }: StaticScreenProps<{ projectId: string }
       <DatedList
         list={list}
         dateOf={(ticket) => ticket.workDate}
-        empty={<EmptyState art={TicketArt} {...EMPTY[tab]} />}
+        empty={
+          <EmptyList
+            projectId={projectId}
+            art={TicketArt}
+            what="T&M tickets"
+            howToStart="Tap + to write up extra work on the day it is done."
+            filtered={tab !== 'all'}
+          />
+        }
         renderRow={(ticket) => <TicketRow ticket={ticket} />}
       />
-      {project?.status === 'active' && <FloatingButton label="New" onPress={start} />}
+      {canStart && <FloatingButton label="New" onPress={start} />}
     </Screen>
   );
 }

@@ -1,13 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { timecards } from '@/lib/timecards/tables';
-import { useSessionStore } from '@/store/sessionStore';
-import { passTime, sign, tap, type } from '@/testing/app';
-import { tick } from '@/testing/forms';
+import { passTime, sign, storedRows, tap, tick, type } from '@/testing/app';
 import { CREW, phoneWithCrew, TODAY, YESTERDAY } from '@/testing/timecards';
 
 const THREE = CREW.slice(0, 3);
 
-const storedCards = () => useSessionStore.getState().account.db.select().from(timecards).all();
+const storedCards = () => storedRows(timecards);
 const todaysCrew = () => storedCards().find((card) => card.round === 0).crew;
 const signerNames = () => todaysCrew().flatMap((worker) => worker.signature?.signerName ?? []);
 
@@ -102,7 +100,7 @@ describe('once three have signed', () => {
   });
 
   it('changing one person’s hours removes only their signature', async () => {
-    await tap('Expand Irina Volkova', 'Change hours', 'Remove');
+    await tap('Expand Irina Volkova', 'Change hours', 'Change');
     await type('Regular hours', '4');
     await tap('Save draft');
 
@@ -114,7 +112,7 @@ describe('once three have signed', () => {
     await type('Type the date', YESTERDAY);
     await tap('Done');
 
-    expect(await screen.findByText('Remove 3 signatures?')).toBeVisible();
+    expect(await screen.findByText(/This removes 3 signatures/)).toBeVisible();
   });
 
   it('cancelling the warning keeps hours and signatures as they were', async () => {

@@ -1,12 +1,10 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { EditorScreen } from '@/components/EditorScreen';
 import { DateField } from '@/components/fields/DateField';
 import { Gone } from '@/components/Gone';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { RecoveredNotice } from '@/components/sync/RecoveredNotice';
 import { SyncProblem } from '@/components/sync/SyncProblem';
 import { AlreadyEnteredNotice } from '@/components/timecards/AlreadyEnteredNotice';
 import { CrewEditor } from '@/components/timecards/CrewEditor';
@@ -21,41 +19,15 @@ import type { LocalTimecard } from '@/lib/timecards/tables';
 
 function Editor({ card }: { card: LocalTimecard }) {
   const { projectId } = card;
-  const navigation = useNavigation();
   const project = useProject(projectId);
   const earlierCodes = useEarlierCostCodes(card);
   const editor = useTimecardEditor(card);
   const signing = editor.signers.length > 0;
 
-  function saveAndLeave() {
-    if (editor.saveNow()) navigation.goBack();
-  }
-
   return (
-    <ScrollScreen
-      title="Timecard"
-      subtitle={project?.name}
-      actions={
-        card.round === 0 && (
-          <IconButton icon="trash-outline" label="Delete draft" onPress={editor.remove} />
-        )
-      }
-      submitCount={editor.submitCount}
-      footer={
-        <>
-          <Button grow variant="outline" label="Save draft" onPress={saveAndLeave} />
-          <Button grow label="Submit" onPress={editor.submit} />
-        </>
-      }
-    >
+    <EditorScreen title="Timecard" subtitle={project?.name} editor={editor}>
       <SyncProblem recordId={card.id} />
-      {card.recovered && (
-        <Notice
-          tone="violet"
-          title="Recovered draft"
-          message="This timecard was changed on another device. Compare the two, so that no hours are sent twice."
-        />
-      )}
+      {card.recovered && <RecoveredNotice what="timecard" />}
 
       {/* A signer mustn't be able to read the others' hours behind the sheet. */}
       <View aria-hidden={signing} style={{ opacity: signing ? 0 : 1 }} className="gap-5">
@@ -79,7 +51,7 @@ function Editor({ card }: { card: LocalTimecard }) {
           onClose={editor.stopSigning}
         />
       )}
-    </ScrollScreen>
+    </EditorScreen>
   );
 }
 

@@ -3,15 +3,13 @@ import { flagBadges } from '@triplicate/domain/history/flags';
 import { timecardDocument } from '@triplicate/domain/timecards/printed';
 import { isEditable, timecardBadges } from '@triplicate/domain/timecards/timecard';
 import { formatDate } from '@triplicate/domain/values/dates';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { DocumentActions } from '@/components/documents/DocumentActions';
 import { Gone } from '@/components/Gone';
 import { HistorySection } from '@/components/HistorySection';
 import { Pill } from '@/components/Pill';
+import { RecordStatus } from '@/components/RecordStatus';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import { SyncPill } from '@/components/sync/SyncPill';
-import { SyncProblem } from '@/components/sync/SyncProblem';
 import { CrewList } from '@/components/timecards/CrewList';
 import { DecisionNotice } from '@/components/timecards/DecisionNotice';
 import { useViewer } from '@/context/ViewerContext';
@@ -20,7 +18,7 @@ import { useUnsent } from '@/hooks/useSync';
 import { useTimecard } from '@/hooks/useTimecards';
 import type { LocalTimecard } from '@/lib/timecards/tables';
 
-function Card({ card }: { card: LocalTimecard }) {
+function TimecardView({ card }: { card: LocalTimecard }) {
   const navigation = useNavigation();
   const { user, company } = useViewer();
   const project = useProject(card.projectId);
@@ -39,14 +37,12 @@ function Card({ card }: { card: LocalTimecard }) {
       actions={<DocumentActions document={timecardDocument(card, project, company)} />}
       footer={canEdit && <Button grow label="Edit" onPress={edit} />}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <RecordStatus recordId={card.id}>
         <Pill {...timecardBadges[card.status]} />
-        <SyncPill state={unsent?.state ?? 'synced'} />
         {card.flags.map((flag) => (
           <Pill key={flag} {...flagBadges[flag]} />
         ))}
-      </View>
-      <SyncProblem recordId={card.id} />
+      </RecordStatus>
       <DecisionNotice card={card} />
       <CrewList crew={card.crew} />
       <HistorySection recordId={card.id} />
@@ -57,5 +53,5 @@ function Card({ card }: { card: LocalTimecard }) {
 export function TimecardScreen({ route }: StaticScreenProps<{ timecardId: string }>) {
   const card = useTimecard(route.params.timecardId);
 
-  return card ? <Card card={card} /> : <Gone what="timecard" />;
+  return card ? <TimecardView card={card} /> : <Gone what="timecard" />;
 }

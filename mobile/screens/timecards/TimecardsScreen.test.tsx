@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { tap, type } from '@/testing/app';
+import { openTab, tap, type } from '@/testing/app';
 import { phoneWithCrew, TODAY } from '@/testing/timecards';
 
 const REJECTED = { status: 'rejected', reason: 'José left at noon' };
@@ -65,7 +65,7 @@ describe('the labour chart', () => {
       { date: '2026-12-30', regHours: '4' },
     ]);
     await tap(/^Timecards/);
-    await fireEvent.press(screen.getByRole('tab', { name: 'Labour' }));
+    await openTab('Labour');
   });
 
   it('adds up this week’s cards that are not void', () => {

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
-import { Field, inputBox, type InputProps } from '@/components/fields/Field';
+import { Field, inputBox, type InputProps } from './Field';
 
 interface Props extends InputProps<string[]> {
   options: string[];

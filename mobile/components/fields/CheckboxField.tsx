@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
-import { Field, inputBox, type InputProps } from '@/components/fields/Field';
+import { Field, inputBox, type InputProps } from './Field';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 

@@ -5,8 +5,8 @@ import {
   type ClockTime,
 } from '@triplicate/domain/values/times';
 import { useState } from 'react';
-import type { InputProps } from '@/components/fields/Field';
-import { PressField } from '@/components/fields/PressField';
+import type { InputProps } from './Field';
+import { PressField } from './PressField';
 import { useDevice } from '@/context/DeviceContext';
 
 export function TimeField({ value, onChange, ...field }: InputProps<ClockTime>) {

@@ -1,3 +1,0 @@
-import { ApprovalsScreen } from './ApprovalsScreen';
-
-export const approvalScreens = { Approvals: ApprovalsScreen };

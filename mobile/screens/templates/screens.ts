@@ -1,7 +1,0 @@
-import { TemplateBuilderScreen } from './TemplateBuilderScreen';
-import { TemplatesScreen } from './TemplatesScreen';
-
-export const templateScreens = {
-  Templates: TemplatesScreen,
-  TemplateBuilder: TemplateBuilderScreen,
-};
