@@ -17,6 +17,8 @@ import { PrintedTable } from '@/components/PrintedTable';
 import { SignatureView } from '@/components/signatures/SignatureView';
 import { useViewer } from '@/context/ViewerContext';
 
+const WIDE_KINDS: Field['kind'][] = ['rows', 'photo', 'signature', 'crewSignOn'];
+
 interface AnswerProps {
   field: Field;
   answer: Answer | undefined;
@@ -61,10 +63,14 @@ interface Props {
 /** A form's answers, a card to a section. */
 export function AnswersCard({ fields, answers, signatures }: Props) {
   return sectionsOf(fields).map((section) => (
-    <Card key={section.key} title={section.title ?? 'Answers'}>
+    <Card key={section.key} title={section.title ?? 'General'}>
       <Facts>
         {section.fields.map((field) => (
-          <Fact key={field.key} label={field.label}>
+          <Fact
+            key={field.key}
+            label={field.label}
+            beside={isBlank(answers[field.key]) || !WIDE_KINDS.includes(field.kind)}
+          >
             <AnswerView field={field} answer={answers[field.key]} signatures={signatures} />
           </Fact>
         ))}

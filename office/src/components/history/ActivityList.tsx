@@ -40,7 +40,7 @@ export function ActivityList({ projectId }: { projectId?: string }) {
                     <span className="font-medium text-accent">{event.title}</span>
                   </p>
                   <p className="truncate text-xs text-secondary">
-                    {[event.projectName, event.detail].filter(Boolean).join(' · ')}
+                    {[!projectId && event.projectName, event.detail].filter(Boolean).join(' · ')}
                   </p>
                 </div>
                 <time dateTime={event.at} className="text-right text-xs text-secondary">

@@ -14,6 +14,7 @@ import { useRequestQueue } from '@/hooks/useMaterialRequests';
 import { useRfiLog } from '@/hooks/useRfis';
 import { useTicketList } from '@/hooks/useTickets';
 import { useTimecardList } from '@/hooks/useTimecards';
+import { countSoFar, type PagedList } from '@/lib/counts';
 import { pathWith, ticketListPath } from '@/lib/paths';
 
 interface TileProps {
@@ -21,20 +22,20 @@ interface TileProps {
   icon: IconType;
   label: string;
   /** The list behind the link. */
-  list: { data?: { pages: { rows: unknown[] }[] }; hasNextPage: boolean };
+  list: PagedList;
 }
 
 function Tile({ to, icon: Icon, label, list }: TileProps) {
-  const count = list.data?.pages.flatMap((page) => page.rows).length;
+  const count = countSoFar(list);
   if (!count) return null;
 
   return (
     <Link to={to} className="rounded-tile bg-card p-4 hover:bg-grey-tint">
+      <span className="text-secondary">{label}</span>{' '}
       <span className="flex items-center justify-between font-dm text-2xl font-semibold">
-        {list.hasNextPage ? `${count}+` : count}
+        {count}
         <Icon aria-hidden className="text-accent" />
-      </span>{' '}
-      <span className="text-secondary">{label}</span>
+      </span>
     </Link>
   );
 }
@@ -52,7 +53,7 @@ function Forms({ project }: Props) {
 function Rfis({ project }: Props) {
   const list = useRfiLog({ state: 'overdue', projectId: project });
   const to = pathWith('/rfis', { project, status: 'overdue' });
-  return <Tile to={to} icon={IoHelpCircleOutline} label="RFIs overdue" list={list} />;
+  return <Tile to={to} icon={IoHelpCircleOutline} label="Overdue RFIs" list={list} />;
 }
 
 function Timecards({ project }: Props) {

@@ -1,17 +1,16 @@
 import { TabLinks } from '@/components/TabLinks';
 import { useFailingMail } from '@/hooks/useFailingMail';
+import { countSoFar } from '@/lib/counts';
 
 export function FollowUpTabs() {
-  const { data, hasNextPage } = useFailingMail();
-  const failing = data?.pages.flatMap((page) => page.rows).length ?? 0;
-  const count = hasNextPage ? `${failing}+` : failing;
+  const count = countSoFar(useFailingMail());
 
   return (
     <TabLinks
       label="Follow-up"
       tabs={[
         { to: '/follow-up', label: 'Yet to sign' },
-        { to: '/follow-up/mail', label: failing > 0 ? `Failing mail (${count})` : 'Failing mail' },
+        { to: '/follow-up/mail', label: count ? `Failing mail (${count})` : 'Failing mail' },
       ]}
     />
   );

@@ -41,7 +41,7 @@ export function CostTable({ label, lines, priceInputOf }: Props) {
           <Td numeric className="w-24">
             {formatQuantity(line)}
           </Td>
-          <Td numeric className="w-40">
+          <Td numeric className={priceInputOf ? 'w-40' : 'w-0'}>
             {priceInputOf?.(line) ?? formatUnitPrice(line, currency)}
           </Td>
           <Td numeric className={line.unitPrice === null ? 'w-28 text-orange' : 'w-28'}>

@@ -11,6 +11,7 @@ import { Figure, Figures } from '@/components/Figures';
 import { Notice } from '@/components/Notice';
 import { TextLink } from '@/components/TextLink';
 import { useExportPayroll, type PayrollPreview } from '@/hooks/usePayroll';
+import { pathWith } from '@/lib/paths';
 
 interface Props {
   period: PayPeriod;
@@ -66,7 +67,9 @@ export function PayrollRun({ period, preview }: Props) {
         {notApproved.cards > 0 && (
           <Notice tone="orange" title={`Not yet approved: ${describeTotal(notApproved)}`}>
             The file will leave them out. Approve them first, or export them later.{' '}
-            <TextLink to="/timecards/cards">See the cards</TextLink>
+            <TextLink to={pathWith('/timecards/cards', { project: period.projectId })}>
+              See the cards
+            </TextLink>
           </Notice>
         )}
         <p>

@@ -4,7 +4,7 @@ import { useLocation, useMatch } from 'react-router';
 import { ReassignButton } from '@/components/approvals/ReassignButton';
 import { EmptyState } from '@/components/EmptyState';
 import { ProjectFilter } from '@/components/Filters';
-import { FormCell } from '@/components/forms/FormCell';
+import { FormCell, SentCell } from '@/components/forms/FormCells';
 import { LoadedPages } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { Pill } from '@/components/Pill';
@@ -13,7 +13,6 @@ import { TabLinks } from '@/components/TabLinks';
 import { useViewer } from '@/context/ViewerContext';
 import { useWaitingApprovals } from '@/hooks/useApprovals';
 import { useFilter } from '@/hooks/useFilter';
-import { useFormats } from '@/hooks/useFormats';
 import { useProjectName } from '@/hooks/useProjects';
 
 const EMPTY = {
@@ -33,7 +32,6 @@ export default function ApprovalsPage() {
   const [projectId] = useFilter('project');
   const waiting = useWaitingApprovals({ waitingOn, projectId });
   const projectName = useProjectName();
-  const formats = useFormats();
 
   const { search } = useLocation();
   const tabs = [
@@ -42,7 +40,11 @@ export default function ApprovalsPage() {
   ];
 
   return (
-    <Page title="Approvals" actions={<ProjectFilter />}>
+    <Page
+      title="Approvals"
+      subtitle="Forms that need a decision before they are complete."
+      actions={<ProjectFilter />}
+    >
       <TabLinks label="Approvals" tabs={tabs} />
       <LoadedPages
         query={waiting}
@@ -66,12 +68,7 @@ export default function ApprovalsPage() {
                   {approval.round > 1 && <Pill tone="violet" label="Resubmitted" />}
                 </FormCell>
                 <Td>{projectName(approval.projectId)}</Td>
-                <Td>
-                  {approval.form.authorName}
-                  <p className="whitespace-nowrap text-xs text-secondary">
-                    {formats.instant(approval.requestedAt)}
-                  </p>
-                </Td>
+                <SentCell by={approval.form.authorName} at={approval.requestedAt} />
                 <Td>
                   <div className="flex items-center justify-between gap-2">
                     {approval.approverName}

@@ -4,13 +4,12 @@ import { IoHelpCircleOutline } from 'react-icons/io5';
 import { EmptyList } from '@/components/EmptyState';
 import { Figure, Figures } from '@/components/Figures';
 import { FilterBar, ProjectFilter, StatusFilter } from '@/components/Filters';
-import { FormCell } from '@/components/forms/FormCell';
+import { FormCell, SentCell } from '@/components/forms/FormCells';
 import { LoadedPages } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { Pill } from '@/components/Pill';
 import { Table, Td, Th } from '@/components/Table';
 import { useChoice, useFilter } from '@/hooks/useFilter';
-import { useFormats } from '@/hooks/useFormats';
 import { useProjectName } from '@/hooks/useProjects';
 import { useRfiCounts, useRfiLog } from '@/hooks/useRfis';
 
@@ -31,7 +30,6 @@ export default function RfisPage() {
   const state = useChoice('status', rfiStates);
   const log = useRfiLog({ projectId, state });
   const projectName = useProjectName();
-  const formats = useFormats();
 
   return (
     <Page title="RFIs" subtitle="Questions from the field, and which still need an answer.">
@@ -68,12 +66,7 @@ export default function RfisPage() {
               <tr key={rfi.id}>
                 <FormCell form={rfi} />
                 <Td>{projectName(rfi.projectId)}</Td>
-                <Td>
-                  {rfi.authorName}
-                  <p className="whitespace-nowrap text-xs text-secondary">
-                    {formats.instant(rfi.submittedAt)}
-                  </p>
-                </Td>
+                <SentCell by={rfi.authorName} at={rfi.submittedAt} />
                 <Td className="whitespace-nowrap">
                   {rfi.neededBy ? formatDate(rfi.neededBy) : 'No date'}
                 </Td>

@@ -77,6 +77,7 @@ export function SignInPage() {
 
   return (
     <main className="mx-auto max-w-sm px-4 pt-[18vh]">
+      <title>Sign in · Triplicate</title>
       <img src="/logo.svg" alt="" className="size-16" />
       <h1 className="mb-2 mt-8 font-dm text-2xl font-bold">Sign in to Triplicate</h1>
       {email ? (

@@ -1,6 +1,6 @@
 import { latestRound, rejecterOf, waitingOn } from '@triplicate/domain/approvals/approval';
 import { worksInOffice } from '@triplicate/domain/auth/access';
-import { formBadges, formTitle, isVoidable } from '@triplicate/domain/forms/form';
+import { formBadges, formTitle, isAskedRfi, isVoidable } from '@triplicate/domain/forms/form';
 import { copiesOf } from '@triplicate/domain/forms/routing';
 import { useParams } from 'react-router';
 import { ApprovalsCard } from '@/components/approvals/ApprovalsCard';
@@ -21,6 +21,7 @@ import { useViewer } from '@/context/ViewerContext';
 import { useFormats } from '@/hooks/useFormats';
 import { useFormDetail, useVoidForm, type FormDetail } from '@/hooks/useForms';
 import { usePeople } from '@/hooks/usePeople';
+import { pathWith } from '@/lib/paths';
 
 function Actions({ form, approvals }: FormDetail) {
   const viewer = useViewer();
@@ -81,12 +82,13 @@ function DetailsCard({ form, project }: FormDetail) {
 
 function FormView(detail: FormDetail) {
   const { form, template, project, approvals, signatures } = detail;
+  const [list, label] = isAskedRfi(form) ? ['/rfis', 'RFIs'] : ['/forms', 'Forms'];
 
   return (
     <Page
       title={formTitle(form)}
       subtitle={<StatusPills status={formBadges[form.status]} flags={form.flags} />}
-      back={{ to: `/forms?project=${project.id}`, label: 'Forms' }}
+      back={{ to: pathWith(list, { project: project.id }), label }}
       actions={<Actions {...detail} />}
     >
       <DetailColumns

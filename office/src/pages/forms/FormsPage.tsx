@@ -3,14 +3,13 @@ import { formBadges } from '@triplicate/domain/forms/form';
 import { IoDocumentTextOutline } from 'react-icons/io5';
 import { ExportButtons } from '@/components/DownloadButton';
 import { EmptyList } from '@/components/EmptyState';
-import { FormCell } from '@/components/forms/FormCell';
+import { FormCell, SentCell } from '@/components/forms/FormCells';
 import { FormFilters } from '@/components/forms/FormFilters';
 import { LoadedPages } from '@/components/Loaded';
 import { Page } from '@/components/Page';
 import { StatusPills } from '@/components/Pill';
 import { Table, Td, Th } from '@/components/Table';
 import { useViewer } from '@/context/ViewerContext';
-import { useFormats } from '@/hooks/useFormats';
 import { useFormFilter, useFormList } from '@/hooks/useFormList';
 import { useProjectName } from '@/hooks/useProjects';
 
@@ -26,7 +25,6 @@ export default function FormsPage() {
   const filter = useFormFilter();
   const forms = useFormList(filter);
   const projectName = useProjectName();
-  const formats = useFormats();
 
   const filtered = Object.values(filter).some(Boolean);
 
@@ -55,7 +53,7 @@ export default function FormsPage() {
               <>
                 <Th>Form</Th>
                 <Th>Project</Th>
-                <Th>By</Th>
+
                 <Th>Submitted</Th>
                 <Th>Status</Th>
               </>
@@ -65,8 +63,7 @@ export default function FormsPage() {
               <tr key={form.id}>
                 <FormCell form={form} />
                 <Td>{projectName(form.projectId)}</Td>
-                <Td>{form.authorName}</Td>
-                <Td className="whitespace-nowrap">{formats.instant(form.submittedAt)}</Td>
+                <SentCell by={form.authorName} at={form.submittedAt} />
                 <Td>
                   <StatusPills status={formBadges[form.status]} flags={form.flags} />
                 </Td>

@@ -41,6 +41,7 @@ export default function ProjectsPage() {
   return (
     <Page
       title="Projects"
+      subtitle="Your jobs, each with its client and team."
       actions={
         <>
           <SearchFilter label="Search projects" />

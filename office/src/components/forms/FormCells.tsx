@@ -2,6 +2,7 @@ import { formTitle, type Form } from '@triplicate/domain/forms/form';
 import type { ReactNode } from 'react';
 import { Td } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
+import { useFormats } from '@/hooks/useFormats';
 
 interface Props {
   form: Pick<Form, 'id' | 'name' | 'number' | 'summary'>;
@@ -17,6 +18,17 @@ export function FormCell({ form, children }: Props) {
         {children}
       </div>
       <p className="max-w-64 truncate text-xs text-secondary">{form.summary}</p>
+    </Td>
+  );
+}
+
+export function SentCell({ by, at }: { by: string; at: string | null }) {
+  const formats = useFormats();
+
+  return (
+    <Td>
+      {by}
+      <p className="whitespace-nowrap text-xs text-secondary">{formats.instant(at)}</p>
     </Td>
   );
 }
