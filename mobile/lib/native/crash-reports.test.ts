@@ -59,9 +59,15 @@ it.each([
   ['a property', Object.assign(new Error('Failed'), { params: [MARKER] })],
   ['a thrown object', { work: MARKER }],
   ['a thrown text', MARKER],
-  ['a line that reads like a stack frame', new Error(`params: Poured\nAt the ${MARKER} deck (north)`)],
+  [
+    'a line that reads like a stack frame',
+    new Error(`params: Poured\nAt the ${MARKER} deck (north)`),
+  ],
   ['a line that ends in a time', new Error(`params: Poured\nAt the ${MARKER} deck (by 10:30)`)],
-  ['a line that ends in an address', new Error(`params: See\n${MARKER}@https://example.test/plans`)],
+  [
+    'a line that ends in an address',
+    new Error(`params: See\n${MARKER}@https://example.test/plans`),
+  ],
 ])('sends nothing of a form that an error quotes in %s', async (_where, error) => {
   const report = await reportOf(error);
 

@@ -25,3 +25,11 @@ it.each(['=1+1', '007'])('keeps %s as text in an xlsx', async (text) => {
 
   expect((await readSheet(Buffer.from(await response.arrayBuffer())))[1]).toEqual([text, 7.5]);
 });
+
+it('refuses an xlsx of few cells whose text would exhaust the memory', async () => {
+  const rows = Array(2001).fill(['x'.repeat(10_000), '']);
+
+  await expect(spreadsheetResponse('xlsx', { ...sheetOf([]), batches: [rows] })).rejects.toThrow(
+    'Export it as CSV',
+  );
+});

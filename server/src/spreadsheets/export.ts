@@ -9,6 +9,7 @@ export const formatSchema = z.enum(['csv', 'xlsx']).default('csv');
 
 /** An xlsx file is built whole in memory. A CSV is streamed, and has no limit. */
 export const MAX_XLSX_CELLS = 1_200_000;
+const MAX_XLSX_CHARACTERS = 20_000_000;
 
 const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const XLSX_COLUMN_WIDTH = 22;
@@ -66,9 +67,13 @@ async function xlsxOf({ columns, batches }: Spreadsheet): Promise<ArrayBuffer> {
     return columns[index]?.numeric ? Number(cell) : cell;
   }
 
+  let characters = 0;
   for await (const batch of batches) {
-    for (const row of batch) rows.push(row.map(toCell));
-    if (rows.length * columns.length > MAX_XLSX_CELLS) {
+    for (const row of batch) {
+      rows.push(row.map(toCell));
+      characters += row.reduce((count, cell) => count + cell.length, 0);
+    }
+    if (rows.length * columns.length > MAX_XLSX_CELLS || characters > MAX_XLSX_CHARACTERS) {
       throw refusal(
         413,
         'This is too much for one Excel file. Export it as CSV, or narrow it down.',
