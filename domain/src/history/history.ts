@@ -13,6 +13,8 @@ export const historyEventSchema = z.object({
   title: z.string(),
   detail: z.string().nullable(),
   at: instantSchema,
+  /** Counts up, and so orders the events of one write, which share their time. */
+  position: z.int(),
 });
 export type HistoryEvent = z.infer<typeof historyEventSchema>;
 

@@ -8,6 +8,6 @@ export function historyOf(db: LocalDatabase, recordId: string): HistoryEvent[] {
     .select()
     .from(history)
     .where(eq(history.recordId, recordId))
-    .orderBy(desc(history.at))
+    .orderBy(desc(history.at), desc(history.position))
     .all();
 }

@@ -1,5 +1,5 @@
 import { kinds } from '@triplicate/domain/sync/kinds';
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const history = sqliteTable(
   'history',
@@ -13,6 +13,7 @@ export const history = sqliteTable(
     title: text().notNull(),
     detail: text(),
     at: text().notNull(),
+    position: integer().notNull(),
   },
   (table) => [index('historyByRecord').on(table.recordId)],
 );

@@ -1,9 +1,9 @@
 import { visibleKinds, type Viewer } from '@triplicate/domain/auth/access';
 import type { HistoryEvent } from '@triplicate/domain/history/history';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { projectsInScope } from '../auth/guards.ts';
 import type { Database } from '../database/connect.ts';
-import { newestFirst, olderThan, PAGE_SIZE, pageOf, type Before } from '../database/paging.ts';
+import { newestFirst, PAGE_SIZE, pageOf, type Before } from '../database/paging.ts';
 import { projects } from '../projects/tables.ts';
 import { history } from './tables.ts';
 
@@ -26,6 +26,14 @@ interface HistoryFilter {
   before?: Before;
 }
 
+function earlierThan(before: Before) {
+  if (!before) return undefined;
+
+  const [at, id] = before;
+  const itsPosition = sql`select position from history as seen where seen.id = ${id}`;
+  return sql`(${history.at}, ${history.position}) < (${at}, (${itsPosition}))`;
+}
+
 export async function listHistory(db: Database, viewer: Viewer, filter: HistoryFilter) {
   const rows = await db
     .select({ event: history, projectName: projects.name })
@@ -37,10 +45,10 @@ export async function listHistory(db: Database, viewer: Viewer, filter: HistoryF
         inArray(history.projectId, projectsInScope(viewer, filter.projectId)),
         ofKindsVisibleTo(viewer),
         filter.recordId ? eq(history.recordId, filter.recordId) : undefined,
-        olderThan(filter.before, history.at, history.id),
+        earlierThan(filter.before),
       ),
     )
-    .orderBy(...newestFirst(history.at, history.id))
+    .orderBy(...newestFirst(history.at, history.position))
     .limit(PAGE_SIZE);
 
   const events = rows.map(({ event, projectName }) => ({ ...toHistoryEvent(event), projectName }));

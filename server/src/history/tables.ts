@@ -1,6 +1,6 @@
 import { flags } from '@triplicate/domain/history/flags';
 import { kinds } from '@triplicate/domain/sync/kinds';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { companyId } from '../company/tables.ts';
 import { instant, stamp } from '../database/columns.ts';
 import { projectId } from '../projects/tables.ts';
@@ -20,11 +20,13 @@ export const history = pgTable(
     title: text().notNull(),
     detail: text(),
     at: instant().notNull(),
+    position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     stamp: stamp(),
   },
   (table) => [
     index().on(table.companyId, table.stamp, table.id),
-    index().on(table.companyId, table.at, table.id),
+    index().on(table.companyId, table.at, table.position),
+    index().on(table.projectId, table.at, table.position),
     index().on(table.recordId),
   ],
 );
