@@ -23,6 +23,8 @@ export interface PullWindow {
 /** How one kind of row reaches phones. `read` gives them ordered by stamp, then id. */
 export interface Feed {
   kind: Kind;
+  /** Signatures carry a copy of what was signed, so a signed record can reach a megabyte. */
+  hasLargeRows?: boolean;
   read(db: Database, window: PullWindow): Promise<(Position & { record: ServerCopy })[]>;
 }
 

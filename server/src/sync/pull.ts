@@ -4,9 +4,13 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../database/connect.ts';
 import { projectMembers } from '../projects/tables.ts';
 import { accessOf, BEGINNING, encodeCursor, type Cursor } from './cursor.ts';
+import type { Feed, PullWindow } from './feed.ts';
 import { feeds } from './subjects.ts';
 
 export const PULL_PAGE_SIZE = 200;
+/** A page also ends once it has passed this, since a phone stores it without a pause. */
+export const PULL_PAGE_CHARACTERS = 150_000;
+const LARGE_ROWS_AT_ONCE = 25;
 
 async function projectsJoinedSince(db: Database, viewer: Viewer, stamp: number) {
   // An admin had the project before joining its team.
@@ -25,6 +29,17 @@ function feedsLeft(viewer: Viewer, pass: Cursor['pass']) {
   return feeds.slice(first).filter((feed) => canSeeKind(viewer, feed.kind));
 }
 
+/** All of a feed's rows from the window's position on, read `limit` at a time. */
+async function* rowsOf(db: Database, feed: Feed, window: PullWindow) {
+  let { after } = window;
+
+  do {
+    const read = await feed.read(db, { ...window, after });
+    yield* read;
+    after = read[window.limit - 1] ?? null;
+  } while (after);
+}
+
 function page(rows: PulledRow[], cursor: Cursor) {
   return { rows, next: encodeCursor(cursor), more: cursor.pass !== null };
 }
@@ -41,19 +56,21 @@ export async function pull(db: Database, viewer: Viewer, companyStamp: number, s
 
   const joinedProjectIds = await projectsJoinedSince(db, viewer, from);
   const rows: PulledRow[] = [];
+  let characters = 0;
 
   for (const feed of feedsLeft(viewer, pass)) {
     const { kind } = feed;
     const after = kind === pass?.kind ? pass.after : null;
-    const limit = PULL_PAGE_SIZE - rows.length;
+    const limit = feed.hasLargeRows ? LARGE_ROWS_AT_ONCE : PULL_PAGE_SIZE - rows.length;
+    const window = { viewer, from, upTo, after, joinedProjectIds, limit };
 
-    const read = await feed.read(db, { viewer, from, upTo, after, joinedProjectIds, limit });
-    rows.push(...read.map(({ id, record }) => ({ kind, id, record })));
+    for await (const { id, stamp, record } of rowsOf(db, feed, window)) {
+      rows.push({ kind, id, record });
+      characters += JSON.stringify(record).length;
 
-    const last = read.at(-1);
-    if (last && read.length === limit) {
-      const stoppedAt = { upTo, kind, after: { stamp: last.stamp, id: last.id } };
-      return page(rows, { access, from, pass: stoppedAt });
+      if (rows.length === PULL_PAGE_SIZE || characters >= PULL_PAGE_CHARACTERS) {
+        return page(rows, { access, from, pass: { upTo, kind, after: { stamp, id } } });
+      }
     }
   }
 

@@ -8,6 +8,7 @@ import { tickets } from './tables.ts';
 /** Unlike other drafts, open tickets reach everyone on the project. */
 const ticketFeed: Feed = {
   kind: 'ticket',
+  hasLargeRows: true,
   async read(db, window) {
     const rows = await db
       .select()
