@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Column, Field } from '../templates/template.ts';
+import { builtOnce } from '../values/built-once.ts';
 import { calendarDateSchema } from '../values/dates.ts';
 import { decimalSchema, moneySchema } from '../values/decimal.ts';
 import { longText, shortText } from '../values/text.ts';
@@ -21,17 +22,23 @@ import {
 } from './answers.ts';
 
 const numberSchema = decimalSchema({ decimals: 4 });
+const trimmedText = longText.trim();
 
-function optionSchema(options: string[]) {
-  return z.enum(options, 'Pick one of the options');
-}
+// Building a schema takes far longer than parsing with it.
+const optionSchema = builtOnce((options: string[]) => z.enum(options, 'Pick one of the options'));
+
+const optionsSchema = builtOnce((options: string[]) =>
+  z
+    .array(optionSchema(options))
+    .overwrite((chosen) => options.filter((option) => chosen.includes(option))),
+);
 
 function cellSchemaOf(kind: Column['kind'], options: string[]): z.ZodType<Cell> {
   switch (kind) {
     case 'shortText':
       return shortText;
     case 'text':
-      return longText.trim();
+      return trimmedText;
     case 'number':
       return numberSchema;
     case 'currency':
@@ -45,9 +52,7 @@ function cellSchemaOf(kind: Column['kind'], options: string[]): z.ZodType<Cell> 
     case 'choice':
       return optionSchema(options);
     case 'multipleChoice':
-      return z
-        .array(optionSchema(options))
-        .overwrite((chosen) => options.filter((option) => chosen.includes(option)));
+      return optionsSchema(options);
     case 'employee':
     case 'material':
       return pickedSchema;

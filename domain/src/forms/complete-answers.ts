@@ -1,5 +1,6 @@
 import type { Signature } from '../signatures/signature.ts';
 import type { Field } from '../templates/template.ts';
+import { builtOnce } from '../values/built-once.ts';
 import { problemWith, questionsOf, tidyAnswers } from './answer-rules.ts';
 import { answersSchema, signaturesIn, type Answer } from './answers.ts';
 import { staleSignatures } from './signed-answers.ts';
@@ -13,8 +14,8 @@ function problemWithSignatures(answer: Answer | undefined, stale: Signature[]): 
 }
 
 /** What a form must hold to be submitted. It gives the answers tidied. */
-export function completeAnswersSchema(fields: Field[]) {
-  return answersSchema.transform((answers, context) => {
+export const completeAnswersSchema = builtOnce((fields: Field[]) =>
+  answersSchema.transform((answers, context) => {
     const stale = staleSignatures(fields, answers);
 
     for (const field of questionsOf(fields)) {
@@ -24,5 +25,5 @@ export function completeAnswersSchema(fields: Field[]) {
     }
 
     return tidyAnswers(fields, answers);
-  });
-}
+  }),
+);

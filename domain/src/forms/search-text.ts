@@ -2,18 +2,20 @@ import { searchable } from '../values/search.ts';
 import {
   choicesOf,
   crewOf,
+  NO_ANSWER,
   photosOf,
   pickedOf,
   rowsOf,
   signatureOf,
-  textOf,
   type Answer,
 } from './answers.ts';
 import { formTitle, type Form } from './form.ts';
 
 function textsIn(answer: Answer): string[] {
+  if (typeof answer === 'boolean' || answer === NO_ANSWER) return [];
+  if (typeof answer === 'string') return [answer];
+
   const texts = [
-    textOf(answer),
     pickedOf(answer)?.name,
     signatureOf(answer)?.signerName,
     ...choicesOf(answer),

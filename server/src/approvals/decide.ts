@@ -31,7 +31,7 @@ async function settleRound(write: Write, form: FormRow, rejectReason: string | n
     await withdrawApprovals(write, form.id);
     await mailAuthor(write, form, 'formRejected');
   } else {
-    await sendCompleted(write, form.projectId, await teamOf(write.tx, form.projectId), [form]);
+    await sendCompleted(write, [{ ...form, team: await teamOf(write.tx, form.projectId) }]);
   }
 }
 

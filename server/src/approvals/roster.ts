@@ -1,5 +1,6 @@
 import { possibleApprovers } from '@triplicate/domain/approvals/approvers';
 import type { Person } from '@triplicate/domain/company/person';
+import { builtOnce } from '@triplicate/domain/values/built-once';
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { users } from '../company/tables.ts';
 import type { Database } from '../database/connect.ts';
@@ -15,24 +16,30 @@ export interface Roster {
 }
 
 /** One statement, since every push of a form asks for it. */
-export async function rosterOf(
-  db: Database,
-  companyId: string,
-  projectId: string,
-): Promise<Roster> {
+const rosterQuery = builtOnce((db: Database) => {
+  const companyId = sql.placeholder('companyId');
+  const projectId = sql.placeholder('projectId');
   const { id, name, email, role, active } = users;
   const memberId = projectMembers.userId;
   const approvesTemplateIds = sql<string[]>`array(
     select template_id::text from approval_routes
     where project_id = ${projectId} and users.id = any(approver_ids))`;
 
-  const rows = await db
+  return db
     .select({ id, name, email, role, active, memberId, approvesTemplateIds })
     .from(users)
     .leftJoin(projectMembers, and(eq(memberId, id), eq(projectMembers.projectId, projectId)))
     .where(and(eq(users.companyId, companyId), or(isNotNull(memberId), eq(role, 'admin'))))
-    .orderBy(name);
+    .orderBy(name)
+    .prepare('roster');
+});
 
+export async function rosterOf(
+  db: Database,
+  companyId: string,
+  projectId: string,
+): Promise<Roster> {
+  const rows = await rosterQuery(db).execute({ companyId, projectId });
   const everyone = possibleApprovers(rows, { teamIds: rows.flatMap((row) => row.memberId ?? []) });
 
   return {

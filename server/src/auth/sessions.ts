@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { Viewer } from '@triplicate/domain/auth/access';
+import { builtOnce } from '@triplicate/domain/values/built-once';
 import { addDays } from 'date-fns/addDays';
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { getUnixTime } from 'date-fns/getUnixTime';
@@ -8,6 +9,7 @@ import { sign, verify } from 'hono/jwt';
 import * as z from 'zod';
 import { toCompany } from '../company/queries.ts';
 import { companies, users } from '../company/tables.ts';
+import type { Database } from '../database/connect.ts';
 import type { Services } from '../services.ts';
 import { sessions } from './tables.ts';
 
@@ -31,8 +33,8 @@ const openableProjectIds = sql<string[]>`
     else array(select project_id::text from project_members where user_id = users.id order by project_id)
   end`;
 
-async function loadSession({ db }: Services, id: string, issuedAt: Date): Promise<Session | null> {
-  const [row] = await db
+const sessionQuery = builtOnce((db: Database) =>
+  db
     .select({
       email: sessions.email,
       user: users,
@@ -42,7 +44,12 @@ async function loadSession({ db }: Services, id: string, issuedAt: Date): Promis
     .from(sessions)
     .leftJoin(users, and(eq(users.email, sessions.email), eq(users.active, true)))
     .leftJoin(companies, eq(companies.id, users.companyId))
-    .where(eq(sessions.id, id));
+    .where(eq(sessions.id, sql.placeholder('id')))
+    .prepare('session'),
+);
+
+async function loadSession({ db }: Services, id: string, issuedAt: Date): Promise<Session | null> {
+  const [row] = await sessionQuery(db).execute({ id });
   if (!row) return null;
 
   const session = { id, email: row.email, issuedAt };

@@ -36,21 +36,40 @@ export function writeToCompany<Result>(
   });
 }
 
-/** Takes the next `count` numbers of a series, such as one project's forms, and gives the first. */
-export async function takeNumbers(
-  { tx, companyId }: Write,
-  series: string,
-  count = 1,
-): Promise<number> {
-  const [counter] = await tx
+/** Counts each series up by so many, and gives the first of its new numbers. */
+async function countUp({ tx, companyId }: Write, counts: Map<string, number>) {
+  const counted = await tx
     .insert(counters)
-    .values({ companyId, series, last: count })
+    .values([...counts].map(([series, last]) => ({ companyId, series, last })))
     .onConflictDoUpdate({
       target: [counters.companyId, counters.series],
-      set: { last: sql`${counters.last} + ${count}` },
+      set: { last: sql`${counters.last} + excluded.last` },
     })
-    .returning({ last: counters.last });
-  if (!counter) throw new Error('The counter was not written');
+    .returning();
 
-  return counter.last - count + 1;
+  return new Map(counted.map(({ series, last }) => [series, last - (counts.get(series) ?? 0) + 1]));
+}
+
+function numberOf(series: string, numbers: Map<string, number>): number {
+  const number = numbers.get(series);
+  if (number === undefined) throw new Error('The counter was not written');
+  return number;
+}
+
+/** Takes the next `count` numbers of a series, such as one project's forms, and gives the first. */
+export async function takeNumbers(write: Write, series: string, count = 1): Promise<number> {
+  return numberOf(series, await countUp(write, new Map([[series, count]])));
+}
+
+/** Takes a number each time that a series is listed, and gives a function that hands them out. */
+export async function reserveNumbers(write: Write, wanted: string[]) {
+  const counts = new Map<string, number>();
+  for (const series of wanted) counts.set(series, (counts.get(series) ?? 0) + 1);
+  const next = counts.size > 0 ? await countUp(write, counts) : new Map<string, number>();
+
+  return (series: string): number => {
+    const number = numberOf(series, next);
+    next.set(series, number + 1);
+    return number;
+  };
 }

@@ -5,7 +5,7 @@ import type { Write } from '../company/write.ts';
 import { addHistory } from '../history/record.ts';
 import { sendCompleted } from './completion.ts';
 import { eventOn } from './events.ts';
-import type { FormBatch, IncomingForm } from './receive.ts';
+import type { IncomingForm } from './receive.ts';
 
 const listFormat = new Intl.ListFormat('en-US');
 
@@ -15,11 +15,7 @@ function sentTo(approvers: Person[]): string | null {
 }
 
 /** Puts newly submitted forms in the history, and sends each to its approvers or else to the team. */
-export async function announceSubmitted(
-  write: Write,
-  { projectId, team }: FormBatch,
-  submitted: IncomingForm[],
-): Promise<void> {
+export async function announceSubmitted(write: Write, submitted: IncomingForm[]): Promise<void> {
   await addHistory(
     write,
     submitted.map(({ row, approvers }) =>
@@ -34,6 +30,9 @@ export async function announceSubmitted(
     ),
   );
 
-  const complete = submitted.map(({ row }) => row).filter((row) => isComplete(row.status));
-  await sendCompleted(write, projectId, team, complete);
+  const complete = submitted.filter(({ row }) => isComplete(row.status));
+  await sendCompleted(
+    write,
+    complete.map(({ row, team }) => ({ ...row, team })),
+  );
 }

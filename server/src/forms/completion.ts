@@ -3,12 +3,12 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { users } from '../company/tables.ts';
 import type { Write } from '../company/write.ts';
 import { queueMail } from '../mail/queue.ts';
-import { getProject } from '../projects/queries.ts';
+import { projects } from '../projects/tables.ts';
 import { requestSignature } from '../signatures/links.ts';
 import { mailAbout } from './events.ts';
 import type { FormRow } from './tables.ts';
 
-type Completed = Routing & Pick<FormRow, 'id' | 'projectId'>;
+type Completed = Routing & Pick<FormRow, 'id' | 'projectId'> & { team: { email: string }[] };
 
 async function copiedColleagues({ tx, companyId }: Write, completed: Completed[]) {
   const ids = completed.flatMap((form) => form.copyUserIds);
@@ -20,24 +20,27 @@ async function copiedColleagues({ tx, companyId }: Write, completed: Completed[]
     .where(and(inArray(users.id, ids), eq(users.companyId, companyId), eq(users.active, true)));
 }
 
-async function clientEmailIfNeeded({ tx }: Write, projectId: string, completed: Completed[]) {
-  const needed = completed.some((form) => form.copyClient || form.requestClientSignature);
-  return needed ? (await getProject(tx, projectId)).clientEmail : '';
+async function clientsToEmail({ tx }: Write, completed: Completed[]) {
+  const projectIds = completed
+    .filter((form) => form.copyClient || form.requestClientSignature)
+    .map((form) => form.projectId);
+  if (projectIds.length === 0) return [];
+
+  return tx
+    .select({ projectId: projects.id, email: projects.clientEmail })
+    .from(projects)
+    .where(inArray(projects.id, projectIds));
 }
 
-/** Emails one project's newly complete forms to its team, to those copied and to the client. */
-export async function sendCompleted(
-  write: Write,
-  projectId: string,
-  team: { email: string }[],
-  completed: Completed[],
-): Promise<void> {
-  const addressBook = {
-    team,
-    colleagues: await copiedColleagues(write, completed),
-    clientEmail: await clientEmailIfNeeded(write, projectId, completed),
-  };
-  const mailings = completed.map((form) => ({ form, ...recipientsOf(form, addressBook) }));
+/** Emails newly complete forms to their project's team, to those copied and to the client. */
+export async function sendCompleted(write: Write, completed: Completed[]): Promise<void> {
+  const colleagues = await copiedColleagues(write, completed);
+  const clients = await clientsToEmail(write, completed);
+
+  const mailings = completed.map((form) => {
+    const clientEmail = clients.find(({ projectId }) => projectId === form.projectId)?.email ?? '';
+    return { form, ...recipientsOf(form, { team: form.team, colleagues, clientEmail }) };
+  });
 
   await queueMail(
     write,
@@ -51,7 +54,7 @@ export async function sendCompleted(
     await requestSignature(write, {
       kind: 'form',
       recordId: form.id,
-      projectId,
+      projectId: form.projectId,
       recipient: signer,
     });
   }

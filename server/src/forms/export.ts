@@ -15,7 +15,8 @@ import { findTemplates } from '../templates/queries.ts';
 import { formFilterSchema, formsMatching } from './list.ts';
 import { forms } from './tables.ts';
 
-export const EXPORT_BATCH_SIZE = 1000;
+/** Kept small, since a form that a whole crew signed holds a copy of its answers for each of them. */
+export const EXPORT_BATCH_SIZE = 200;
 
 const FORM_COLUMNS = [
   { header: 'Project number' },

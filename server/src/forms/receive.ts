@@ -30,18 +30,13 @@ interface SentForm {
   content: FormContent;
 }
 
+/** A form with all that can be known before the lock is taken. */
 export interface IncomingForm extends SentForm {
+  push: Push;
   row: IncomingRow;
   fields: Field[];
   approvers: Person[];
-}
-
-/** The forms of one project in a push, with all that can be known before the lock is taken. */
-export interface FormBatch {
-  projectId: string;
-  flags: Flag[];
   team: Person[];
-  incoming: IncomingForm[];
 }
 
 function approversFor({ viewer }: Push, { change, content }: SentForm, roster: Roster): Person[] {
@@ -59,7 +54,13 @@ function approversFor({ viewer }: Push, { change, content }: SentForm, roster: R
   return approversOf(form, roster.defaultApproverIds(templateId), roster.everyone);
 }
 
-function readForm(push: Push, sent: SentForm, templates: Template[], roster: Roster): IncomingForm {
+function readForm(
+  push: Push,
+  sent: SentForm,
+  templates: Template[],
+  roster: Roster,
+  flags: Flag[],
+): IncomingForm {
   const { viewer, sender } = push;
   const { change, content } = sent;
 
@@ -81,6 +82,7 @@ function readForm(push: Push, sent: SentForm, templates: Template[], roster: Ros
     projectId: change.projectId,
     number: null,
     round: 0,
+    flags: change.intent === 'submit' ? flags : [],
     rfiNeededBy: neededByOf(template, filledIn.values),
     createdBy: viewer.user.id,
     authorName: viewer.user.name,
@@ -89,7 +91,7 @@ function readForm(push: Push, sent: SentForm, templates: Template[], roster: Ros
     deleted: change.intent === 'delete',
   };
 
-  return { ...sent, row, fields: template.fields, approvers };
+  return { ...sent, push, row, fields: template.fields, approvers, team: roster.team };
 }
 
 async function checkAreColleagues({ services, viewer }: Push, userIds: string[]): Promise<void> {
@@ -123,7 +125,7 @@ export async function readForms(
   push: Push,
   projectId: string,
   changes: Change[],
-): Promise<FormBatch> {
+): Promise<IncomingForm[]> {
   const { db } = push.services;
   const companyId = push.viewer.company.id;
 
@@ -138,8 +140,8 @@ export async function readForms(
     arrivalFlags(db, projectId),
   ]);
 
-  const incoming = sent.map((form) => readForm(push, form, templates, roster));
+  const incoming = sent.map((form) => readForm(push, form, templates, roster, flags));
   await checkReferences(push, incoming);
 
-  return { projectId, flags, team: roster.team, incoming };
+  return incoming;
 }

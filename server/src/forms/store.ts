@@ -3,14 +3,15 @@ import { isEditable } from '@triplicate/domain/forms/form';
 import { searchTextOf } from '@triplicate/domain/forms/search-text';
 import { editsOf, isRework } from '@triplicate/domain/forms/submission';
 import { inArray } from 'drizzle-orm';
-import { takeNumbers, type Write } from '../company/write.ts';
+import { reserveNumbers, type Write } from '../company/write.ts';
+import { insertRows } from '../database/insert-rows.ts';
 import { incomingRow } from '../database/upsert.ts';
 import { refusal } from '../http/refusals.ts';
 import { linkMedia } from '../media/links.ts';
 import { storeSignatures } from '../signatures/store.ts';
-import { checkNoConflict, type Push } from '../sync/receiver.ts';
+import { checkNoConflict } from '../sync/receiver.ts';
 import { announceSubmitted } from './announce.ts';
-import type { FormBatch, IncomingForm, IncomingRow } from './receive.ts';
+import type { IncomingForm, IncomingRow } from './receive.ts';
 import { forms, type FormRow } from './tables.ts';
 
 interface MatchedForm extends IncomingForm {
@@ -18,6 +19,7 @@ interface MatchedForm extends IncomingForm {
 }
 
 const isSubmit = ({ change }: IncomingForm) => change.intent === 'submit';
+const seriesOf = ({ row }: IncomingForm) => `forms of ${row.projectId}`;
 
 async function matchWithStored({ tx }: Write, incoming: IncomingForm[]): Promise<MatchedForm[]> {
   const ids = incoming.map(({ row }) => row.id);
@@ -26,7 +28,7 @@ async function matchWithStored({ tx }: Write, incoming: IncomingForm[]): Promise
   return incoming.map((form) => ({ ...form, stored: rows.find(({ id }) => id === form.row.id) }));
 }
 
-function checkMayReplace(push: Push, { change, content, stored }: MatchedForm): void {
+function checkMayReplace({ push, change, content, stored }: MatchedForm): void {
   if (!stored) return;
 
   const sawLatestRound = (content.round ?? stored.round) === stored.round;
@@ -41,7 +43,7 @@ function checkMayReplace(push: Push, { change, content, stored }: MatchedForm): 
 }
 
 /** The row that a change leaves behind. */
-function rowAfter(form: MatchedForm, { flags }: FormBatch, takeNumber: () => number): IncomingRow {
+function rowAfter(form: MatchedForm, takeNumber: (series: string) => number): IncomingRow {
   const { change, content, row, stored } = form;
 
   if (stored && isRework(stored, change.intent)) {
@@ -50,26 +52,30 @@ function rowAfter(form: MatchedForm, { flags }: FormBatch, takeNumber: () => num
   }
   if (!isSubmit(form)) return row;
 
-  return { ...row, flags, number: stored?.number ?? takeNumber(), round: (stored?.round ?? 0) + 1 };
+  const number = stored?.number ?? takeNumber(seriesOf(form));
+  return { ...row, number, round: (stored?.round ?? 0) + 1 };
 }
 
-async function writeRows(
-  write: Write,
-  batch: FormBatch,
-  matched: MatchedForm[],
-): Promise<MatchedForm[]> {
-  const newCount = matched.filter((form) => isSubmit(form) && !form.stored?.number).length;
-  let nextNumber =
-    newCount > 0 ? await takeNumbers(write, `forms of ${batch.projectId}`, newCount) : 0;
-  const written = matched.map((form) => ({
-    ...form,
-    row: rowAfter(form, batch, () => nextNumber++),
-  }));
+async function writeRows(write: Write, matched: MatchedForm[]): Promise<MatchedForm[]> {
+  const unnumbered = matched.filter((form) => isSubmit(form) && !form.stored?.number);
+  const takeNumber = await reserveNumbers(write, unnumbered.map(seriesOf));
+  const written = matched.map((form) => ({ ...form, row: rowAfter(form, takeNumber) }));
 
-  await write.tx
-    .insert(forms)
-    .values(written.map(({ row }) => ({ ...row, search: searchTextOf(row), stamp: write.stamp })))
-    .onConflictDoUpdate({ target: forms.id, set: incomingRow(forms) });
+  const toRow = ({ row }: MatchedForm) => ({
+    ...row,
+    search: searchTextOf(row),
+    stamp: write.stamp,
+  });
+  const added = written.filter(({ stored }) => !stored).map(toRow);
+  const changed = written.filter(({ stored }) => stored).map(toRow);
+
+  if (added.length > 0) await write.tx.execute(insertRows(forms, added));
+  if (changed.length > 0) {
+    await write.tx
+      .insert(forms)
+      .values(changed)
+      .onConflictDoUpdate({ target: forms.id, set: incomingRow(forms) });
+  }
 
   return written;
 }
@@ -99,13 +105,17 @@ function signedRecordsOf({ row, stored }: MatchedForm) {
   return [{ kind: 'form' as const, recordId: row.id, projectId: row.projectId, signatures }];
 }
 
-/** Runs under the company lock, so each statement here serves the whole batch. */
-export async function storeForms(push: Push, write: Write, batch: FormBatch): Promise<void> {
-  const matched = await matchWithStored(write, batch.incoming);
-  matched.forEach((form) => checkMayReplace(push, form));
+/** Runs under the company lock, so each statement here serves all of the forms. */
+export async function storeForms(write: Write, incoming: IncomingForm[]): Promise<void> {
+  if (incoming.length === 0) return;
 
-  const written = await writeRows(write, batch, matched);
+  const matched = await matchWithStored(write, incoming);
+  matched.forEach(checkMayReplace);
+
+  const written = await writeRows(write, matched);
   await linkMedia(write, written.flatMap(filesOf));
-  await storeSignatures(push, write, written.flatMap(signedRecordsOf));
-  await announceSubmitted(write, batch, written.filter(isSubmit));
+  for (const [push, ofPush] of Map.groupBy(written, (form) => form.push)) {
+    await storeSignatures(push, write, ofPush.flatMap(signedRecordsOf));
+  }
+  await announceSubmitted(write, written.filter(isSubmit));
 }

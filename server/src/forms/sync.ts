@@ -2,12 +2,12 @@ import { and, inArray } from 'drizzle-orm';
 import { projectRowsIn, type Feed } from '../sync/feed.ts';
 import type { Receiver } from '../sync/receiver.ts';
 import { formsVisibleTo, notOthersDrafts, toFormFor } from './queries.ts';
-import { readForms, type FormBatch } from './receive.ts';
-import { storeForms } from './store.ts';
+import { readForms } from './receive.ts';
 import { forms } from './tables.ts';
 
 export const formFeed: Feed = {
   kind: 'form',
+  hasLargeRows: true,
   async read(db, window) {
     const rows = await db
       .select()
@@ -27,14 +27,11 @@ export const formFeed: Feed = {
 export const formReceiver: Receiver = {
   kind: 'form',
   async prepare(push, changes) {
-    const batches: FormBatch[] = [];
+    const incoming = [];
     for (const [projectId, ofProject] of Map.groupBy(changes, (change) => change.projectId)) {
-      batches.push(await readForms(push, projectId, ofProject));
+      incoming.push(...(await readForms(push, projectId, ofProject)));
     }
-
-    return async (write) => {
-      for (const batch of batches) await storeForms(push, write, batch);
-    };
+    return incoming;
   },
   async copies(db, viewer, ids) {
     const rows = await db

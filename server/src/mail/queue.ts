@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect.ts';
+import { insertRows } from '../database/insert-rows.ts';
 import { mails } from './tables.ts';
 import type { Topic } from './topics.ts';
 
@@ -23,12 +24,16 @@ interface Transaction {
 const URGENT = { priority: -1, tries: 6 };
 const PATIENT = { priority: 0, tries: 25 };
 
-export async function addSendJob(tx: Database, mailIds: string[], { priority, tries } = PATIENT) {
-  await tx.execute(sql`
+function sendJob(mailIds: string[], { priority, tries } = PATIENT): SQL {
+  return sql`
     select 1 from graphile_worker.add_job(
       ${SEND_MAIL}, ${JSON.stringify({ mailIds })}::json,
       priority => ${priority}, max_attempts => ${tries}
-    )`);
+    )`;
+}
+
+export async function addSendJob(tx: Database, mailIds: string[]): Promise<void> {
+  await tx.execute(sendJob(mailIds));
 }
 
 /** Queues mail in the transaction that causes it, so that both happen or neither does. */
@@ -39,12 +44,11 @@ export async function queueMail(
   if (queued.length === 0) return;
 
   const rows = queued.map((mail) => ({ ...mail, id: randomUUID(), companyId, queuedAt: now }));
-  await tx.insert(mails).values(rows);
-
   const urgent = queued.some((mail) => mail.topic === 'signInCode');
-  await addSendJob(
-    tx,
+  const job = sendJob(
     rows.map((row) => row.id),
     urgent ? URGENT : PATIENT,
   );
+
+  await tx.execute(sql`with queued as (${insertRows(mails, rows)}) ${job}`);
 }

@@ -1,9 +1,9 @@
 import { accessProblem, type Viewer } from '@triplicate/domain/auth/access';
 import type { Kind } from '@triplicate/domain/sync/kinds';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Write } from '../company/write.ts';
 import type { Database } from '../database/connect.ts';
-import { incomingRow } from '../database/upsert.ts';
+import { insertRows } from '../database/insert-rows.ts';
 import { refusal } from '../http/refusals.ts';
 import { media, mediaLinks, type Media } from './tables.ts';
 
@@ -37,13 +37,9 @@ export async function linkMedia({ tx }: Write, records: RecordFiles[]): Promise<
   );
   if (links.length === 0) return;
 
-  await tx
-    .insert(mediaLinks)
-    .values(links)
-    .onConflictDoUpdate({
-      target: [mediaLinks.key, mediaLinks.recordId],
-      set: incomingRow(mediaLinks),
-    });
+  await tx.execute(sql`
+    ${insertRows(mediaLinks, links)}
+    on conflict (key, record_id) do update set draft = excluded.draft`);
 }
 
 export async function findVisibleMedia(

@@ -6,6 +6,9 @@ import { refusal } from '../http/refusals.ts';
 import type { Services } from '../services.ts';
 import { media, type Media } from './tables.ts';
 
+// No picture is worked on twice in a row, so the cache would only hold on to memory.
+sharp.cache(false);
+
 interface Upload extends Pick<Media, 'companyId' | 'uploadedBy'> {
   bytes: Uint8Array;
   /** Phones name their files, so that a record can refer to one before it is uploaded. */

@@ -1,5 +1,6 @@
 import type { Flag } from '@triplicate/domain/history/flags';
 import type { Project } from '@triplicate/domain/projects/project';
+import { builtOnce } from '@triplicate/domain/values/built-once';
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../company/tables.ts';
 import type { Database } from '../database/connect.ts';
@@ -19,9 +20,17 @@ export const projectColumns = {
   >`array(select user_id::text from project_members where project_id = projects.id)`,
 };
 
+const projectQuery = builtOnce((db: Database) =>
+  db
+    .select(projectColumns)
+    .from(projects)
+    .where(eq(projects.id, sql.placeholder('id')))
+    .prepare('project'),
+);
+
 /** Checks no access: the caller has. */
 export async function getProject(db: Database, id: string): Promise<Project> {
-  const [project] = await db.select(projectColumns).from(projects).where(eq(projects.id, id));
+  const [project] = await projectQuery(db).execute({ id });
   return found(project, 'project');
 }
 

@@ -6,7 +6,9 @@ import { ZodError } from 'zod';
 import { writeToCompany } from '../company/write.ts';
 import { refusal, SERVER_FAULT } from '../http/refusals.ts';
 import { messageOf } from '../http/validate.ts';
-import type { Push, StoreStep } from './receiver.ts';
+import type { Push } from './receiver.ts';
+import { canShare, storeInSharedWrite } from './shared-write.ts';
+import { storePushes, type PreparedPush } from './store.ts';
 import { receivers } from './subjects.ts';
 import { acceptedChanges } from './tables.ts';
 
@@ -23,26 +25,29 @@ function checkAllowed({ viewer }: Push, change: Change): void {
   }
 }
 
-/** Stores all of the changes in one transaction, or throws and stores none. */
-async function applyTogether(push: Push, changes: Change[]): Promise<void> {
-  const { services, viewer } = push;
+async function prepare(push: Push, changes: Change[]): Promise<PreparedPush> {
   changes.forEach((change) => checkAllowed(push, change));
 
-  const steps: StoreStep[] = [];
+  const prepared = [];
   for (const receiver of receivers) {
     const ofKind = changes.filter((change) => change.kind === receiver.kind);
-    if (ofKind.length > 0) steps.push(await receiver.prepare(push, ofKind));
+    if (ofKind.length > 0) prepared.push(await receiver.prepare(push, ofKind));
   }
 
-  await writeToCompany(services, viewer.company.id, async (write) => {
-    const fresh = await write.tx
-      .insert(acceptedChanges)
-      .values(changes.map((change) => ({ userId: viewer.user.id, changeId: change.id })))
-      .onConflictDoNothing();
-    if (fresh.rowCount !== changes.length) throw refusal(409, 'This change was already applied.');
+  return { userId: push.viewer.user.id, changes, prepared };
+}
 
-    for (const store of steps) await store(write);
-  });
+/** Whether all of the changes were stored. If not, none was. */
+async function applyTogether(push: Push, changes: Change[]): Promise<boolean> {
+  if (changes.length === 0 || !canShare([{ changes }])) return false;
+
+  try {
+    await storeInSharedWrite(push.services, push.viewer.company.id, await prepare(push, changes));
+    return true;
+  } catch {
+    // Applying each change alone finds the one at fault, and reports it.
+    return false;
+  }
 }
 
 async function wasAccepted({ services, viewer }: Push, change: Change): Promise<boolean> {
@@ -67,7 +72,10 @@ function outcomeOfFailure({ services }: Push, error: unknown): Outcome {
 
 async function applyAlone(push: Push, change: Change): Promise<Outcome> {
   try {
-    await applyTogether(push, [change]);
+    const prepared = await prepare(push, [change]);
+    await writeToCompany(push.services, push.viewer.company.id, (write) =>
+      storePushes(write, [prepared]),
+    );
     return ACCEPTED;
   } catch (error) {
     // A replay gets the success that the first try got, whatever would refuse it today.
@@ -80,15 +88,8 @@ async function applyAlone(push: Push, change: Change): Promise<Outcome> {
  * are applied one at a time instead, and each gets its own outcome.
  */
 export async function applyChanges(push: Push, changes: Change[]): Promise<Map<Change, Outcome>> {
-  // Two changes to one record can't be judged side by side.
-  const recordCount = new Set(changes.map((change) => change.recordId)).size;
-
-  if (recordCount > 1 && recordCount === changes.length) {
-    const whole = await applyTogether(push, changes).then(
-      () => true,
-      () => false,
-    );
-    if (whole) return new Map(changes.map((change) => [change, ACCEPTED]));
+  if (await applyTogether(push, changes)) {
+    return new Map(changes.map((change) => [change, ACCEPTED]));
   }
 
   const outcomes = new Map<Change, Outcome>();

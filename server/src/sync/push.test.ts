@@ -55,7 +55,7 @@ it('stores a batch in which pasted text holds a NUL or half an emoji', async () 
 
   const results = await foreman.push(texts.map((work) => dailyReportChange(project.id, { work })));
 
-  expect(results.map((result) => result.record.values.work)).toEqual(['Level 2', 'Done ', 'Plain']);
+  expect(results.map((result) => result.record.values.work)).toEqual(['Level 2', 'Done', 'Plain']);
 });
 
 it('refuses a malformed change without its neighbour', async () => {

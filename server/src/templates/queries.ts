@@ -1,5 +1,6 @@
 import type { Template } from '@triplicate/domain/templates/template';
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { builtOnce } from '@triplicate/domain/values/built-once';
+import { and, eq, isNull, or, sql, type Placeholder } from 'drizzle-orm';
 import type { Database } from '../database/connect.ts';
 import { templates } from './tables.ts';
 
@@ -12,16 +13,22 @@ export function toTemplate({
 }
 
 /** The company's own templates and the library's. */
-export function availableTo(companyId: string) {
+export function availableTo(companyId: string | Placeholder) {
   return or(eq(templates.companyId, companyId), isNull(templates.companyId));
 }
 
-/** Every version of these templates. */
-export async function findTemplates(db: Database, companyId: string, ids: string[]) {
-  const rows = await db
+const versionsQuery = builtOnce((db: Database) => {
+  const wanted = sql`${templates.id} = any(${sql.placeholder('ids')})`;
+
+  return db
     .select()
     .from(templates)
-    .where(and(inArray(templates.id, [...new Set(ids)]), availableTo(companyId)));
+    .where(and(wanted, availableTo(sql.placeholder('companyId'))))
+    .prepare('template_versions');
+});
 
+/** Every version of these templates. */
+export async function findTemplates(db: Database, companyId: string, ids: string[]) {
+  const rows = await versionsQuery(db).execute({ companyId, ids: [...new Set(ids)] });
   return rows.map(toTemplate);
 }

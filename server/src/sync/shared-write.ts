@@ -1,0 +1,50 @@
+import { MAX_CHANGES_PER_PUSH } from '@triplicate/domain/limits';
+import { writeToCompany } from '../company/write.ts';
+import type { Services } from '../services.ts';
+import { storePushes, type PreparedPush } from './store.ts';
+
+interface Group {
+  pushes: PreparedPush[];
+  started: boolean;
+  committed: Promise<void>;
+}
+
+/** By company: the last group in its line. */
+const lastGroups = new Map<string, Group>();
+
+/** Two changes to one record can't be judged side by side. */
+export function canShare(pushes: Pick<PreparedPush, 'changes'>[]): boolean {
+  const recordIds = pushes.flatMap(({ changes }) => changes.map((change) => change.recordId));
+  return recordIds.length <= MAX_CHANGES_PER_PUSH && new Set(recordIds).size === recordIds.length;
+}
+
+/**
+ * Stores a push in one transaction with the others that wait for the same company's lock. They
+ * share the wait for the disk, and hold no connection while in line. If one fails, all of them do.
+ */
+export function storeInSharedWrite(
+  services: Services,
+  companyId: string,
+  push: PreparedPush,
+): Promise<void> {
+  const last = lastGroups.get(companyId);
+  if (last && !last.started && canShare([...last.pushes, push])) {
+    last.pushes.push(push);
+    return last.committed;
+  }
+
+  async function commitInTurn() {
+    await Promise.allSettled([last?.committed]);
+    group.started = true;
+
+    try {
+      await writeToCompany(services, companyId, (write) => storePushes(write, group.pushes));
+    } finally {
+      if (lastGroups.get(companyId) === group) lastGroups.delete(companyId);
+    }
+  }
+
+  const group: Group = { pushes: [push], started: false, committed: commitInTurn() };
+  lastGroups.set(companyId, group);
+  return group.committed;
+}
