@@ -1,4 +1,5 @@
 import type { Per } from '@triplicate/domain/lists/entries';
+import { desc } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 const entryColumns = () => ({
@@ -37,5 +38,8 @@ export const materials = sqliteTable(
     per: integer().$type<Per>().notNull(),
     equipment: integer({ mode: 'boolean' }).notNull(),
   },
-  (table) => [index('materialOverrides').on(table.projectId, table.overridesId)],
+  (table) => [
+    index('materialOverrides').on(table.projectId, table.overridesId),
+    index('materialsInPickerOrder').on(desc(table.pickedAt), table.search),
+  ],
 );

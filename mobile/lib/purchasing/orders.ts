@@ -49,15 +49,18 @@ export function listOrders(
   { projectId, status }: OrderFilter,
   limit: number,
 ): OrderProgress[] {
-  const open = lastKnownOpen(db, projectId).filter((order) => !status || order.status === status);
+  const ofProject = eq(purchaseOrders.projectId, projectId);
+  if (!status) return withProgress(db, newestOrders(db, ofProject).limit(limit).all());
+
+  const open = lastKnownOpen(db, projectId).filter((order) => order.status === status);
 
   // No further receipt changes the status of a received or void order, so SQL can pick those.
   const settled = newestOrders(
     db,
     and(
-      eq(purchaseOrders.projectId, projectId),
+      ofProject,
       notInArray(purchaseOrders.status, openStatuses),
-      status && eq(purchaseOrders.status, status),
+      eq(purchaseOrders.status, status),
     ),
   );
 
