@@ -6,21 +6,22 @@ import type { Phone } from './phone.ts';
 import { actions, type Step } from './schedule.ts';
 import type { World } from './world.ts';
 
-const SUBMIT = 0;
-const SAVE = 1;
+/** An editor's first choice is between submitting and saving. */
+const SAVING = 1;
 
-function calm(action: Step['action'], choices = 0, sync: Step['sync'] = null): Step {
-  return { action, phone: 'foreman', choices, sync, overlaps: false };
+/** A step with no faults that takes the first of every choice. */
+export function calmStep(action: Step['action'], details: Partial<Step> = {}): Step {
+  return { action, phone: 'foreman', choices: 0, sync: null, overlaps: false, ...details };
 }
 
 /** Gives every schedule something to receive, approve and fight over from its first step. */
 export const OPENING = [
-  calm('issueOrder', 0, []),
-  calm('newForm', SUBMIT),
-  calm('newForm', SAVE),
-  calm('newTimecard', SAVE),
-  calm('newTicket', SAVE, []),
-  calm('everyoneSyncs'),
+  calmStep('issueOrder', { sync: [] }),
+  calmStep('newForm'),
+  calmStep('newForm', { choices: SAVING }),
+  calmStep('newTimecard', { choices: SAVING }),
+  calmStep('newTicket', { choices: SAVING, sync: [] }),
+  calmStep('everyoneSyncs'),
 ];
 
 export async function play(world: World, [step, ...later]: Step[]): Promise<void> {

@@ -29,7 +29,7 @@ async function soak({ seed: firstSeed, runs }: z.infer<typeof optionsSchema>): P
 
   try {
     while (passed < runs) {
-      endings.push(...(await simulation.run(firstSeed + passed)));
+      endings.push(...(await simulation.runSeed(firstSeed + passed)));
       passed += 1;
       if (passed % REPORT_EVERY === 0 || passed === runs)
         console.log(`${passed} of ${runs} schedules passed`);

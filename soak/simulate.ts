@@ -5,10 +5,11 @@ import { startScratchServer } from '../dev/local-server.ts';
 import { checkAgreement } from './checks/agreement.ts';
 import { checkForms } from './checks/forms.ts';
 import { holdingsOf } from './checks/holdings.ts';
+import { checkNothingInvented } from './checks/nothing-invented.ts';
 import { checkNothingLost, type Ending } from './checks/nothing-lost.ts';
 import { checkTotals } from './checks/totals.ts';
 import { OPENING, play, syncEveryAccount } from './play.ts';
-import { schedule } from './schedule.ts';
+import { schedule, type Step } from './schedule.ts';
 import { createWorld, type World } from './world.ts';
 
 async function checkOnceCalm(world: World): Promise<Ending[]> {
@@ -27,6 +28,7 @@ async function checkOnceCalm(world: World): Promise<Ending[]> {
   const office = await admin.pull();
   await checkForms(world, office);
   await checkTotals(world, office);
+  await checkNothingInvented(world, office);
   return checkNothingLost(world, everyPhone, office.rows);
 }
 
@@ -37,22 +39,27 @@ export async function startSimulation() {
   log.level = 'error';
   const server = await startScratchServer({ log });
 
+  async function runSteps(steps: Step[]): Promise<Ending[]> {
+    failures.length = 0;
+    const world = await createWorld(server);
+    await play(world, [...OPENING, ...steps]);
+
+    const endings = await checkOnceCalm(world);
+    assert(failures.length === 0, `The server failed: ${failures}`);
+    return endings;
+  }
+
   /** Plays a seed's schedule. If it fails, this throws with the shortest failing part found. */
-  async function run(seed: number): Promise<Ending[]> {
+  async function runSeed(seed: number): Promise<Ending[]> {
     let endings: Ending[] = [];
 
     const keepsItsPromises = fc.asyncProperty(schedule, async (steps) => {
-      failures.length = 0;
-      const world = await createWorld(server);
-      await play(world, [...OPENING, ...steps]);
-
-      endings = await checkOnceCalm(world);
-      assert(failures.length === 0, `The server failed: ${failures}`);
+      endings = await runSteps(steps);
     });
     await fc.assert(keepsItsPromises, { seed, numRuns: 1 });
 
     return endings;
   }
 
-  return { run, close: server.close };
+  return { runSteps, runSeed, close: server.close };
 }

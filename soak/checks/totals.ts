@@ -1,17 +1,14 @@
 import assert from 'node:assert/strict';
-import { historyEventSchema } from '@triplicate/domain/history/history';
 import { purchaseOrderSchema } from '@triplicate/domain/purchasing/order';
 import { receiptSchema } from '@triplicate/domain/purchasing/receipt';
 import { materialRequestSchema } from '@triplicate/domain/purchasing/request';
 import { ticketSchema } from '@triplicate/domain/tickets/ticket';
 import { timecardSchema, type Timecard } from '@triplicate/domain/timecards/timecard';
-import { signatures } from '@triplicate/server/signatures/tables';
 import { holdersOf } from '@triplicate/server/tickets/change-orders/queries';
 import { timecards } from '@triplicate/server/timecards/tables';
 import Big from 'big.js';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Client } from '../../dev/fixtures/client.ts';
-import { markOf } from '../ledger.ts';
 import type { World } from '../world.ts';
 
 // The sums here are written out again on purpose: the rules in `domain` are what is being checked.
@@ -112,37 +109,10 @@ function checkRequests({ recordsOf }: OfficeView): void {
   }
 }
 
-function checkHistory({ ledger }: World, { recordsOf }: OfficeView): void {
-  const events = historyEventSchema.array().parse(recordsOf('history'));
-  const submissions = events.filter(({ action }) => action.endsWith('submitted'));
-
-  for (const [id, ofRecord] of Map.groupBy(submissions, (event) => event.recordId)) {
-    const made = ledger.entries.filter((work) => work.recordId === id && work.intent === 'submit');
-    assert(ofRecord.length <= made.length, 'A record’s history shows a submit that nobody made');
-  }
-}
-
-async function checkSignatures({ services, company }: World, { rows }: OfficeView): Promise<void> {
-  const ofClients = and(eq(signatures.companyId, company.id), eq(signatures.attached, true));
-
-  for (const { recordId, snapshot } of await services.db
-    .select()
-    .from(signatures)
-    .where(ofClients)) {
-    const record = rows.find(({ id }) => id === recordId);
-    assert(
-      markOf(snapshot) === markOf(record),
-      'A client’s signature is on a version that they never saw',
-    );
-  }
-}
-
 /** Totals and statuses equal those worked out afresh from the records' lines. */
 export async function checkTotals(world: World, office: OfficeView): Promise<void> {
   await checkTickets(world, office);
   await checkTimecards(world, office);
   checkOrders(office);
   checkRequests(office);
-  checkHistory(world, office);
-  await checkSignatures(world, office);
 }

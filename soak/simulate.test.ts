@@ -1,0 +1,25 @@
+import { afterAll, expect, it } from 'vitest';
+import { calmStep } from './play.ts';
+import { startSimulation } from './simulate.ts';
+
+const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
+
+const simulation = await startSimulation();
+afterAll(simulation.close);
+
+it.each(SEEDS)('accounts for all work after the faults of schedule %i', async (seed) => {
+  expect(await simulation.runSeed(seed)).not.toEqual([]);
+});
+
+it('completes a form whose two approvers sync in the same instant', async () => {
+  const endings = await simulation.runSteps([
+    calmStep('decideApproval', { phone: 'superintendent' }),
+    calmStep('decideApproval', { phone: 'manager' }),
+    calmStep('everyoneSyncs'),
+  ]);
+
+  expect(endings.filter(({ kind }) => kind === 'approval')).toMatchObject([
+    { place: 'submitted' },
+    { place: 'submitted' },
+  ]);
+});
