@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { viewerSchema } from '../auth/access.ts';
 import { MAX_CHANGES_PER_PUSH, MAX_RECORD_BYTES } from '../limits.ts';
 import { instantSchema } from '../values/dates.ts';
+import { hasFewEnoughValues } from '../values/size.ts';
 import { kinds } from './kinds.ts';
 
 export const intents = ['save', 'submit', 'delete'] as const;
@@ -14,7 +15,7 @@ export function bytesOf(content: unknown): number {
 }
 
 export function fitsInRecord(content: unknown): boolean {
-  return bytesOf(content) <= MAX_RECORD_BYTES;
+  return hasFewEnoughValues(content) && bytesOf(content) <= MAX_RECORD_BYTES;
 }
 
 /** One thing that a user did to one record. Each kind has its own schema for `content`. */
