@@ -1,7 +1,9 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { clientOf } from '../../../dev/fixtures/client.ts';
 import { staffedCompany, uniqueEmail } from '../../../dev/fixtures/company.ts';
 import { testServer } from '../../testing/server.ts';
+import { HOURLY_LIMITS } from './rate-limits.ts';
+import { rateLimits } from './tables.ts';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -54,6 +56,44 @@ it('refuses even a new, right code after ten wrong ones', async () => {
   await times(10, () => verify(email, otherThan(code)));
 
   expect((await verify(email, await codeFor(email))).status).toBe(429);
+});
+
+it('tries only ten of thirty guesses sent at once', async () => {
+  const email = uniqueEmail();
+  const code = await codeFor(email);
+
+  const answers = await times(30, () => verify(email, otherThan(code)));
+
+  expect(answers.filter(({ status }) => status !== 429)).toHaveLength(10);
+});
+
+it('counts guesses together, whichever the route and the spelling of the address', async () => {
+  const email = uniqueEmail();
+  const code = await codeFor(email);
+  await times(10, () => verify(email.toUpperCase(), otherThan(code)));
+
+  expect((await visitor.request('POST', '/auth/cookie', { email, code })).status).toBe(429);
+});
+
+it('refuses the code of another address', async () => {
+  const code = await codeFor(uniqueEmail());
+
+  expect((await verify(uniqueEmail(), code)).status).toBe(401);
+});
+
+it('caps a caller’s requests, whichever address it claims to call from', async () => {
+  const { db } = server.services;
+  await visitor.post('/auth/code', { email: uniqueEmail() });
+  await db.update(rateLimits).set({ points: HOURLY_LIMITS.signInRequestsPerCaller });
+  onTestFinished(() => db.delete(rateLimits).execute());
+
+  const answer = await fetch(`${server.url}/auth/code`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', 'x-forwarded-for': '203.0.113.7' },
+    body: JSON.stringify({ email: uniqueEmail() }),
+  });
+
+  expect(answer.status).toBe(429);
 });
 
 it('keeps someone signed in while their address is being guessed at', async () => {
