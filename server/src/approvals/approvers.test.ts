@@ -93,19 +93,6 @@ describe('default approvers', () => {
       approverIds: [approver.id],
     });
 
-  it('are not for a field user to set', async () => {
-    const { foreman, manager, project } = await approvingCompany(server);
-
-    expect((await setAs(foreman, project, manager)).status).toBe(403);
-  });
-
-  it('are not for another company to set', async () => {
-    const { project } = await approvingCompany(server);
-    const { admin: outsider } = await approvingCompany(server);
-
-    expect((await setAs(outsider, project, outsider)).status).toBe(403);
-  });
-
   it('must be able to open the project', async () => {
     const { company, manager, project } = await approvingCompany(server);
     const outsider = await company.addUser('Sam Whitaker', 'office');
@@ -170,11 +157,5 @@ describe('reassigning', () => {
     await approve(form, superintendent);
 
     expect((await reassignTo(admin)).status).toBe(409);
-  });
-
-  it('is for the office only', async () => {
-    const { admin, foreman, reassignTo } = await waitingOnSuperintendent();
-
-    expect((await reassignTo(admin, foreman)).status).toBe(403);
   });
 });

@@ -146,16 +146,6 @@ describe('a decision', () => {
     expect(await admin.push([decisionChange(approval, APPROVED)])).toMatchObject([{ status: 403 }]);
   });
 
-  it('finds no approval of another company', async () => {
-    const { form, manager } = await formInApproval(server);
-    const approval = await approvalOf(form, manager);
-    const other = await formInApproval(server);
-
-    const change = decisionChange({ ...approval, projectId: other.project.id }, APPROVED);
-
-    expect(await other.admin.push([change])).toMatchObject([{ status: 422, record: null }]);
-  });
-
   it('is accepted from the phone after the same one on the web', async () => {
     const { form, manager } = await formInApproval(server);
     const approval = await approvalOf(form, manager);

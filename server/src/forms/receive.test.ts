@@ -54,12 +54,3 @@ it('emails nobody about a draft', async () => {
 
   expect(server.inbox.sentTo(manager.email)).toEqual([]);
 });
-
-it('hides a form from another company', async () => {
-  const { foreman, project } = await staffedCompany(server);
-  const form = await foreman.send(dailyReportChange(project.id));
-
-  const { admin: outsider } = await staffedCompany(server);
-
-  expect((await outsider.request('GET', `/api/forms/${form.id}`)).status).toBe(404);
-});

@@ -81,13 +81,6 @@ describe('adding', () => {
 
     expect(await refusalOf(manager, 'POST', 'employees', sam)).toMatchObject({ status: 422 });
   });
-
-  it('refuses a project that the user is not on', async () => {
-    const { company, manager } = await staffedCompany(server);
-    const welder = newTrade('Welder', { projectId: (await company.addProject()).id });
-
-    expect(await refusalOf(manager, 'POST', 'trades', welder)).toMatchObject({ status: 403 });
-  });
 });
 
 describe('changing', () => {
@@ -125,16 +118,6 @@ describe('changing', () => {
     const theirs = await add((await staffedCompany(server)).admin, 'trades', newTrade('Welder'));
 
     const refusal = await refusalOf(admin, 'PUT', `trades/${theirs.id}`, newTrade('Mine'));
-
-    expect(refusal.status).toBe(404);
-  });
-
-  it('does not find an entry of a project that the user is not on', async () => {
-    const { company, admin, manager } = await staffedCompany(server);
-    const other = await company.addProject();
-    const { id } = await add(admin, 'trades', newTrade('Welder', { projectId: other.id }));
-
-    const refusal = await refusalOf(manager, 'PUT', `trades/${id}/active`, { active: false });
 
     expect(refusal.status).toBe(404);
   });

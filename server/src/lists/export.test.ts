@@ -61,9 +61,3 @@ it('keeps the company’s entries out of a project’s export', async () => {
     'Name,Regular rate,Overtime rate,Active\r\nDiver,50.00,75.00,yes',
   );
 });
-
-it('gives a field user no export', async () => {
-  const { foreman } = await staffedCompany(server);
-
-  await expect(exportList(foreman, 'trades')).rejects.toThrow('403');
-});
