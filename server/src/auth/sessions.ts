@@ -60,6 +60,8 @@ async function loadSession({ db }: Services, id: string, issuedAt: Date): Promis
   return { ...session, viewer, stamp: row.company.stamp };
 }
 
+const tokenExpiry = (issuedAt: Date) => addDays(issuedAt, SESSION_DAYS);
+
 function signToken({ now, settings }: Services, { id, email, viewer }: Session): Promise<string> {
   const claims = {
     sub: id,
@@ -68,7 +70,7 @@ function signToken({ now, settings }: Services, { id, email, viewer }: Session):
     role: viewer?.user.role ?? null,
     companyId: viewer?.company.id ?? null,
     iat: getUnixTime(now()),
-    exp: getUnixTime(addDays(now(), SESSION_DAYS)),
+    exp: getUnixTime(tokenExpiry(now())),
   };
 
   return sign(claims, settings.JWT_SECRET, ALGORITHM);
@@ -77,9 +79,12 @@ function signToken({ now, settings }: Services, { id, email, viewer }: Session):
 /** Starts a sign-in for an address that has proved itself, and gives its token. */
 export async function startSession(services: Services, email: string): Promise<string> {
   const id = randomUUID();
-  await services.db.insert(sessions).values({ id, email, createdAt: services.now() });
+  const createdAt = services.now();
+  await services.db
+    .insert(sessions)
+    .values({ id, email, createdAt, expiresAt: tokenExpiry(createdAt) });
 
-  const session = await loadSession(services, id, services.now());
+  const session = await loadSession(services, id, createdAt);
   if (!session) throw new Error('The new session was not stored');
   return signToken(services, session);
 }
@@ -100,8 +105,14 @@ export async function sessionOf(services: Services, token: string): Promise<Sess
 
 /** A fresh token once a day, so that a phone in use never has to sign in again. */
 export async function renewedToken(services: Services, session: Session): Promise<string | null> {
-  const due = addDays(session.issuedAt, RENEW_AFTER_DAYS) <= services.now();
-  return due ? signToken(services, session) : null;
+  const { db, now } = services;
+  if (now() < addDays(session.issuedAt, RENEW_AFTER_DAYS)) return null;
+
+  await db
+    .update(sessions)
+    .set({ expiresAt: tokenExpiry(now()) })
+    .where(eq(sessions.id, session.id));
+  return signToken(services, session);
 }
 
 export async function endSession({ db }: Services, session: Session): Promise<void> {

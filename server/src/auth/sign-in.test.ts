@@ -2,8 +2,10 @@ import { expect, it, onTestFinished } from 'vitest';
 import { clientOf } from '../../../dev/fixtures/client.ts';
 import { staffedCompany, uniqueEmail } from '../../../dev/fixtures/company.ts';
 import { testServer } from '../../testing/server.ts';
+import { mails } from '../mail/tables.ts';
+import { forgetExpiredSignIns } from './expired.ts';
 import { HOURLY_LIMITS } from './rate-limits.ts';
-import { rateLimits } from './tables.ts';
+import { rateLimits, sessions, signInCodes } from './tables.ts';
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
@@ -131,6 +133,29 @@ it('renews the token during a pull', async () => {
   const { renewedToken } = await foreman.get('/sync/pull');
 
   server.clock.aheadMs = 40 * DAY;
+
+  expect((await clientOf(server.url, renewedToken).request('GET', '/me')).status).toBe(200);
+});
+
+it('forgets all of a sign-in once it has expired', async () => {
+  const { db } = server.services;
+  await signIn(uniqueEmail());
+  await codeFor(uniqueEmail());
+  server.clock.aheadMs = 365 * DAY;
+
+  await forgetExpiredSignIns(server.services);
+
+  const left = [sessions, signInCodes, rateLimits, mails].map((table) => db.$count(table));
+  expect(await Promise.all(left)).toEqual([0, 0, 0, 0]);
+});
+
+it('does not forget an old sign-in that was renewed', async () => {
+  const { foreman } = await staffedCompany(server);
+  server.clock.aheadMs = 29 * DAY;
+  const { renewedToken } = await foreman.get('/sync/pull');
+  server.clock.aheadMs = 40 * DAY;
+
+  await forgetExpiredSignIns(server.services);
 
   expect((await clientOf(server.url, renewedToken).request('GET', '/me')).status).toBe(200);
 });

@@ -13,6 +13,8 @@ export const sessions = pgTable('sessions', {
   id: uuid().primaryKey(),
   email: text().notNull(),
   createdAt: instant().notNull(),
+  /** When its newest token expires. */
+  expiresAt: instant().notNull(),
 });
 
 /** In the shape that rate-limiter-flexible reads and writes. */
