@@ -1,8 +1,9 @@
+import * as z from 'zod';
 import type { Signature } from '../signatures/signature.ts';
 import type { Field } from '../templates/template.ts';
 import { builtOnce } from '../values/built-once.ts';
 import { problemWith, questionsOf, tidyAnswers } from './answer-rules.ts';
-import { answersSchema, signaturesIn, type Answer } from './answers.ts';
+import { answersSchema, signaturesIn, type Answer, type Answers } from './answers.ts';
 import { staleSignatures } from './signed-answers.ts';
 
 function problemWithSignatures(answer: Answer | undefined, stale: Signature[]): string | undefined {
@@ -13,9 +14,9 @@ function problemWithSignatures(answer: Answer | undefined, stale: Signature[]): 
   );
 }
 
-/** What a form must hold to be submitted. It gives the answers tidied. */
-export const completeAnswersSchema = builtOnce((fields: Field[]) =>
-  answersSchema.transform((answers, context) => {
+/** What answers that are already parsed must hold to be submitted. It gives them tidied. */
+export const completenessSchema = builtOnce((fields: Field[]) =>
+  z.custom<Answers>().transform((answers, context) => {
     const stale = staleSignatures(fields, answers);
 
     for (const field of questionsOf(fields)) {
@@ -27,3 +28,8 @@ export const completeAnswersSchema = builtOnce((fields: Field[]) =>
     return tidyAnswers(fields, answers);
   }),
 );
+
+/** The same for answers as they were typed. */
+export function completeAnswersSchema(fields: Field[]) {
+  return answersSchema.pipe(completenessSchema(fields));
+}

@@ -2,7 +2,7 @@ import { formStatusAfter } from '../approvals/approval.ts';
 import type { Intent } from '../sync/protocol.ts';
 import type { Template } from '../templates/template.ts';
 import { summaryOf, type Answers } from './answers.ts';
-import { completeAnswersSchema } from './complete-answers.ts';
+import { completenessSchema } from './complete-answers.ts';
 import type { Form, FormEdits } from './form.ts';
 import { routingOf } from './routing.ts';
 
@@ -16,7 +16,7 @@ export function fillIn(
   approverCount = 0,
 ): FilledIn {
   const submitting = intent === 'submit';
-  const values = submitting ? completeAnswersSchema(template.fields).parse(answers) : answers;
+  const values = submitting ? completenessSchema(template.fields).parse(answers) : answers;
 
   return {
     name: template.name,

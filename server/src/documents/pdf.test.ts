@@ -86,7 +86,7 @@ it('turns a photo upright', async () => {
 
   const pdf = await pdfOf(photo(await foreman.upload(sideways)));
 
-  expect(await picturesIn(pdf)).toMatchObject([{ width: 600, height: 800 }]);
+  expect(await picturesIn(pdf)).toMatchObject([{ width: 510, height: 680 }]);
 });
 
 it('prints a photo’s caption', async () => {

@@ -7,8 +7,11 @@ import type { Services } from '../services.ts';
 
 /** Email makes a file a third larger, and many mail servers refuse a message over 10 MB. */
 const BYTES_FOR_ALL_PICTURES = 6_400_000;
-/** Over 200 dots an inch at the size that a photo is printed. */
-const LONGEST_SIDE = 800;
+/**
+ * 190 dots an inch at the size that a photo is printed. At a third of a phone’s photo or less, sharp
+ * shrinks it while decoding, which nearly halves the work.
+ */
+const LONGEST_SIDE = 680;
 const SHORTEST_LONG_SIDE = 250;
 const JPEG_QUALITY = 75;
 
