@@ -81,7 +81,7 @@ test('tickets in the office', async ({ server, openOffice, openBrowser }) => {
   await office.getByRole('table', { name: 'Change order requests' }).waitFor();
   await shoot(office, 'office/change-orders');
   await follow(office, 'Request #2');
-  await savePdf(office, 'PDF', 'change-order');
+  await savePdf(office, 'Download PDF', 'change-order');
   await shoot(office, 'office/change-order');
 
   const client = await openBrowser(await openLinkOf(server, office.url().split('/').at(-1)));

@@ -41,7 +41,7 @@ function OptionRow({ label, detail, checked, onPress }: Option & { onPress(): vo
   );
 }
 
-interface Props<Item> {
+export interface PickerSheetProps<Item> {
   title: string;
   search: string;
   onSearch(search: string): void;
@@ -57,7 +57,7 @@ interface Props<Item> {
 }
 
 /** A searchable list in a sheet. */
-export function PickerSheet<Item extends { id: string }>(props: Props<Item>) {
+export function PickerSheet<Item extends { id: string }>(props: PickerSheetProps<Item>) {
   const {
     title,
     search,

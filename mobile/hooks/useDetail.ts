@@ -16,7 +16,7 @@ export function useDetail() {
 
   return {
     open,
-    screenBeside: pane?.shown?.name,
+    isOpen: pane?.shown !== undefined,
     shows: (recordId: string) => Object.values(pane?.shown?.params ?? {}).includes(recordId),
   };
 }

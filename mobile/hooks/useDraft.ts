@@ -65,6 +65,12 @@ export function useDraft<Values>({ recordId, read, save }: Draft<Values>) {
     return true;
   }
 
+  /** Stores even a new record that is still untouched, so that a rescued photo has one to go to. */
+  function store(): boolean {
+    lastSaved.current = '';
+    return saveNow();
+  }
+
   function saveAndLeave() {
     if (saveNow()) navigation.goBack();
   }
@@ -107,5 +113,5 @@ export function useDraft<Values>({ recordId, read, save }: Draft<Values>) {
     if (saveNow() || (await confirmLeavingUnsaved(UNSAVED))) navigation.dispatch(data.action);
   });
 
-  return { saveNow, saveAndLeave, send, finish };
+  return { saveNow, store, saveAndLeave, send, finish };
 }

@@ -63,7 +63,7 @@ export function useTicketEditor(ticket: Ticket) {
     setSignature,
     removeSignature,
     submitCount: form.formState.submitCount,
-    saveNow: draft.saveNow,
+    store: draft.store,
     saveAndLeave: draft.saveAndLeave,
     submit,
     remove,

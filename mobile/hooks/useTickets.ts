@@ -2,17 +2,15 @@ import { costLinesOf, costsOf, formatCost } from '@triplicate/domain/tickets/cos
 import type { Lines } from '@triplicate/domain/tickets/lines';
 import type { Ticket } from '@triplicate/domain/tickets/ticket';
 import { useViewer } from '@/context/ViewerContext';
-import { startTicket } from '@/lib/tickets/drafts';
 import {
   countOpenTickets,
   findTicket,
   listTickets,
   type TicketFilter,
 } from '@/lib/tickets/queries';
-import { useDetail } from './useDetail';
+import { earlierOrderers } from '@/lib/tickets/suggestions';
 import { useLocal, useLocalList } from './useLocal';
 import { useProject } from './useProjects';
-import { useStartRecord } from './useStartRecord';
 import { useUnsent } from './useSync';
 
 export function useTicketList(filter: TicketFilter) {
@@ -42,15 +40,9 @@ export function useCanEditTicket(
   return ticket.status === 'open' && project?.status !== 'closed';
 }
 
-/** Makes an open ticket, and opens its editor. */
-export function useStartTicket(projectId: string) {
-  const detail = useDetail();
-  const start = useStartRecord('ticket');
-
-  return () =>
-    start((account) =>
-      detail.open('TicketEditor', { ticketId: startTicket(account, projectId).id }),
-    );
+/** Read when an editor opens, so that what is being typed isn't suggested. */
+export function useEarlierOrderers(projectId: string) {
+  return useLocal([], ['orderers', projectId], (db) => earlierOrderers(db, projectId));
 }
 
 export function usePrintedCost(lines: Partial<Lines>): string {

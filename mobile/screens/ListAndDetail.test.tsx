@@ -80,11 +80,15 @@ it('keeps hours typed since the last autosave when a new card’s own row is tap
   expect(await screen.findByLabelText('Regular hours')).toHaveDisplayValue('7.5');
 });
 
-it('shows no price in the list beside a ticket that the client reads', async () => {
+it('shows no price in the list beside a ticket ', async () => {
   await resizeWindow(TABLET);
   await phoneWithCrew().openOffline();
 
   await tap(/^T&M tickets/, 'New');
+  await type('Extra work', 'Moved the feeders');
+  await passTime(5000);
 
-  expect(await screen.findByRole('button', { selected: true })).not.toHaveTextContent(/\$/);
+  expect(await screen.findByRole('button', { name: /Moved the feeders/ })).not.toHaveTextContent(
+    /\$/,
+  );
 });

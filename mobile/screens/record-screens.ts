@@ -7,7 +7,7 @@ import { ReceiptScreen } from './purchasing/ReceiptScreen';
 import { ReceiveScreen } from './purchasing/ReceiveScreen';
 import { RequestEditorScreen } from './purchasing/RequestEditorScreen';
 import { RequestScreen } from './purchasing/RequestScreen';
-import { TicketEditorScreen } from './tickets/TicketEditorScreen';
+import { NewTicketScreen, TicketEditorScreen } from './tickets/TicketEditorScreen';
 import { TicketScreen } from './tickets/TicketScreen';
 import { NewTimecardScreen, TimecardEditorScreen } from './timecards/TimecardEditorScreen';
 import { TimecardScreen } from './timecards/TimecardScreen';
@@ -22,6 +22,7 @@ export const recordScreens = {
   TimecardEditor: TimecardEditorScreen,
   Timecard: TimecardScreen,
 
+  NewTicket: NewTicketScreen,
   TicketEditor: TicketEditorScreen,
   Ticket: TicketScreen,
 

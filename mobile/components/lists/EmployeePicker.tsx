@@ -1,10 +1,9 @@
 import type { Employee } from '@triplicate/domain/lists/entries';
 import { entryInForce } from '@triplicate/domain/lists/prices';
-import { countOf } from '@triplicate/domain/values/text';
 import { useState } from 'react';
-import { Button } from '@/components/Button';
 import { PickerSheet } from '@/components/PickerSheet';
 import { useEmployeeSearch, useRememberPicked, useTrades } from '@/hooks/useLists';
+import { CrewSheet } from './CrewSheet';
 
 interface Props {
   projectId: string;
@@ -17,18 +16,9 @@ interface Props {
 
 export function EmployeePicker({ projectId, several, onPick, onClose }: Props) {
   const [search, setSearch] = useState('');
-  const [ticked, setTicked] = useState<Employee[]>([]);
   const list = useEmployeeSearch(projectId, search);
   const trades = useTrades(projectId);
   const remember = useRememberPicked('employee');
-
-  const isTicked = (employee: Employee) => ticked.some(({ id }) => id === employee.id);
-
-  function toggle(employee: Employee) {
-    setTicked(
-      isTicked(employee) ? ticked.filter(({ id }) => id !== employee.id) : [...ticked, employee],
-    );
-  }
 
   function pick(employees: Employee[]) {
     onClose();
@@ -36,27 +26,22 @@ export function EmployeePicker({ projectId, several, onPick, onClose }: Props) {
     remember(employees);
   }
 
-  return (
-    <PickerSheet
-      title="Employees"
-      search={search}
-      onSearch={setSearch}
-      items={list.rows}
-      onEndReached={list.showMore}
-      describe={(employee) => ({
-        label: employee.name,
-        detail: [entryInForce(trades, employee.tradeId)?.name, employee.number]
-          .filter(Boolean)
-          .join(' · '),
-        checked: several ? isTicked(employee) : undefined,
-      })}
-      emptyMessage="There are no employees yet. Ask the office to add them."
-      onPick={several ? toggle : (employee) => pick([employee])}
-      onClose={onClose}
-    >
-      {ticked.length > 0 && (
-        <Button label={`Add ${countOf(ticked.length, 'employee')}`} onPress={() => pick(ticked)} />
-      )}
-    </PickerSheet>
-  );
+  function describe({ name, tradeId, number }: Employee) {
+    const facts = [entryInForce(trades, tradeId)?.name, number];
+    return { label: name, detail: facts.filter(Boolean).join(' · ') };
+  }
+
+  const sheet = {
+    title: 'Employees',
+    search,
+    onSearch: setSearch,
+    items: list.rows,
+    onEndReached: list.showMore,
+    describe,
+    emptyMessage: 'There are no employees yet. Ask the office to add them.',
+    onClose,
+  };
+
+  if (several) return <CrewSheet {...sheet} onPick={pick} />;
+  return <PickerSheet {...sheet} onPick={(employee) => pick([employee])} />;
 }

@@ -3,6 +3,7 @@ import type { Employee } from '@triplicate/domain/lists/entries';
 import { entryInForce } from '@triplicate/domain/lists/prices';
 import { labourLine, type LabourLine } from '@triplicate/domain/tickets/lines';
 import { TOO_MANY_LINES } from '@triplicate/domain/tickets/ticket';
+import type { CrewHours } from '@triplicate/domain/timecards/crew';
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
@@ -12,6 +13,7 @@ import { showToast } from '@/components/Toasts';
 import { useCrewHours } from '@/hooks/useCrewHours';
 import { useTrades } from '@/hooks/useLists';
 import type { TicketForm } from '@/hooks/useTicketEditor';
+import { CopyTimecardButton } from './CopyTimecardButton';
 import { LabourCard } from './LabourCard';
 
 export function LabourSection({ form, projectId }: { form: TicketForm; projectId: string }) {
@@ -34,9 +36,9 @@ export function LabourSection({ form, projectId }: { form: TicketForm; projectId
     add(employees.map((employee) => labourLine(employee, entryInForce(trades, employee.tradeId))));
   }
 
-  function addCrew() {
+  function addCrew(workers: CrewHours[]) {
     add(
-      crewToAdd.map(({ employeeId: id, employeeName: name, tradeId, regHours, otHours }) =>
+      workers.map(({ employeeId: id, employeeName: name, tradeId, regHours, otHours }) =>
         labourLine({ id, name }, entryInForce(trades, tradeId), regHours, otHours),
       ),
     );
@@ -54,14 +56,7 @@ export function LabourSection({ form, projectId }: { form: TicketForm; projectId
           onRemove={() => remove(index)}
         />
       ))}
-      {crewToAdd.length > 0 && (
-        <Button
-          variant="grey"
-          icon="time-outline"
-          label="Copy that day’s timecard"
-          onPress={addCrew}
-        />
-      )}
+      <CopyTimecardButton crew={crewToAdd} onCopy={addCrew} />
       <Button variant="grey" icon="add" label="Add labour" onPress={() => setPicking(true)} />
       {picking && (
         <EmployeePicker

@@ -1,8 +1,9 @@
 import { DateField } from '@/components/fields/DateField';
 import { DictatedField } from '@/components/fields/DictatedField';
-import { TextField } from '@/components/fields/TextField';
+import { SuggestingField } from '@/components/fields/SuggestingField';
 import { useFormInput } from '@/hooks/useFormInput';
 import type { TicketForm } from '@/hooks/useTicketEditor';
+import { useEarlierOrderers } from '@/hooks/useTickets';
 import { LabourSection } from './LabourSection';
 import { MaterialSection } from './MaterialSection';
 import { RunningCost } from './RunningCost';
@@ -11,12 +12,14 @@ import { RunningCost } from './RunningCost';
 export function TicketFields({ form, projectId }: { form: TicketForm; projectId: string }) {
   const workDate = useFormInput(form.control, 'workDate');
   const orderedBy = useFormInput(form.control, 'orderedBy');
+  const earlierOrderers = useEarlierOrderers(projectId);
   const description = useFormInput(form.control, 'description');
 
   return (
     <>
       <DateField label="Work date" required {...workDate} />
-      <TextField
+      <SuggestingField
+        suggestions={earlierOrderers}
         label="Ordered by"
         required
         placeholder="Who asked for this work"

@@ -24,7 +24,7 @@ export function TicketRow({ ticket }: { ticket: ListedTicket }) {
       onPress={() => detail.open(screen, { ticketId: ticket.id })}
     >
       {/* The ticket beside the list may be handed to the client, who must see no price. */}
-      {!detail.screenBeside && (
+      {!detail.isOpen && (
         <Text variant="name" className="w-full">
           {formatCost(ticket.costTotal, ticket.unpricedLines, currency)}
         </Text>

@@ -1,10 +1,10 @@
 import type { Line } from '@triplicate/domain/timecards/timecard';
 import { View } from 'react-native';
+import { SuggestingField } from '@/components/fields/SuggestingField';
 import { IconButton } from '@/components/IconButton';
 import { TradeField } from '@/components/lists/TradeField';
 import { Text } from '@/components/Text';
 import { HoursFields } from './HoursFields';
-import { SuggestingField } from './SuggestingField';
 
 interface Props {
   projectId: string;

@@ -10,11 +10,11 @@ import { useForm } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import * as z from 'zod';
 import { Button } from '@/components/Button';
+import { SuggestingField } from '@/components/fields/SuggestingField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useFormInput } from '@/hooks/useFormInput';
 import { HoursFields } from './HoursFields';
-import { SuggestingField } from './SuggestingField';
 
 const USUAL_DAY: SharedHours = { regHours: '8', otHours: '0', costCode: '' };
 const resolver = zodResolver(z.object({ shared: sharedHoursSchema }));

@@ -5,12 +5,12 @@ import { formatInstant } from '@triplicate/domain/values/dates';
 import type { FieldErrors } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { SuggestingField } from '@/components/fields/SuggestingField';
 import { LineCard } from '@/components/LineCard';
 import { SignatureView } from '@/components/signatures/SignatureView';
 import { useViewer } from '@/context/ViewerContext';
 import { confirmRemoving } from '@/store/questions';
 import { LineFields } from './LineFields';
-import { SuggestingField } from './SuggestingField';
 import { WorkerLines } from './WorkerLines';
 
 interface Props {

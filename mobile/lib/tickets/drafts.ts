@@ -15,7 +15,7 @@ import type { Account } from '@/lib/auth/account';
 import { recordChange } from '@/lib/sync/outbox';
 import { readViewer } from '@/lib/sync/state';
 import { upsert } from '@/lib/sync/upsert';
-import { tickets } from './tables';
+import { tickets, type LocalTicket } from './tables';
 
 export function changeTo(ticket: Ticket, intent: Intent) {
   return {
@@ -35,7 +35,8 @@ function write(account: Account, ticket: Ticket, intent: 'save' | 'submit'): Tic
   return written;
 }
 
-export function startTicket(account: Account, projectId: string): Ticket {
+/** It is stored by its first save, so backing out of one leaves nothing and uses no number. */
+export function startTicket(account: Account, projectId: string): LocalTicket {
   const { user } = readViewer(account.db);
   const id = account.device.newId();
   const now = account.device.now();
@@ -46,7 +47,7 @@ export function startTicket(account: Account, projectId: string): Ticket {
     workDate: localDateOf(now),
     createdAt: now.toISOString(),
   };
-  const ticket = {
+  return {
     ...writeUp(content, 'save'),
     id,
     projectId,
@@ -56,8 +57,8 @@ export function startTicket(account: Account, projectId: string): Ticket {
     createdBy: user.id,
     authorName: user.name,
     submittedAt: null,
+    recovered: false,
   };
-  return write(account, ticket, 'save');
 }
 
 export function saveTicket(

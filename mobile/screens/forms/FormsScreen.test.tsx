@@ -94,3 +94,13 @@ it('takes no form on a closed project', async () => {
   await screen.findByText('This project closed without any.');
   expect(screen.queryByRole('button', { name: 'New' })).toBeNull();
 });
+
+it('counts the user’s own rejected forms on the tile', async () => {
+  const phone = phoneOnTeam();
+  phone.publishForm(phone.dana, { status: 'rejected' });
+  phone.publishForm(phone.maria, { status: 'rejected' });
+
+  await phone.openProject();
+
+  expect(await screen.findByRole('button', { name: 'Forms, 1 rejected' })).toBeVisible();
+});

@@ -128,7 +128,7 @@ it('starts its labour from that day’s timecard', async () => {
   };
   await act(async () => saveTimecard(signedInAccount(), card, { date: card.date, crew: [worker] }));
 
-  await tap(/^T&M tickets/, 'New', 'Copy that day’s timecard');
+  await tap(/^T&M tickets/, 'New', 'Copy that day’s timecard', 'Select all 1', 'Add 1 employee');
 
   expect(await total('$550.00')).toBeVisible();
 });
@@ -277,4 +277,29 @@ it('takes the open list away when the module is turned off', async () => {
   await phone.setOnline(true);
 
   expect(await screen.findByText('This list is no longer here')).toBeVisible();
+});
+
+it('leaves nothing behind of a new ticket that is untouched', async () => {
+  await startTicket();
+
+  await tap('Back');
+
+  expect(storedTickets()).toEqual([]);
+});
+
+it('stores an untouched ticket before the camera opens', async () => {
+  const { device } = await startTicket();
+  jest.spyOn(device.camera, 'take').mockResolvedValue([]);
+
+  await tap('Add photo', 'Camera');
+
+  expect(storedTickets()).toHaveLength(1);
+});
+
+it('offers the name that ordered the last ticket', async () => {
+  await writeTicket();
+
+  await tap('Keep open', 'New', 'Ana Petrova');
+
+  expect(screen.getByLabelText('Ordered by')).toHaveDisplayValue('Ana Petrova');
 });

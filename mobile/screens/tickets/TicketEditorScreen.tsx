@@ -13,10 +13,12 @@ import { TicketCosts } from '@/components/tickets/TicketCosts';
 import { TicketFields } from '@/components/tickets/TicketFields';
 import { TicketSignature } from '@/components/tickets/TicketSignature';
 import { TicketWork } from '@/components/tickets/TicketWork';
+import { useAccount } from '@/context/AccountContext';
 import { useFormInput } from '@/hooks/useFormInput';
 import { useProject } from '@/hooks/useProjects';
 import { useTicketEditor } from '@/hooks/useTicketEditor';
 import { useTicket } from '@/hooks/useTickets';
+import { startTicket } from '@/lib/tickets/drafts';
 import type { LocalTicket } from '@/lib/tickets/tables';
 
 function Editor({ opened }: { opened: LocalTicket }) {
@@ -69,7 +71,7 @@ function Editor({ opened }: { opened: LocalTicket }) {
       <PhotoField
         label="Photos"
         place={`${ticket.id} photos`}
-        saveDraft={editor.saveNow}
+        saveDraft={editor.store}
         {...photos}
       />
 
@@ -82,6 +84,13 @@ function Editor({ opened }: { opened: LocalTicket }) {
       )}
     </EditorScreen>
   );
+}
+
+export function NewTicketScreen({ route }: StaticScreenProps<{ projectId: string }>) {
+  const account = useAccount();
+  const [blank] = useState(() => startTicket(account, route.params.projectId));
+
+  return <Editor opened={blank} />;
 }
 
 export function TicketEditorScreen({ route }: StaticScreenProps<{ ticketId: string }>) {

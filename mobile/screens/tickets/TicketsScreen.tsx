@@ -13,7 +13,7 @@ import { TicketRow } from '@/components/tickets/TicketRow';
 import { useViewer } from '@/context/ViewerContext';
 import { useDetail } from '@/hooks/useDetail';
 import { useProject } from '@/hooks/useProjects';
-import { useStartTicket, useTicketList } from '@/hooks/useTickets';
+import { useTicketList } from '@/hooks/useTickets';
 
 const TABS = ['all', 'open', 'submitted', 'priced'] as const;
 
@@ -24,11 +24,7 @@ export function TicketsScreen({ route }: StaticScreenProps<{ projectId: string }
   const project = useProject(projectId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('all');
   const list = useTicketList({ projectId, status: tab === 'all' ? undefined : tab });
-  const start = useStartTicket(projectId);
   if (!canSeeKind(viewer, 'ticket')) return <Gone what="list" />;
-
-  // Each tap stores a ticket, so the button goes once there is an editor beside it.
-  const canStart = project?.status === 'active' && detail.screenBeside !== 'TicketEditor';
 
   return (
     <Screen title="T&M tickets" subtitle={project?.name}>
@@ -52,7 +48,9 @@ export function TicketsScreen({ route }: StaticScreenProps<{ projectId: string }
         }
         renderRow={(ticket) => <TicketRow ticket={ticket} />}
       />
-      {canStart && <FloatingButton label="New" onPress={start} />}
+      {project?.status === 'active' && (
+        <FloatingButton label="New" onPress={() => detail.open('NewTicket', { projectId })} />
+      )}
     </Screen>
   );
 }

@@ -262,3 +262,11 @@ it('deletes a draft', async () => {
 
   expect(storedCards()).toEqual([]);
 });
+
+it('adds everyone on the list at once', async () => {
+  await phoneWithCrew().openOffline();
+
+  await tap(/^Timecards/, 'New', 'Add employees', 'Select all 8', 'Add 8 employees');
+
+  expect(await screen.findByText('Crew: 8 people')).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import { matchesSearch } from '@triplicate/domain/values/search';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/Chip';
-import { TextField, type TextFieldProps } from '@/components/fields/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 const MOST_OFFERED = 12;
 
