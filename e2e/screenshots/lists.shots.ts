@@ -1,4 +1,4 @@
-import { seedCompany } from '../../dev/demo/company.ts';
+import { seedDemo } from '../../dev/demo/seed.ts';
 import { importFile, priceListCsv } from '../../dev/fixtures/imports.ts';
 import { chooseFile, csvUpload } from '../support/lists.ts';
 import { shoot } from '../support/shoot.ts';
@@ -16,7 +16,7 @@ const QUOTE = csvUpload('Harbor Supply, January.csv', [
 ]);
 
 test('lists', async ({ server, openOffice }) => {
-  const { manager, clinic } = await seedCompany(server);
+  const { manager, clinic } = await seedDemo(server);
   await importFile(
     manager,
     'trades',

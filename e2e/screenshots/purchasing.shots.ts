@@ -1,5 +1,4 @@
-import { seedCompany } from '../../dev/demo/company.ts';
-import { seedPurchasing } from '../../dev/demo/purchasing.ts';
+import { seedDemo } from '../../dev/demo/seed.ts';
 import { drawSignature, takePhoto, tap } from '../support/phone.ts';
 import { fillIn, follow, openTab } from '../support/purchasing.ts';
 import { shoot } from '../support/shoot.ts';
@@ -7,9 +6,7 @@ import { test as base } from '../support/test.ts';
 
 const test = base.extend({
   async demo({ server }, provide) {
-    const demo = await seedCompany(server);
-    await seedPurchasing(demo);
-    await provide(demo);
+    await provide(await seedDemo(server));
   },
 });
 

@@ -1,13 +1,11 @@
-import { seedCompany } from '../../dev/demo/company.ts';
-import { seedTemplates } from '../../dev/demo/templates.ts';
+import { seedDemo } from '../../dev/demo/seed.ts';
 import { openSection } from '../support/company.ts';
 import { setAirplaneMode, shown, tap } from '../support/phone.ts';
 import { shoot } from '../support/shoot.ts';
 import { test } from '../support/test.ts';
 
 test('templates', async ({ server, openOffice, openPhone }) => {
-  const demo = await seedCompany(server);
-  await seedTemplates(demo);
+  const demo = await seedDemo(server);
 
   const office = await openOffice(demo.manager.email);
   await openSection(office, 'Templates');

@@ -4,9 +4,16 @@ import { drawSignature } from './phone.ts';
 /** `SCREEN_SIZES=360x740,1180x820` also saves each phone screen at those sizes. */
 const OTHER_SIZES = process.env.SCREEN_SIZES?.split(',') ?? [];
 
+/** The page hears of a new size or colour scheme in one frame, and has drawn it by the next. */
+async function letRedraw(page: Page) {
+  for (let frame = 0; frame < 2; frame++)
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 async function saveLightAndDark(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    await letRedraw(page);
     await page.screenshot({
       path: `screenshots/${name}.${colorScheme}.png`,
       animations: 'disabled',
@@ -25,6 +32,7 @@ async function saveOtherSizes(phone: Page, name: string) {
   }
 
   await phone.setViewportSize(ownSize);
+  await letRedraw(phone);
   // Resizing empties the pad, and the journey may be about to save what it drew.
   if (await phone.getByLabel('Signature pad').isVisible()) await drawSignature(phone);
 }

@@ -23,7 +23,7 @@ export function Header({ title, subtitle, actions }: HeaderProps) {
       ) : (
         <View className="w-3" />
       )}
-      <View className="flex-1">
+      <View className="flex-1 pr-3">
         <Text role="heading" variant="title" numberOfLines={2}>
           {title}
         </Text>

@@ -11,10 +11,10 @@ export function Hero() {
     <View aria-hidden className="h-36 overflow-hidden">
       <Gradient />
       <View className="absolute bottom-0 right-0">
-        <Svg width={860} height={144} viewBox="0 0 860 144" fill="none">
+        <Svg width={1400} height={144} viewBox="-540 0 1400 144" fill="none">
           <Circle cx="520" cy="42" r="18" fill={white} fillOpacity="0.2" />
           <Path
-            d="M0 144V96h60V70h44v34h52V58h38v40h70V78h50v28h58V64h42v30h44V76h40v22h46V62h38v34h60V80h50v20h96V54h42v36h30v54Z"
+            d="M-540 144V88h56V66h40v36h64V76h48v22h58V60h40v46h72V80h46v20h52V68h64v28h60V70h44v34h52V58h38v40h70V78h50v28h58V64h42v30h44V76h40v22h46V62h38v34h60V80h50v20h96V54h42v36h30v54Z"
             fill={white}
             fillOpacity="0.14"
           />

@@ -20,7 +20,7 @@ function Line({ icon, text }: { icon: IconName; text: string }) {
 export function ProjectFacts({ project, large }: { project: Project; large?: boolean }) {
   return (
     <View className="gap-1">
-      <View className="mb-2 flex-row gap-2">
+      <View className="mb-2 flex-row flex-wrap gap-2">
         <Pill {...projectBadges[project.status]} />
         <Pill tone="grey" label={project.number} />
       </View>

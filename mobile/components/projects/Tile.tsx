@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { Pressable, View } from 'react-native';
 import type { ArtProps } from '@/components/Artwork';
 import { Text } from '@/components/Text';
+import { useWindowShape } from '@/hooks/useWindowShape';
 
 interface Props {
   label: string;
@@ -12,6 +13,8 @@ interface Props {
 }
 
 export function Tile({ label, art: Art, note, onPress }: Props) {
+  const artSize = useWindowShape() === 'tablet' ? 112 : 80;
+
   return (
     <View className="w-1/2 p-1.5 sm:w-1/3 lg:w-1/5">
       <Pressable
@@ -25,7 +28,7 @@ export function Tile({ label, art: Art, note, onPress }: Props) {
             className="absolute -bottom-3 -right-2"
             style={{ transform: [{ rotate: '-12deg' }] }}
           >
-            <Art size={80} />
+            <Art size={artSize} />
           </View>
           <Text variant="name" maxFontSizeMultiplier={1.4}>
             {label}

@@ -20,7 +20,7 @@ export function CrewList({ crew }: { crew: Worker[] }) {
         {crew.map((worker) => (
           <View key={worker.employeeId} className="gap-2 p-4">
             <View className="flex-row items-center justify-between gap-3">
-              <Text variant="heading" className="shrink">
+              <Text variant="heading" className="flex-1">
                 {worker.employeeName}
               </Text>
               <Pill {...workerBadge(worker)} />
