@@ -26,6 +26,9 @@ test('tickets on the phone', async ({ server, openPhone }) => {
   await shoot(phone, 'phone/ticket-costs');
   await tap(phone, 'Close', 'Back', /T&M ticket #7/);
   await shoot(phone, 'phone/ticket-editor');
+  await tap(phone, 'Copy that day’s timecard', /^Select all/);
+  await shoot(phone, 'phone/ticket-crew');
+  await tap(phone, 'Close');
   await tap(phone, 'Add material or equipment', 'Add something not listed');
   await phone.getByRole('textbox', { name: 'Item' }).fill('Threaded rod, 3/8"');
   await phone.getByRole('textbox', { name: 'Quantity', exact: true }).fill('12');

@@ -41,8 +41,8 @@ export function useCanEditTicket(
 }
 
 /** Read when an editor opens, so that what is being typed isn't suggested. */
-export function useEarlierOrderers(projectId: string) {
-  return useLocal([], ['orderers', projectId], (db) => earlierOrderers(db, projectId));
+export function useEarlierOrderers({ id, projectId }: Ticket) {
+  return useLocal([], ['orderers', id], (db) => earlierOrderers(db, projectId));
 }
 
 export function usePrintedCost(lines: Partial<Lines>): string {

@@ -1,3 +1,4 @@
+import type { Ticket } from '@triplicate/domain/tickets/ticket';
 import { DateField } from '@/components/fields/DateField';
 import { DictatedField } from '@/components/fields/DictatedField';
 import { SuggestingField } from '@/components/fields/SuggestingField';
@@ -9,10 +10,11 @@ import { MaterialSection } from './MaterialSection';
 import { RunningCost } from './RunningCost';
 
 /** The inputs for all that a client's signature would cover. */
-export function TicketFields({ form, projectId }: { form: TicketForm; projectId: string }) {
+export function TicketFields({ form, ticket }: { form: TicketForm; ticket: Ticket }) {
+  const { projectId } = ticket;
   const workDate = useFormInput(form.control, 'workDate');
   const orderedBy = useFormInput(form.control, 'orderedBy');
-  const earlierOrderers = useEarlierOrderers(projectId);
+  const earlierOrderers = useEarlierOrderers(ticket);
   const description = useFormInput(form.control, 'description');
 
   return (

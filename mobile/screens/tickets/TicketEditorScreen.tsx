@@ -65,7 +65,7 @@ function Editor({ opened }: { opened: LocalTicket }) {
           </TicketSignature>
         </>
       ) : (
-        <TicketFields form={form} projectId={ticket.projectId} />
+        <TicketFields form={form} ticket={opened} />
       )}
 
       <PhotoField
