@@ -57,6 +57,7 @@ const action = weighted<Step['action']>({
   lateRequestsArrive: 2,
   everyoneSyncs: 1,
 
+  approveOnWeb: 2,
   voidForm: 1,
   decideTimecard: 4,
   voidTicket: 1,

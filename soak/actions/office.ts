@@ -1,15 +1,17 @@
 import assert from 'node:assert/strict';
+import { waitingOn } from '@triplicate/domain/approvals/approval';
 import { orderForRequest } from '@triplicate/domain/purchasing/new-order';
 import { trades } from '@triplicate/server/lists/tables';
 import { findRequests } from '@triplicate/server/purchasing/requests/queries';
 import { eq } from 'drizzle-orm';
+import { detailOf } from '../../dev/fixtures/approvals.ts';
 import { newOrder, orderLine } from '../../dev/fixtures/purchasing.ts';
 import type { Turn } from '../world.ts';
 
 const reason = 'Entered twice';
 
 /** Done, or turned down because the module is off, the project closed or the record moved on. */
-const EXPECTED_STATUSES = [200, 403, 409];
+const EXPECTED_STATUSES = [200, 403, 409, 422];
 
 interface Stored {
   id: string;
@@ -29,10 +31,31 @@ async function pickStored({ world, dice }: Turn, table: string, condition: strin
   return dice.pick(rows.toSorted((one, other) => entered(one) - entered(other)));
 }
 
-async function post({ world }: Turn, path: string, body: unknown): Promise<void> {
-  const response = await world.admin.request('POST', `/api/${path}`, body);
+async function post(
+  { world }: Turn,
+  path: string,
+  body: unknown,
+  user = world.admin,
+): Promise<void> {
+  const response = await user.request('POST', `/api/${path}`, body);
   const answer = `${path} answered ${response.status}: ${await response.text()}`;
   assert(EXPECTED_STATUSES.includes(response.status), answer);
+}
+
+/** All whom a form waits for approve it in the same instant, unless the office has moved them. */
+export async function approveOnWeb(turn: Turn) {
+  const { admin, people, moved } = turn.world;
+  const form = await pickStored(turn, 'forms', `status = 'in_approval'`);
+  if (!form) return;
+
+  const { approvals } = await detailOf(form, admin);
+  const decisions = people.map((person) => {
+    const approval = !moved.has(person) && waitingOn(person.id, approvals);
+    return (
+      approval && post(turn, `approvals/${approval.id}/decision`, { decision: 'approved' }, person)
+    );
+  });
+  await Promise.all(decisions);
 }
 
 export async function voidForm(turn: Turn) {
