@@ -22,3 +22,11 @@
     @apply outline outline-2 outline-offset-2 outline-accent;
   }
 }
+
+@layer utilities {
+  /* Secondary text is too faint on this tint in the dark, so it takes the tint's own grey. */
+  .hover-tint:hover:not([aria-current], [aria-selected='true']) {
+    --secondary: var(--grey);
+    @apply bg-grey-tint;
+  }
+}

@@ -58,7 +58,7 @@ export function IconButton({
       type="button"
       aria-label={label}
       title={label}
-      className="inline-grid size-10 shrink-0 place-items-center rounded-button text-secondary hover:bg-grey-tint disabled:opacity-40"
+      className="inline-grid size-10 shrink-0 place-items-center rounded-button text-secondary hover-tint disabled:opacity-40"
       {...props}
     >
       <Icon aria-hidden size={20} />

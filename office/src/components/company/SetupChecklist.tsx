@@ -51,10 +51,7 @@ function Step({ to, title, detail, done }: (typeof STEPS)[number] & { done: bool
   const Mark = done ? IoCheckmarkCircle : IoEllipseOutline;
 
   return (
-    <Link
-      to={to}
-      className="flex h-full items-center gap-3 rounded-card bg-tile p-3 hover:bg-grey-tint"
-    >
+    <Link to={to} className="flex h-full items-center gap-3 rounded-card bg-tile p-3 hover-tint">
       <Mark
         aria-hidden
         size={28}

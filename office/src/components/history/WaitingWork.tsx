@@ -30,7 +30,7 @@ function Tile({ to, icon: Icon, label, list }: TileProps) {
   if (!count) return null;
 
   return (
-    <Link to={to} className="rounded-tile bg-card p-4 hover:bg-grey-tint">
+    <Link to={to} className="rounded-tile bg-card p-4 hover-tint">
       <span className="text-secondary">{label}</span>{' '}
       <span className="flex items-center justify-between font-dm text-2xl font-semibold">
         {count}

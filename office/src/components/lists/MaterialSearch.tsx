@@ -27,7 +27,7 @@ function Option({ id, material, highlighted, onPick }: OptionProps) {
       id={id}
       role="option"
       aria-selected={highlighted}
-      className="flex min-h-11 cursor-pointer items-center gap-3 px-3 py-1.5 hover:bg-grey-tint aria-selected:bg-violet-tint"
+      className="flex min-h-11 cursor-pointer items-center gap-3 px-3 py-1.5 hover-tint aria-selected:bg-violet-tint"
       onClick={onPick}
     >
       <span className="min-w-0 flex-1">

@@ -30,7 +30,7 @@ export function RecordLinks({ projectId }: { projectId: string }) {
         <Link
           key={to}
           to={`${to}?project=${projectId}`}
-          className="space-y-2 rounded-tile bg-card p-3 font-medium hover:bg-grey-tint"
+          className="space-y-2 rounded-tile bg-card p-3 font-medium hover-tint"
         >
           <span className="grid size-10 place-items-center rounded-button bg-violet-tint text-violet">
             <Icon aria-hidden size={20} />

@@ -19,7 +19,7 @@ function SectionGroup({ title, sections }: (typeof sectionGroups)[number]) {
         <NavLink
           key={to}
           to={to}
-          className="flex min-h-9 items-center gap-3 whitespace-nowrap rounded-button px-3 font-medium text-secondary hover:bg-grey-tint aria-[current]:bg-violet-tint aria-[current]:text-violet"
+          className="flex min-h-9 items-center gap-3 whitespace-nowrap rounded-button px-3 font-medium text-secondary hover-tint aria-[current]:bg-violet-tint aria-[current]:text-violet"
         >
           <Icon aria-hidden size={20} />
           {label}

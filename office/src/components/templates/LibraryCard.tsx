@@ -15,7 +15,7 @@ export function LibraryCard({ templates }: { templates: Template[] }) {
           <li key={template.id}>
             <Link
               to={`/templates/new?from=${template.id}`}
-              className="flex h-full items-center gap-3 rounded-card bg-tile p-3 hover:bg-grey-tint"
+              className="flex h-full items-center gap-3 rounded-card bg-tile p-3 hover-tint"
             >
               <span className="grid size-10 shrink-0 place-items-center rounded-button bg-violet-tint text-violet">
                 <IoCopyOutline aria-hidden size={20} />

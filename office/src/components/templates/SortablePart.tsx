@@ -47,7 +47,7 @@ export function SortablePart({ part, onMove, onRemove, onFocus, children }: Prop
         type="button"
         aria-label={`Move ${name}`}
         title="Drag, or press the up and down arrows"
-        className="grid h-11 w-8 shrink-0 cursor-grab touch-none scroll-my-28 place-items-center rounded-button text-secondary hover:bg-grey-tint"
+        className="grid h-11 w-8 shrink-0 cursor-grab touch-none scroll-my-28 place-items-center rounded-button text-secondary hover-tint"
         {...attributes}
         {...listeners}
         onKeyDown={moveByArrow}
