@@ -4,7 +4,7 @@ import { exportedAnswer } from '@triplicate/domain/forms/exported-answers';
 import { formBadges } from '@triplicate/domain/forms/form';
 import { isNumeric } from '@triplicate/domain/forms/printed-answers';
 import type { Field, Template } from '@triplicate/domain/templates/template';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Database } from '../database/connect.ts';
 import { newestFirst, olderThan } from '../database/paging.ts';
@@ -15,8 +15,9 @@ import { findTemplates } from '../templates/queries.ts';
 import { formFilterSchema, formsMatching } from './list.ts';
 import { forms } from './tables.ts';
 
-/** Kept small, since a form that a whole crew signed holds a copy of its answers for each of them. */
-export const EXPORT_BATCH_SIZE = 200;
+export const EXPORT_BATCH_SIZE = 400;
+/** A batch also ends here, since a form can hold a megabyte. It counts bytes as stored, compressed. */
+const EXPORT_BATCH_BYTES = 250_000;
 
 const FORM_COLUMNS = [
   { header: 'Project number' },
@@ -42,8 +43,24 @@ function everyFieldOf(newestToOldest: Template[]): Field[] {
   return [...fields.values()];
 }
 
+/** The newest forms' ids, each with the size of the answers that come before it. */
+function newestWithSizes(db: Database, wanted: SQL | undefined) {
+  const order = newestFirst(forms.submittedAt, forms.id);
+  const bytes = sql`pg_column_size(${forms.values})`;
+  const bytesBefore = sql`sum(${bytes}) over (order by ${sql.join(order, sql`, `)}) - ${bytes}`;
+
+  return db
+    .select({ id: forms.id, bytesBefore: bytesBefore.as('bytes_before') })
+    .from(forms)
+    .where(wanted)
+    .orderBy(...order)
+    .limit(EXPORT_BATCH_SIZE)
+    .as('newest');
+}
+
 function readBatch(db: Database, timeZone: string, wanted: SQL | undefined) {
   const { id, number, status, authorName, submittedAt, templateVersion, values } = forms;
+  const newest = newestWithSizes(db, wanted);
 
   return db
     .select({
@@ -51,11 +68,11 @@ function readBatch(db: Database, timeZone: string, wanted: SQL | undefined) {
       project: { number: projects.number, name: projects.name },
       submitted: sql<string>`to_char(${submittedAt} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI')`,
     })
-    .from(forms)
+    .from(newest)
+    .innerJoin(forms, eq(id, newest.id))
     .innerJoin(projects, eq(projects.id, forms.projectId))
-    .where(wanted)
-    .orderBy(...newestFirst(submittedAt, id))
-    .limit(EXPORT_BATCH_SIZE);
+    .where(lt(newest.bytesBefore, EXPORT_BATCH_BYTES))
+    .orderBy(...newestFirst(submittedAt, id));
 }
 
 type Exported = Awaited<ReturnType<typeof readBatch>>[number];
