@@ -49,6 +49,9 @@ test('hours go from a crew with no signal to payroll', async ({
     await lastField('Cost code').fill('26-0533');
     await tap(phone, 'Apply', 'Expand José Peña', 'Add line');
     await shown(phone, 'Line 2').waitFor();
+    await lastField('Overtime hours').focus();
+    // A browser selects the field's text one timer after the focus, sooner than a person can type.
+    await phone.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
     await lastField('Overtime hours').pressSequentially('1,5');
 
     await expect(phone.getByLabel('Total hours: 25.5')).toBeVisible();
