@@ -29,7 +29,7 @@ async function soak({ seed: firstSeed, runs }: z.infer<typeof optionsSchema>): P
 
   try {
     while (passed < runs) {
-      endings.push(...(await simulation.runSeed(firstSeed + passed)));
+      endings.push(...(await simulation.runSeed(firstSeed + passed, { shrink: runs === 1 })));
       passed += 1;
       if (passed % REPORT_EVERY === 0 || passed === runs)
         console.log(`${passed} of ${runs} schedules passed`);
@@ -37,7 +37,9 @@ async function soak({ seed: firstSeed, runs }: z.infer<typeof optionsSchema>): P
     printEndings(endings);
   } catch (error) {
     console.error(error);
-    console.error(`\nRepeat it with: npm run soak -- --seed ${firstSeed + passed} --runs 1`);
+    console.error(
+      `\nRepeat and shorten it with: npm run soak -- --seed ${firstSeed + passed} --runs 1`,
+    );
     process.exitCode = 1;
   } finally {
     await simulation.close();

@@ -11,8 +11,10 @@ it.each(SEEDS)('accounts for all work after the faults of schedule %i', async (s
   expect(await simulation.runSeed(seed)).not.toEqual([]);
 });
 
-it('accounts for a form that two people approve in the same instant', async () => {
-  const endings = await simulation.runSteps([calmStep('approveOnWeb')]);
+it('accounts for forms that two people approve in the same instant', async () => {
+  const race = [calmStep('newForm', { sync: [] }), calmStep('approveOnWeb')];
+
+  const endings = await simulation.runSteps(Array(6).fill(race).flat());
 
   expect(endings).toContainEqual({ kind: 'form', place: 'submitted' });
 });

@@ -49,14 +49,14 @@ export async function startSimulation() {
     return endings;
   }
 
-  /** Plays a seed's schedule. If it fails, this throws with the shortest failing part found. */
-  async function runSeed(seed: number): Promise<Ending[]> {
+  /** Plays a seed's schedule. To shrink a failure is to play parts of it, which takes a minute or so. */
+  async function runSeed(seed: number, { shrink = false } = {}): Promise<Ending[]> {
     let endings: Ending[] = [];
 
     const keepsItsPromises = fc.asyncProperty(schedule, async (steps) => {
       endings = await runSteps(steps);
     });
-    await fc.assert(keepsItsPromises, { seed, numRuns: 1 });
+    await fc.assert(keepsItsPromises, { seed, numRuns: 1, endOnFailure: !shrink });
 
     return endings;
   }
