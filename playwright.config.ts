@@ -19,6 +19,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  workers: '75%',
   use: {
     actionTimeout: 30_000,
     launchOptions: { executablePath: findChromium() },
