@@ -18,6 +18,12 @@
     scroll-padding-bottom: 6.5rem;
   }
 
+  /* The bar itself lies in that padding, and focusing its buttons must not scroll the page. */
+  [data-action-bar] * {
+    scroll-margin-bottom: -6.5rem;
+    scroll-margin-top: 6.5rem;
+  }
+
   :focus-visible {
     @apply outline outline-2 outline-offset-2 outline-accent;
   }
