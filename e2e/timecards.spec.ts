@@ -99,6 +99,7 @@ test('hours go from a crew with no signal to payroll', async ({
 
   await test.step('the office approves the week', async () => {
     await office.getByRole('link', { name: 'Week', exact: true }).click();
+    await shown(office, '21.5').first().waitFor();
     await tap(office, 'Approve week', 'Approve');
 
     await expect(office.getByRole('img', { name: 'Approved' })).toHaveCount(3);
