@@ -47,7 +47,8 @@ CREATE TABLE "rate_limits" (
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
@@ -142,6 +143,7 @@ CREATE TABLE "history" (
 	"title" text NOT NULL,
 	"detail" text,
 	"at" timestamp (3) with time zone NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "history_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"stamp" bigint NOT NULL
 );
 --> statement-breakpoint
@@ -188,6 +190,11 @@ CREATE TABLE "trades" (
 	"search" text GENERATED ALWAYS AS (replace(lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g')), 'đ', 'd')) STORED NOT NULL,
 	CONSTRAINT "trades_one_override" UNIQUE("overrides_id","project_id"),
 	CONSTRAINT "trades_rates" CHECK ("trades"."regular_rate" >= 0 and "trades"."overtime_rate" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "mail_workers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "mails" (
@@ -744,7 +751,8 @@ CREATE INDEX "forms_project_id_submitted_at_id_index" ON "forms" USING btree ("p
 CREATE INDEX "forms_company_id_template_id_submitted_at_id_index" ON "forms" USING btree ("company_id","template_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "forms_company_id_status_submitted_at_id_index" ON "forms" USING btree ("company_id","status","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "history_company_id_stamp_id_index" ON "history" USING btree ("company_id","stamp","id");--> statement-breakpoint
-CREATE INDEX "history_company_id_at_id_index" ON "history" USING btree ("company_id","at","id");--> statement-breakpoint
+CREATE INDEX "history_company_id_at_position_index" ON "history" USING btree ("company_id","at","position");--> statement-breakpoint
+CREATE INDEX "history_project_id_at_position_index" ON "history" USING btree ("project_id","at","position");--> statement-breakpoint
 CREATE INDEX "history_record_id_index" ON "history" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "employees_company_id_stamp_id_index" ON "employees" USING btree ("company_id","stamp","id");--> statement-breakpoint
 CREATE INDEX "materials_company_id_stamp_id_index" ON "materials" USING btree ("company_id","stamp","id");--> statement-breakpoint

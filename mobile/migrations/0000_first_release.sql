@@ -68,7 +68,8 @@ CREATE TABLE `history` (
 	`action` text NOT NULL,
 	`title` text NOT NULL,
 	`detail` text,
-	`at` text NOT NULL
+	`at` text NOT NULL,
+	`position` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `historyByRecord` ON `history` (`recordId`);--> statement-breakpoint
@@ -99,6 +100,7 @@ CREATE TABLE `materials` (
 );
 --> statement-breakpoint
 CREATE INDEX `materialOverrides` ON `materials` (`projectId`,`overridesId`);--> statement-breakpoint
+CREATE INDEX `materialsInPickerOrder` ON `materials` ("pickedAt" desc,`search`);--> statement-breakpoint
 CREATE TABLE `trades` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text,
