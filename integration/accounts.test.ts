@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { signOut } from '@/lib/auth/sign-in';
 import { forms } from '@/lib/forms/tables';
+import { requestPhotos, rescuedPhotosFor, rescuePhotos } from '@/lib/media/photos';
 import { freeSpace } from '@/lib/media/storage';
 import { pictureUri } from '@/lib/media/transfer';
 import { listProjects } from '@/lib/projects/queries';
@@ -127,4 +128,17 @@ it('keeps a half-filled material request over a sign-out', async () => {
   await phone.restart();
 
   expect(findUnfinished(phone.account.db, editor)).toEqual({ note: 'For level 2' });
+});
+
+it('keeps a rescued photo over a sign-out', async () => {
+  const { phone } = await phoneWithSyncedReport();
+  void requestPhotos(phone.account, 'a field', () => new Promise(() => {}));
+  await phone.restart();
+  phone.device.camera.interrupted = phone.device.camera.take;
+  await rescuePhotos(phone.account);
+
+  await signOut(phone.account);
+  await phone.restart();
+
+  expect(rescuedPhotosFor(phone.account.db, 'a field')).toHaveLength(1);
 });

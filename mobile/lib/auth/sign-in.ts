@@ -2,6 +2,7 @@ import { signedInSchema, type SignIn } from '@triplicate/domain/auth/sign-in';
 import * as z from 'zod';
 import { createApi, Refused, Unreachable } from '@/lib/api';
 import type { Device } from '@/lib/device';
+import { countRescued } from '@/lib/media/photos';
 import { countUnfinished } from '@/lib/purchasing/unfinished';
 import { countUnsent } from '@/lib/sync/unsent';
 import { openAccount, type Account } from './account';
@@ -34,7 +35,7 @@ async function revoke(device: Device, token: string): Promise<void> {
 
 /** How many pieces of work have no copy anywhere else. */
 export function countOnlyOnDevice({ db }: Account): number {
-  return countUnsent(db).total + countUnfinished(db);
+  return countUnsent(db).total + countUnfinished(db) + countRescued(db);
 }
 
 /** Unsent work stays on the device for this user's next sign-in. Otherwise nothing does. */

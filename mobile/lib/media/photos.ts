@@ -50,6 +50,11 @@ export function rescuedPhotosFor(db: LocalDatabase, place: string): Photo[] {
   return requests.flatMap((request) => request.photos ?? []);
 }
 
+export function countRescued(db: LocalDatabase): number {
+  const requests = db.select().from(photoRequests).all();
+  return requests.flatMap((request) => request.photos ?? []).length;
+}
+
 export function forgetRescued({ db, changed }: Account, place: string): void {
   db.delete(photoRequests).where(eq(photoRequests.place, place)).run();
   changed.emit(['media']);

@@ -20,8 +20,9 @@ export async function keepPicture(
 }
 
 export function allowFreeing(tx: LocalDatabase, keys: string[]): void {
-  if (keys.length > 0)
+  if (keys.length > 0) {
     tx.update(media).set({ freeable: true }).where(inArray(media.key, keys)).run();
+  }
 }
 
 export function storageUsed(db: LocalDatabase): { bytes: number; freeableBytes: number } {

@@ -26,8 +26,9 @@ export function keysToUpload(db: LocalDatabase, keys: string[]): string[] {
 
 export async function upload(account: Account, key: string): Promise<void> {
   const path = pathOnDevice(account, key);
-  if (!path)
+  if (!path) {
     throw new Refused(422, 'A photo is missing from this device. Remove it and send again.');
+  }
 
   await account.api.upload('/media', path, { id: key }, uploadedSchema);
   account.db.update(media).set({ uploaded: true }).where(eq(media.key, key)).run();
