@@ -63,6 +63,7 @@ export default defineConfig(
         'error',
         { allowInterfaces: 'with-single-extends' },
       ],
+      curly: ['error', 'multi-line'],
       'no-nested-ternary': 'error',
       // Playwright's fixtures take one even when they need nothing.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],

@@ -2,7 +2,12 @@ export default {
   ignoreExportsUsedInFile: true,
   workspaces: {
     '.': {
-      entry: ['bench/**/*.bench.ts', 'e2e/screenshots/*.shots.ts', 'scripts/*.ts'],
+      entry: [
+        'bench/**/*.bench.ts',
+        'bench/servers/{baseline,triplicate}.ts',
+        'e2e/screenshots/*.shots.ts',
+        'scripts/*.ts',
+      ],
       paths: {
         '@/*': ['./mobile/*'],
       },

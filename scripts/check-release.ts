@@ -2,8 +2,17 @@
 import assert from 'node:assert/strict';
 import { globSync, readFileSync } from 'node:fs';
 
-const DEV_WORDS = ['Ridgeline', 'ridgeline.test', 'example.test', 'Harbor View', 'Dana Reyes', 'Airplane mode', 'stands in for speech'];
-const DEV_MODULE = /^(?!.*node_modules).*\/(dev|testing)\/|node_modules\/(sql\.js|better-sqlite3|react-native-web|idb-keyval)\//;
+const DEV_WORDS = [
+  'Ridgeline',
+  'ridgeline.test',
+  'example.test',
+  'Harbor View',
+  'Dana Reyes',
+  'Airplane mode',
+  'stands in for speech',
+];
+const DEV_MODULE =
+  /^(?!.*node_modules).*\/(dev|testing)\/|node_modules\/(sql\.js|better-sqlite3|react-native-web|idb-keyval)\//;
 
 const bundles = globSync('mobile/dist/**/*.hbc');
 const officeFiles = globSync('office/dist/**/*.{js,html}');

@@ -31,8 +31,9 @@ async function soak({ seed: firstSeed, runs }: z.infer<typeof optionsSchema>): P
     while (passed < runs) {
       endings.push(...(await simulation.runSeed(firstSeed + passed, { shrink: runs === 1 })));
       passed += 1;
-      if (passed % REPORT_EVERY === 0 || passed === runs)
+      if (passed % REPORT_EVERY === 0 || passed === runs) {
         console.log(`${passed} of ${runs} schedules passed`);
+      }
     }
     printEndings(endings);
   } catch (error) {

@@ -93,8 +93,9 @@ export async function seedForms(demo: Demo) {
     const { date, morning, endOfShift } = workingDaysAgo(daysAgo);
 
     if (daysAgo === 4) await submit(foreman, morning, toolboxTalk, { date, ...LADDER_TALK });
-    if (daysAgo === 3)
+    if (daysAgo === 3) {
       await submit(superintendent, endOfShift, safetyReport, { date, ...SAFETY_WALK });
+    }
     if (daysAgo === 1) await submit(foreman, morning, preTaskPlan, { date, ...FEEDER_PULL });
 
     clock.turnTo(morning);

@@ -66,8 +66,9 @@ export function createRecords(viewer: Viewer, hasFile: (key: string) => boolean)
     const stored = edits.get(id);
     const conflict = stored && conflictWith(stored, { ...edit, intent, userId: viewer.user.id });
     if (conflict) return conflict;
-    if (!mediaKeysOf(content.values).every(hasFile))
+    if (!mediaKeysOf(content.values).every(hasFile)) {
       return { status: 422, message: 'A photo has not been uploaded.' };
+    }
 
     const form = formAfter(change, content, edit.updatedAt);
     const deleted = intent === 'delete';
@@ -84,8 +85,9 @@ export function createRecords(viewer: Viewer, hasFile: (key: string) => boolean)
   function apply(change: Change, sender: Sender): Refusal | null {
     const problem = accessProblem(viewer, change.kind, change.projectId);
     if (problem) return { status: 403, message: problem };
-    if (change.kind !== 'form')
+    if (change.kind !== 'form') {
       return { status: 422, message: 'The in-memory server takes only forms.' };
+    }
 
     try {
       return receiveForm(change, sender);

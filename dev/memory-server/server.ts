@@ -66,10 +66,12 @@ export function createMemoryServer() {
       return signIn.code === code ? c.json({ token }) : c.json({ message: WRONG_CODE }, 401);
     })
     .use(async (c, next) => {
-      if (c.req.header('authorization') !== `Bearer ${token}`)
+      if (c.req.header('authorization') !== `Bearer ${token}`) {
         return c.json({ message: 'Sign in again.' }, 401);
-      if (switches.refusal)
+      }
+      if (switches.refusal) {
         return c.json({ message: switches.refusal.message }, switches.refusal.status);
+      }
       return next();
     })
     .post('/auth/sign-out', (c) => c.json({ signedIn: false }))

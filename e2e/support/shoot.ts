@@ -6,8 +6,9 @@ const OTHER_SIZES = process.env.SCREEN_SIZES?.split(',') ?? [];
 
 /** The page hears of a new size or colour scheme in one frame, and has drawn it by the next. */
 async function letRedraw(page: Page) {
-  for (let frame = 0; frame < 2; frame++)
+  for (let frame = 0; frame < 2; frame++) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
 }
 
 async function saveLightAndDark(page: Page, name: string) {

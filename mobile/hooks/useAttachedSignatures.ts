@@ -1,6 +1,10 @@
 import type { Signature } from '@triplicate/domain/signatures/signature';
 import { useAccount } from '@/context/AccountContext';
-import { attachSignature, signaturesAttachedTo, type RecordToSign } from '@/lib/signatures/attached';
+import {
+  attachSignature,
+  signaturesAttachedTo,
+  type RecordToSign,
+} from '@/lib/signatures/attached';
 import { useLocal } from './useLocal';
 
 /** What clients signed after the record was submitted, by link or in person, oldest first. */

@@ -10,8 +10,9 @@ export function useOpenUnsent() {
 
   /** A decision or a client's signature is shown on the record that it is about. */
   function recordBehind(entry: Unsent): Pick<Unsent, 'kind' | 'recordId'> {
-    if (entry.kind === 'approval' && entry.dependsOn)
+    if (entry.kind === 'approval' && entry.dependsOn) {
       return { kind: 'form', recordId: entry.dependsOn };
+    }
     if (entry.kind === 'signature') return findAttachedSignature(db, entry.recordId) ?? entry;
     return entry;
   }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import type { OrderLine } from '@triplicate/domain/purchasing/order';
 import { surplusesAfter, type OrderProgress } from '@triplicate/domain/purchasing/progress';
 import {
@@ -9,6 +8,7 @@ import {
   typedReceiptSchema,
   type ReceiptContent,
 } from '@triplicate/domain/purchasing/receipt';
+import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
 import { submitReceipt } from '@/lib/purchasing/receipts';

@@ -64,8 +64,9 @@ export function useTimecardEditor(card: Timecard) {
   async function change(changes: Partial<CrewDay>) {
     const before = form.getValues();
     const next = { ...card, ...before, ...changes };
-    if (!fitsOnCard(next.crew))
+    if (!fitsOnCard(next.crew)) {
       return showToast('warning', 'This timecard is full', TOO_MANY_LINES);
+    }
 
     const nextCrew = withoutStaleSignatures(next);
     const losing = losingSignatures(before.crew, nextCrew).map((worker) => worker.employeeName);
@@ -103,8 +104,9 @@ export function useTimecardEditor(card: Timecard) {
 
   async function remove() {
     const loss = 'Its hours and signatures will be removed from all of your devices.';
-    if (await confirmDeleting('this draft', loss))
+    if (await confirmDeleting('this draft', loss)) {
       draft.finish(() => deleteTimecard(account, card));
+    }
   }
 
   return {

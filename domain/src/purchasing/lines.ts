@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import * as z from 'zod';
 import { MAX_LINES } from '../limits.ts';
-import { quantitySchema, type Decimal } from '../values/decimal.ts';
+import { formatQuantity, quantitySchema } from '../values/decimal.ts';
 import { shortText } from '../values/text.ts';
 
 /** A line's place on its request or order, from 1. Lines never change, so this names one for good. */
@@ -33,13 +33,6 @@ export function linesSchema<Line extends z.ZodType>(line: Line) {
 
 export function numbered<Line>(lines: Line[]): (Line & { number: number })[] {
   return lines.map((line, index) => ({ ...line, number: index + 1 }));
-}
-
-const quantityFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 4 });
-
-/** Such as "2,500 ft". */
-export function formatQuantity(qty: Decimal, unit: string): string {
-  return `${quantityFormat.format(Number(qty))} ${unit}`.trim();
 }
 
 type Described = Omit<Goods, 'materialId'>;

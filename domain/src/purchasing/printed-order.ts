@@ -3,8 +3,8 @@ import { letterheadOf, type Block, type PrintedDocument } from '../documents/doc
 import { formatUnitPrice } from '../lists/prices.ts';
 import type { Project } from '../projects/project.ts';
 import { formatDate, formatInstant } from '../values/dates.ts';
+import { formatQuantity } from '../values/decimal.ts';
 import { formatMoney } from '../values/money.ts';
-import { formatQuantity } from './lines.ts';
 import { orderBadges, type PurchaseOrder } from './order.ts';
 import { amountOf, printedTotals } from './totals.ts';
 

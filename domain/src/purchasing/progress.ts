@@ -1,8 +1,7 @@
 import Big from 'big.js';
 import type { Badge } from '../look/tokens.ts';
 import type { CalendarDate } from '../values/dates.ts';
-import type { Decimal } from '../values/decimal.ts';
-import { formatQuantity } from './lines.ts';
+import { formatQuantity, type Decimal } from '../values/decimal.ts';
 import {
   isLate,
   lateBadge,
@@ -93,8 +92,9 @@ export function overReceiving<Counts extends Counted>(
   const over = [];
 
   for (const receipt of receipts.filter(({ voidReason }) => voidReason === null)) {
-    for (const { orderLine, qty } of receipt.lines)
+    for (const { orderLine, qty } of receipt.lines) {
       left.set(orderLine, leftOn(orderLine).minus(qty));
+    }
     if (receipt.lines.some(({ orderLine }) => leftOn(orderLine).lt(0))) over.push(receipt);
   }
   return over;

@@ -71,8 +71,9 @@ export function badgesOfRequest(
   const badges = [requestBadges[status]];
   const ordered = lines.filter((line) => line.orderId !== null).length;
 
-  if (ordered > 0 && ordered < lines.length)
+  if (ordered > 0 && ordered < lines.length) {
     badges.push({ label: `${ordered} of ${lines.length} ordered`, tone: 'violet' });
+  }
   if (status === 'submitted' && neededBy < today) badges.push(lateBadge);
   return badges;
 }

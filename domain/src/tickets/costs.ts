@@ -36,10 +36,6 @@ export function amountOf({ quantity, unitPrice, per }: CostLine): Decimal | null
   return unitPrice === null ? null : lineAmount(quantity, unitPrice, per);
 }
 
-export function formatQuantity({ quantity, unit }: { quantity: string; unit: string }): string {
-  return `${quantity} ${unit}`.trim();
-}
-
 /** Regular and overtime hours have their own rates, so each is a line. */
 function labourCostLines(line: LabourLine, position: number): CostLine[] {
   const worker = line.tradeName ? `${line.employeeName}, ${line.tradeName}` : line.employeeName;

@@ -10,8 +10,7 @@ import {
 import type { Project } from '../projects/project.ts';
 import type { Signature } from '../signatures/signature.ts';
 import { formatDate } from '../values/dates.ts';
-import { sum } from '../values/decimal.ts';
-import { formatQuantity } from './costs.ts';
+import { formatQuantity, sum } from '../values/decimal.ts';
 import { signedWorkOf, type SignedWork } from './signed-work.ts';
 import { isStanding, ticketBadges, ticketTitle, type Ticket } from './ticket.ts';
 
@@ -52,7 +51,7 @@ function materialBlocks({ materials }: SignedWork): Block[] {
     { label: 'Item', share: 4 },
     { label: 'Quantity', numeric: true },
   ];
-  const rows = materials.map((line) => [line.name, formatQuantity(line)]);
+  const rows = materials.map((line) => [line.name, formatQuantity(line.quantity, line.unit)]);
 
   return [{ type: 'table', label: 'Material and equipment', columns, rows }];
 }

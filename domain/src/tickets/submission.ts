@@ -2,14 +2,13 @@ import Big from 'big.js';
 import * as z from 'zod';
 import { covers } from '../signatures/signature.ts';
 import type { Intent } from '../sync/protocol.ts';
+import { HOURS_IN_DAY } from '../timecards/hours.ts';
 import { hoursSchema, quantitySchema } from '../values/decimal.ts';
 import { longText, shortText } from '../values/text.ts';
 import { costLinesOf, costsOf } from './costs.ts';
 import { counted, labourLineSchema, materialLineSchema, type LabourLine } from './lines.ts';
 import { signedWorkOf } from './signed-work.ts';
 import { ticketContentSchema, type Ticket, type TicketContent } from './ticket.ts';
-
-const HOURS_IN_A_DAY = 24;
 
 export const NO_LINES = 'Add labour, material or equipment';
 
@@ -35,7 +34,7 @@ function checkHours(labour: LabourLine[], context: z.RefinementCtx): void {
     hoursByEmployee.set(line.employeeId, soFar);
 
     if (hours.eq(0)) complain('Enter the hours');
-    if (soFar.gt(HOURS_IN_A_DAY)) complain(`${line.employeeName} has over 24 hours in one day`);
+    if (soFar.gt(HOURS_IN_DAY)) complain(`${line.employeeName} has over 24 hours in one day`);
   });
 }
 

@@ -58,3 +58,10 @@ export const hoursSchema = decimalSchema({ decimals: 2, min: 0, max: 24 });
 export function sum(numbers: Decimal[]): Decimal {
   return numbers.reduce((total, number) => total.plus(number), Big(0)).toFixed();
 }
+
+const quantityFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 4 });
+
+/** Such as "2,500 ft". */
+export function formatQuantity(quantity: Decimal, unit: string): string {
+  return `${quantityFormat.format(Number(quantity))} ${unit}`.trim();
+}

@@ -13,7 +13,7 @@ export function OrderWarning({ control }: { control: OrderControl }) {
   const offline = useSyncStore((sync) => sync.outcome === 'offline');
   const problem = request && problemOrdering(request, { id, lines });
 
-  if (issued)
+  if (issued) {
     return (
       <Notice
         tone="violet"
@@ -21,8 +21,9 @@ export function OrderWarning({ control }: { control: OrderControl }) {
         message="This order reached the server, so its draft can be deleted."
       />
     );
+  }
   if (problem) return <Notice tone="red" title="The request has changed" message={problem} />;
-  if (offline)
+  if (offline) {
     return (
       <Notice
         tone="orange"
@@ -30,5 +31,6 @@ export function OrderWarning({ control }: { control: OrderControl }) {
         message="You can fill it in now. It is kept on this device."
       />
     );
+  }
   return null;
 }

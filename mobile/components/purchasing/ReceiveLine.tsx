@@ -1,6 +1,5 @@
-import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import { lineBadge, surplusAfter, type LineProgress } from '@triplicate/domain/purchasing/progress';
-import { readDecimal } from '@triplicate/domain/values/decimal';
+import { formatQuantity, readDecimal } from '@triplicate/domain/values/decimal';
 import { View } from 'react-native';
 import { NumberField } from '@/components/fields/NumberField';
 import { LineCard } from '@/components/LineCard';

@@ -23,8 +23,9 @@ function RequestLineCard({ control, index, listed, onRemove }: LineProps) {
   const title = name.value || 'Something not listed';
 
   async function remove() {
-    if (await confirmRemovingLine(title, listed ? [qty.value] : [name.value, qty.value]))
+    if (await confirmRemovingLine(title, listed ? [qty.value] : [name.value, qty.value])) {
       onRemove();
+    }
   }
 
   return (

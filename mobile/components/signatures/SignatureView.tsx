@@ -17,8 +17,9 @@ export function SignatureView({ signature: { id, signerName, signedAt }, onRemov
   const { timeZone } = useViewer().company;
 
   async function remove() {
-    if (await confirmRemoving('this signature', `${signerName} would have to sign again.`))
+    if (await confirmRemoving('this signature', `${signerName} would have to sign again.`)) {
       onRemove?.();
+    }
   }
 
   return (

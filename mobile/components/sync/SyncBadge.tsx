@@ -17,8 +17,9 @@ function standingOf(
 ): { tone: Tone; icon: IconName; title: string } {
   const pending = `${unsent.total} pending`;
 
-  if (unsent.failed > 0)
+  if (unsent.failed > 0) {
     return { tone: 'red', icon: 'alert-circle-outline', title: `${unsent.failed} not synced` };
+  }
   if (outcome === 'offline' || outcome === 'failed') {
     const cause = outcome === 'offline' ? 'Offline' : 'Couldn’t sync';
     const title = unsent.total > 0 ? `${cause} · ${pending}` : cause;
@@ -30,8 +31,9 @@ function standingOf(
 }
 
 function describeProgress(progress: Progress): string {
-  if (progress.step === 'uploading')
+  if (progress.step === 'uploading') {
     return `Sending photo ${progress.done + 1} of ${progress.total}…`;
+  }
   if (progress.step === 'sending') return `Sending ${countOf(progress.count, 'record')}…`;
   return progress.count === 0 ? 'Checking…' : `Received ${countOf(progress.count, 'item')}…`;
 }

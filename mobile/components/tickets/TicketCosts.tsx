@@ -1,12 +1,7 @@
 import { formatUnitPrice } from '@triplicate/domain/lists/prices';
-import {
-  amountOf,
-  costLinesOf,
-  costsOf,
-  costTotals,
-  formatQuantity,
-} from '@triplicate/domain/tickets/costs';
+import { amountOf, costLinesOf, costsOf, costTotals } from '@triplicate/domain/tickets/costs';
 import type { Lines } from '@triplicate/domain/tickets/lines';
+import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { formatMoney } from '@triplicate/domain/values/money';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
@@ -29,7 +24,7 @@ function Breakdown({ ticket }: { ticket: Lines }) {
           <Row
             key={line.key}
             title={line.description}
-            summary={`${formatQuantity(line)} × ${formatUnitPrice(line, currency)}`}
+            summary={`${formatQuantity(line.quantity, line.unit)} × ${formatUnitPrice(line, currency)}`}
             value={formatMoney(amountOf(line), currency)}
           />
         ))}

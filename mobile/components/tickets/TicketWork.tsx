@@ -1,7 +1,7 @@
-import { formatQuantity } from '@triplicate/domain/tickets/costs';
 import { ticketFacts } from '@triplicate/domain/tickets/document';
 import { signedWorkOf, type SignedWork } from '@triplicate/domain/tickets/signed-work';
 import type { Ticket } from '@triplicate/domain/tickets/ticket';
+import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { View } from 'react-native';
 import { Fact } from '@/components/Fact';
 import { Row } from '@/components/Row';
@@ -56,7 +56,7 @@ export function TicketWork({ ticket }: { ticket: Ticket }) {
         <Section title="Material and equipment">
           <Rows>
             {materials.map((line, index) => (
-              <Row key={index} title={line.name} value={formatQuantity(line)} />
+              <Row key={index} title={line.name} value={formatQuantity(line.quantity, line.unit)} />
             ))}
           </Rows>
         </Section>

@@ -117,8 +117,9 @@ const joined = (parts: (string | null)[]) => [...new Set(parts)].filter(Boolean)
 function summaryOf(worker: Worker, timeZone: string): string {
   const { lines, absence, signature } = worker;
   if (!isPresent(worker)) return joined(['Absent', absence]);
-  if (!lines.some(hasHours))
+  if (!lines.some(hasHours)) {
     return joined([...lines.map((line) => line.tradeName), 'No hours yet']);
+  }
 
   const day = joined([describeHours(hoursOf([worker])), ...lines.map((line) => line.costCode)]);
   return signature ? `${day}\nSigned ${formatInstant(signature.signedAt, timeZone)}` : day;

@@ -67,8 +67,9 @@ export async function pullPage(account: Account): Promise<{ rowCount: number; mo
   storePage(account, page);
 
   // The old token still works, so a locked keychain only puts the renewal off to the next sync.
-  if (page.renewedToken)
+  if (page.renewedToken) {
     await account.renewToken(page.renewedToken).catch(account.device.reportError);
+  }
 
   return { rowCount: page.rows.length, more: page.more };
 }

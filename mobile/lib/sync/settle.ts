@@ -79,8 +79,9 @@ export function settle(
     return noteFailure(tx, entry, status, message ?? '');
   }
 
-  if (status === 409 && entry.intent !== 'delete')
+  if (status === 409 && entry.intent !== 'delete') {
     replicaOf(entry)?.recover?.(account, tx, entry, record);
+  }
   if (status === 200 && entry.intent === 'submit') allowFreeing(tx, entry.mediaKeys);
   replaceWithServerCopy(tx, entry, current.serverCopy);
 }

@@ -21,7 +21,7 @@ const SEARCH_FROM = 6;
 function NoProjects({ searching }: { searching: boolean }) {
   const { user } = useViewer();
 
-  if (searching)
+  if (searching) {
     return (
       <EmptyState
         art={HardHatArt}
@@ -29,6 +29,7 @@ function NoProjects({ searching }: { searching: boolean }) {
         message="Try another name or number."
       />
     );
+  }
   if (user.projectIds.length > 0) return <NotLoadedYet />;
   return (
     <EmptyState

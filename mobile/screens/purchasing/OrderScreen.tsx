@@ -1,10 +1,10 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { formatUnitPrice } from '@triplicate/domain/lists/prices';
-import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import { printedOrder } from '@triplicate/domain/purchasing/printed-order';
 import { lineBadge, type OrderProgress } from '@triplicate/domain/purchasing/progress';
 import { amountOf } from '@triplicate/domain/purchasing/totals';
 import { formatDate } from '@triplicate/domain/values/dates';
+import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { formatMoney } from '@triplicate/domain/values/money';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';

@@ -1,8 +1,8 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { accessProblem } from '@triplicate/domain/auth/access';
-import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import { receiptTitle } from '@triplicate/domain/purchasing/receipt';
 import { formatInstant } from '@triplicate/domain/values/dates';
+import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { Button } from '@/components/Button';
 import { Fact } from '@/components/Fact';
 import { Gone } from '@/components/Gone';

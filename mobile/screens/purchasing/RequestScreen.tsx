@@ -1,5 +1,4 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import { isBuyer } from '@triplicate/domain/purchasing/order';
 import { lineBadge } from '@triplicate/domain/purchasing/progress';
 import {
@@ -9,6 +8,7 @@ import {
   type RequestLine,
 } from '@triplicate/domain/purchasing/request';
 import { formatDate } from '@triplicate/domain/values/dates';
+import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { Button } from '@/components/Button';
 import { Fact } from '@/components/Fact';
 import { Gone } from '@/components/Gone';

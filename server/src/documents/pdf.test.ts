@@ -125,8 +125,9 @@ it('fits 40 photos that hardly compress into a 10 MB email', async () => {
     .jpeg()
     .toBuffer();
   const photos = [];
-  while (photos.length < 40)
+  while (photos.length < 40) {
     photos.push({ key: await foreman.upload(noise, randomUUID()), caption: '' });
+  }
 
   const pdf = await pdfOf({ type: 'photos', label: 'Photos', photos });
 

@@ -32,8 +32,9 @@ async function checkKind(db: Database, companyId: string, kind: PickKind, filled
   const listed = picks.every(
     ({ id, projectId }) => projectOf.get(id) === null || projectOf.get(id) === projectId,
   );
-  if (!listed)
+  if (!listed) {
     throw refusal(422, `One ${kind} in this form is not on the project’s list. Pick again.`);
+  }
 }
 
 /** Refuses a form that names an employee or a material of another company or project. */

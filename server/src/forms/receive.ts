@@ -102,8 +102,9 @@ async function checkAreColleagues({ services, viewer }: Push, userIds: string[])
     users,
     and(inArray(users.id, distinct), eq(users.companyId, viewer.company.id)),
   );
-  if (known < distinct.length)
+  if (known < distinct.length) {
     throw refusal(422, 'Someone copied on this form is not in your company.');
+  }
 }
 
 async function checkReferences(push: Push, incoming: IncomingForm[]): Promise<void> {

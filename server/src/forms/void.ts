@@ -16,8 +16,9 @@ export async function voidForm(
   reason: string,
 ): Promise<void> {
   const form = await getVisibleForm(write.tx, viewer, id);
-  if (!isVoidable(form.status))
+  if (!isVoidable(form.status)) {
     throw refusal(409, 'This form is already void, or was never submitted.');
+  }
 
   await updateForm(write, id, { status: 'void', voidReason: reason });
   await withdrawApprovals(write, id);

@@ -41,8 +41,9 @@ async function main() {
     );
   }
 
-  for (const { row, text } of headings)
+  for (const { row, text } of headings) {
     console.error(`Row ${row} was skipped as a heading: ${text}`);
+  }
 
   const entries = rows.map(({ values }) => ({ ...blankValues[kind], ...values }));
   console.log(JSON.stringify({ rows: entries, problems }, null, 2));

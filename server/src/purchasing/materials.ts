@@ -25,8 +25,9 @@ export async function checkMaterials(
   if (ids.length === 0) return;
 
   const usable = and(inArray(materials.id, ids), usableIn(materials, { companyId, projectId }));
-  if ((await db.$count(materials, usable)) < ids.length)
+  if ((await db.$count(materials, usable)) < ids.length) {
     throw refusal(422, 'One of these materials is not on this project’s list.');
+  }
 }
 
 /** The materials that these lines name, with all that `entryInForce` needs to price them. */

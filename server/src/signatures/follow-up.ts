@@ -1,4 +1,9 @@
-import { accessProblem, visibleKinds, worksInOffice, type Viewer } from '@triplicate/domain/auth/access';
+import {
+  accessProblem,
+  visibleKinds,
+  worksInOffice,
+  type Viewer,
+} from '@triplicate/domain/auth/access';
 import { linkStateOf } from '@triplicate/domain/signatures/request';
 import type { Kind } from '@triplicate/domain/sync/kinds';
 import { and, eq, inArray, max, type SQL } from 'drizzle-orm';

@@ -5,13 +5,7 @@ import { users } from '../company/tables.ts';
 import type { Database } from '../database/connect.ts';
 import { signatures, type SignatureRow } from './tables.ts';
 
-function toSignature({
-  id,
-  signerName,
-  signerRole,
-  signedAt,
-  snapshot,
-}: SignatureRow): Signature {
+function toSignature({ id, signerName, signerRole, signedAt, snapshot }: SignatureRow): Signature {
   return { id, signerName, signerRole, signedAt: signedAt.toISOString(), snapshot };
 }
 
@@ -44,7 +38,10 @@ export async function witnessedSignatures(
 }
 
 /** The first signature that a client added to this record after it was submitted. */
-export async function firstAttachedTo(db: Database, recordId: string): Promise<SignatureRow | undefined> {
+export async function firstAttachedTo(
+  db: Database,
+  recordId: string,
+): Promise<SignatureRow | undefined> {
   const [first] = await db
     .select()
     .from(signatures)

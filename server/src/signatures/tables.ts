@@ -2,7 +2,16 @@ import { requestStatuses } from '@triplicate/domain/signatures/request';
 import { signerRoles } from '@triplicate/domain/signatures/signature';
 import { kinds } from '@triplicate/domain/sync/kinds';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { companyId, users } from '../company/tables.ts';
 import { instant, stamp } from '../database/columns.ts';
 import { media } from '../media/tables.ts';

@@ -42,13 +42,14 @@ export async function answerPush(push: Push, sent: PushRequest['changes']): Prom
   for (const unparsed of sent) {
     const { data: change, error } = changeSchema.safeParse(unparsed);
     if (change) changes.push(change);
-    else
+    else {
       results.set(unparsed.id, {
         changeId: unparsed.id,
         status: 422,
         message: messageOf(error),
         record: null,
       });
+    }
   }
 
   const outcomes = await applyChanges(push, changes);

@@ -23,8 +23,9 @@ function checkMayReplace(push: Push, { change, ticket }: IncomingTicket, storedR
   if (!stored) return;
 
   checkNoConflict(push, change, { ...stored, editable: stored.status === 'open' });
-  if (stored.reference !== ticket.reference)
+  if (stored.reference !== ticket.reference) {
     throw refusal(422, 'A ticket’s reference can’t change.');
+  }
 }
 
 /** A ticket takes its number when it first arrives, open or not, and keeps it. */

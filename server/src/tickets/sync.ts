@@ -35,8 +35,9 @@ const ticketReceiver: Receiver = {
     }
 
     return async (write) => {
-      for (const [projectId, ofProject] of incoming)
+      for (const [projectId, ofProject] of incoming) {
         await storeTickets(push, write, projectId, ofProject);
+      }
     };
   },
   copies: (db, viewer, ids) => findTickets(db, ids, ticketsVisibleTo(viewer)),

@@ -8,16 +8,10 @@ import {
 import { formatUnitPrice } from '../../lists/prices.ts';
 import type { Project } from '../../projects/project.ts';
 import { dateIn, formatDate } from '../../values/dates.ts';
+import { formatQuantity } from '../../values/decimal.ts';
 import { formatMoney } from '../../values/money.ts';
 import { countOf } from '../../values/text.ts';
-import {
-  amountOf,
-  costsOf,
-  costTypeLabels,
-  formatCost,
-  formatQuantity,
-  type CostLine,
-} from '../costs.ts';
+import { amountOf, costsOf, costTypeLabels, formatCost, type CostLine } from '../costs.ts';
 import { projectFacts, ticketBlocks, ticketFacts, type PrintedSignature } from '../document.ts';
 import { headlineOf, ticketTitle, type Ticket } from '../ticket.ts';
 import {
@@ -52,8 +46,9 @@ function summaryTable({ tickets, added }: Pricing, currency: string): Block {
     formatDate(ticket.workDate),
     totalOf(lines),
   ]);
-  if (added.length > 0)
+  if (added.length > 0) {
     rows.push([ADDED_LINES, 'As listed in the cost breakdown', '', totalOf(added)]);
+  }
 
   const columns = [
     { label: 'Item', share: 1.9 },
@@ -93,7 +88,7 @@ function costTable(label: string, lines: CostLine[], currency: string): Block {
   const rows = lines.map((line) => [
     line.description,
     costTypeLabels[line.type],
-    formatQuantity(line),
+    formatQuantity(line.quantity, line.unit),
     formatUnitPrice(line, currency),
     formatMoney(amountOf(line), currency),
   ]);

@@ -1,7 +1,7 @@
 import { formatUnitPrice } from '@triplicate/domain/lists/prices';
-import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import { lineBadge, type OrderProgress } from '@triplicate/domain/purchasing/progress';
 import { amountOf, printedTotals } from '@triplicate/domain/purchasing/totals';
+import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { formatMoney } from '@triplicate/domain/values/money';
 import { Card } from '@/components/Card';
 import { Pill } from '@/components/Pill';

@@ -1,7 +1,7 @@
-import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import { isBuyer } from '@triplicate/domain/purchasing/order';
 import { badgesOfReceipt, type Receipt } from '@triplicate/domain/purchasing/receipt';
 import type { WitnessedSignature } from '@triplicate/domain/signatures/signature';
+import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { Card } from '@/components/Card';
 import { Fact, Facts } from '@/components/Facts';
 import { Photos } from '@/components/media/Photos';

@@ -33,7 +33,8 @@ function LinkStatus({ request }: { request: Request }) {
 /** Who signed a submitted record, or how its link stands. Shows nothing while it can't be signed. */
 export function ClientSignatureCard(record: SignableRecord) {
   const { data, error } = useSigningStatus(record);
-  if (!data) return error && <Notice tone="red" title="The client’s signature couldn’t be loaded" />;
+  if (!data)
+    return error && <Notice tone="red" title="The client’s signature couldn’t be loaded" />;
 
   const { signatures, request, canSendLink, clientEmail } = data;
   const signed = signatures.length > 0;
@@ -45,7 +46,9 @@ export function ClientSignatureCard(record: SignableRecord) {
         <SignatureView key={signature.id} signature={signature} />
       ))}
       {!signed && request && <LinkStatus request={request} />}
-      {!signed && !request && <p className="text-secondary">The client hasn’t been asked to sign.</p>}
+      {!signed && !request && (
+        <p className="text-secondary">The client hasn’t been asked to sign.</p>
+      )}
       {canSendLink && (
         <SendLinkButton
           record={record}

@@ -1,10 +1,6 @@
 import { formatUnitPrice } from '@triplicate/domain/lists/prices';
-import {
-  amountOf,
-  costTypeLabels,
-  formatQuantity,
-  type CostLine,
-} from '@triplicate/domain/tickets/costs';
+import { amountOf, costTypeLabels, type CostLine } from '@triplicate/domain/tickets/costs';
+import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { formatMoney } from '@triplicate/domain/values/money';
 import type { ReactNode } from 'react';
 import { Table, Td, Th } from '@/components/Table';
@@ -39,7 +35,7 @@ export function CostTable({ label, lines, priceInputOf }: Props) {
             <p className="text-xs text-secondary">{costTypeLabels[line.type]}</p>
           </Td>
           <Td numeric className="w-24">
-            {formatQuantity(line)}
+            {formatQuantity(line.quantity, line.unit)}
           </Td>
           <Td numeric className={priceInputOf ? 'w-40' : 'w-0'}>
             {priceInputOf?.(line) ?? formatUnitPrice(line, currency)}

@@ -1,7 +1,7 @@
-import { formatQuantity } from '@triplicate/domain/purchasing/lines';
 import { isBuyer, orderBadges } from '@triplicate/domain/purchasing/order';
 import { requestTitle, unorderedBadge } from '@triplicate/domain/purchasing/request';
 import { formatDate } from '@triplicate/domain/values/dates';
+import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { useParams } from 'react-router';
 import { ButtonLink } from '@/components/ButtonLink';
 import { Card } from '@/components/Card';

@@ -75,10 +75,12 @@ export async function issueOrder(
 
   const project = await getProject(write.tx, sent.projectId);
   const supplier = await getSupplier(write, sent.supplierId);
-  if (project.status === 'closed')
+  if (project.status === 'closed') {
     throw refusal(409, 'This project is closed. Reopen it to order for it.');
-  if (!supplier.active)
+  }
+  if (!supplier.active) {
     throw refusal(409, `${supplier.name} is no longer in use. Pick another supplier.`);
+  }
   await checkMaterials(write.tx, write.companyId, sent);
 
   const order = await insertOrder(write, viewer, sent, supplier);

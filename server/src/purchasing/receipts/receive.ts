@@ -95,8 +95,9 @@ async function warnOfVoidOrder(write: Write, { id: recordId, projectId }: Purcha
 async function storeReceipt(push: Push, write: Write, receipt: IncomingReceipt) {
   const order = await getOrder(write.tx, receipt.orderId, [receipt.projectId]);
   const lines = namedLines(order, receipt.lines);
-  if (lines.length < receipt.lines.length)
+  if (lines.length < receipt.lines.length) {
     throw refusal(422, `This receipt names a line that is not on ${order.number}.`);
+  }
 
   await insertReceipt(push, write, order, receipt);
   await storeEvidence(push, write, receipt);

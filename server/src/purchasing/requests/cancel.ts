@@ -19,8 +19,9 @@ export async function cancelRequest(
   const { tx, stamp } = write;
   const request = await getRequest(tx, id, user.projectIds);
   if (request.status === 'cancelled') throw refusal(409, 'This request was already cancelled.');
-  if (request.status === 'ordered')
+  if (request.status === 'ordered') {
     throw refusal(409, 'All of this request is ordered. Void its PO first.');
+  }
 
   await tx
     .update(materialRequests)
@@ -44,6 +45,7 @@ export async function cancelRequest(
     .from(materialRequests)
     .innerJoin(users, eq(users.id, materialRequests.createdBy))
     .where(and(eq(materialRequests.id, id), eq(users.active, true)));
-  if (author)
+  if (author) {
     await queueMail(write, [{ ...about, topic: 'requestCancelled', recipient: author.email }]);
+  }
 }

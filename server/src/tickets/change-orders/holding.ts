@@ -34,8 +34,9 @@ export async function getFreeTickets(
     if (!ticket) throw refusal(422, 'A request can only hold tickets of its own project.');
 
     const title = ticketTitle(ticket);
-    if (!isStanding(ticket.status))
+    if (!isStanding(ticket.status)) {
       throw refusal(409, `${title} is ${ticket.status}, so it can’t be priced.`);
+    }
 
     const holder = holders.find((one) => one.ticketId === ticketId);
     if (holder) throw refusal(409, `${changeOrderTitle(holder)} already holds ${title}.`);

@@ -51,8 +51,9 @@ export async function reviseChangeOrder(write: Write, viewer: Viewer, id: string
   const earlier = await getChangeOrderRow(write.tx, id, changeOrdersVisibleTo(viewer));
   const draft = await startRevision(write, viewer, earlier);
 
-  if (earlier.status === 'sent')
+  if (earlier.status === 'sent') {
     await withdraw(write, earlier, `Replaced by revision ${earlier.revision + 1}`);
+  }
   await noteStep(write, viewer, earlier, 'revised');
   return draft;
 }
