@@ -33,8 +33,9 @@ function LinkStatus({ request }: { request: Request }) {
 /** Who signed a submitted record, or how its link stands. Shows nothing while it can't be signed. */
 export function ClientSignatureCard(record: SignableRecord) {
   const { data, error } = useSigningStatus(record);
-  if (!data)
+  if (!data) {
     return error && <Notice tone="red" title="The client’s signature couldn’t be loaded" />;
+  }
 
   const { signatures, request, canSendLink, clientEmail } = data;
   const signed = signatures.length > 0;
