@@ -27,6 +27,7 @@ function carriedAnswer(field: Field | Column, answer: Answer = NO_ANSWER): Answe
     case 'date':
     case 'photo':
     case 'signature':
+    case 'heading':
       return NO_ANSWER;
     case 'crewSignOn':
       return crewOf(answer).map(({ employee }) => ({ employee, signature: null }));
@@ -34,7 +35,15 @@ function carriedAnswer(field: Field | Column, answer: Answer = NO_ANSWER): Answe
       return rowsOf(answer).map((row) => carriedRow(field.columns, row));
     case 'multipleChoice':
       return choicesOf(answer).filter((choice) => field.options.includes(choice));
-    default:
+    case 'shortText':
+    case 'text':
+    case 'number':
+    case 'currency':
+    case 'time':
+    case 'checkbox':
+    case 'choice':
+    case 'employee':
+    case 'material':
       return problemWith(field, answer) ? NO_ANSWER : answer;
   }
 }

@@ -1,7 +1,7 @@
 import type { Company } from '../company/company.ts';
 import { photoBlocks, signatureBlocks, type Block } from '../documents/document.ts';
 import { sectionsOf } from '../templates/sections.ts';
-import type { Column, Field } from '../templates/template.ts';
+import { fitsInCell, type Column, type Field } from '../templates/template.ts';
 import { formatDate } from '../values/dates.ts';
 import { readDecimal } from '../values/decimal.ts';
 import { formatMoney } from '../values/money.ts';
@@ -33,12 +33,19 @@ export function printedCell(
   answer: Answer | undefined,
   { currency }: Locale,
 ): string {
-  if (field.kind === 'checkbox') return answer === true ? 'Yes' : 'No';
-  if (isBlank(answer)) return '';
+  const { kind } = field;
+
+  if (kind === 'checkbox') return answer === true ? 'Yes' : 'No';
+  if (isBlank(answer) || !fitsInCell(kind)) return '';
   // A draft can hold half a number.
   if (problemWith(field, answer)) return textOf(answer);
 
-  switch (field.kind) {
+  switch (kind) {
+    case 'shortText':
+    case 'text':
+    case 'number':
+    case 'choice':
+      return textOf(answer);
     case 'currency':
       return formatMoney(readDecimal(textOf(answer)), currency);
     case 'date':
@@ -47,8 +54,9 @@ export function printedCell(
       return formatTime(textOf(answer));
     case 'multipleChoice':
       return choicesOf(answer).join(', ');
-    default:
-      return pickedOf(answer)?.name ?? textOf(answer);
+    case 'employee':
+    case 'material':
+      return pickedOf(answer)?.name ?? '';
   }
 }
 
@@ -77,8 +85,13 @@ export function printedRows(
 
 function blocksOf(field: Field, answer: Answer | undefined, company: Locale): Block[] {
   const { kind, label } = field;
+  if (fitsInCell(kind)) {
+    return [{ type: 'answer', label, text: printedAnswer(field, answer, company) }];
+  }
 
   switch (kind) {
+    case 'heading':
+      return [];
     case 'photo':
       return photoBlocks(label, photosOf(answer));
     case 'signature':
@@ -86,8 +99,6 @@ function blocksOf(field: Field, answer: Answer | undefined, company: Locale): Bl
       return signatureBlocks(label, signaturesIn(answer), company.timeZone);
     case 'rows':
       return isBlank(answer) ? [] : [{ type: 'table', ...printedRows(field, answer, company) }];
-    default:
-      return [{ type: 'answer', label, text: printedAnswer(field, answer, company) }];
   }
 }
 

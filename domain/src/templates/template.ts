@@ -37,6 +37,10 @@ export const fieldKinds = [
 ] as const;
 export type FieldKind = (typeof fieldKinds)[number];
 
+export function fitsInCell(kind: FieldKind): kind is Column['kind'] {
+  return columnKinds.some((columnKind) => columnKind === kind);
+}
+
 export const fieldKindLabels: Record<FieldKind, string> = {
   shortText: 'Short text',
   text: 'Long text',
