@@ -35,3 +35,8 @@ export function formatUnitPrice(
 
   return unitPrice === null || quantity === '' ? price : `${price} / ${quantity}`;
 }
+
+/** A price by the box says nothing of a quantity that was counted in feet. */
+export function isPricedBy(unit: string, material: Pick<Material, 'unit'>): boolean {
+  return material.unit.toLowerCase() === unit.toLowerCase();
+}

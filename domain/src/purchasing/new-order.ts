@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import * as z from 'zod';
 import { perSchema, type Material } from '../lists/entries.ts';
+import { isPricedBy } from '../lists/prices.ts';
 import type { Project } from '../projects/project.ts';
 import { calendarDateSchema } from '../values/dates.ts';
 import { decimalSchema, moneySchema, unitPriceSchema } from '../values/decimal.ts';
@@ -95,8 +96,7 @@ export function orderForRequest(
   const lines = linesToOrder(request).map(({ number, materialId, name, unit, qty }) => {
     const material = materialId === null ? null : materialInForce(materialId);
     const line = material ? listedLine(material) : unlistedLine(name);
-    // A price by the box says nothing of a quantity that was asked for in feet.
-    const unitPrice = line.unit === unit ? line.unitPrice : '';
+    const unitPrice = isPricedBy(unit, line) ? line.unitPrice : '';
 
     return { ...line, requestLine: number, name, unit, qty, unitPrice };
   });

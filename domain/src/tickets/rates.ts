@@ -1,7 +1,8 @@
 import Big from 'big.js';
 import isEqual from 'fast-deep-equal';
 import type { Material, Trade } from '../lists/entries.ts';
-import type { Lines } from './lines.ts';
+import { isPricedBy } from '../lists/prices.ts';
+import type { LabourLine, Lines, MaterialLine } from './lines.ts';
 
 /** The entries in force on one project, by the id that a line names. */
 export interface PriceList {
@@ -9,17 +10,27 @@ export interface PriceList {
   material(id: string): Material | null;
 }
 
-/** The same lines at the list's rates. A line whose entry is missing keeps the rates that it has. */
+function atListRate(line: LabourLine, list: PriceList): LabourLine {
+  const { regularRate, overtimeRate } = (line.tradeId && list.trade(line.tradeId)) || line;
+  return { ...line, regularRate, overtimeRate };
+}
+
+function listedAs(line: MaterialLine, list: PriceList): Material | MaterialLine {
+  return (line.materialId && list.material(line.materialId)) || line;
+}
+
+function atListPrice(line: MaterialLine, list: PriceList): MaterialLine {
+  const listed = listedAs(line, list);
+  if (!isPricedBy(line.unit, listed)) return line;
+
+  return { ...line, unitPrice: listed.unitPrice, per: listed.per };
+}
+
+/** A line keeps the rates that it has if its entry is missing, or is now priced by another unit. */
 export function atListRates({ labour, materials }: Lines, list: PriceList): Lines {
   return {
-    labour: labour.map((line) => {
-      const { regularRate, overtimeRate } = (line.tradeId && list.trade(line.tradeId)) || line;
-      return { ...line, regularRate, overtimeRate };
-    }),
-    materials: materials.map((line) => {
-      const { unitPrice, per } = (line.materialId && list.material(line.materialId)) || line;
-      return { ...line, unitPrice, per };
-    }),
+    labour: labour.map((line) => atListRate(line, list)),
+    materials: materials.map((line) => atListPrice(line, list)),
   };
 }
 
@@ -33,5 +44,7 @@ function everyRateOf({ labour, materials }: Lines) {
 }
 
 export function ratesDiffer(lines: Lines, list: PriceList): boolean {
-  return !isEqual(everyRateOf(lines), everyRateOf(atListRates(lines, list)));
+  const sameUnits = lines.materials.every((line) => isPricedBy(line.unit, listedAs(line, list)));
+
+  return !sameUnits || !isEqual(everyRateOf(lines), everyRateOf(atListRates(lines, list)));
 }
