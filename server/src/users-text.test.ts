@@ -46,6 +46,8 @@ async function causeEveryEmail() {
   await post('/api/forms/{form}/void', { reason });
   await manager.put(`/api/rfis/${await make.rfi()}/answer`, { text: reason, answeredBy: reason });
   await post('/api/timecards/{timecard}/reject', { round: 1, reason });
+  await post('/api/timecards/{timecard}/void', { round: 1, reason });
+  await post('/api/tickets/{ticket}/void', { reason });
 
   await make.formToSign();
   await make.usedLink();

@@ -6,7 +6,7 @@ import {
   type Block,
   type PrintedDocument,
 } from '../documents/document.ts';
-import type { Project } from '../projects/project.ts';
+import { projectTitle, type Project } from '../projects/project.ts';
 import type { Signature } from '../signatures/signature.ts';
 import type { Template } from '../templates/template.ts';
 import { formatInstant } from '../values/dates.ts';
@@ -25,7 +25,7 @@ interface PrintedForm {
 
 function factsOf({ form, project, company }: PrintedForm) {
   const facts = [
-    { label: 'Project', text: project ? `${project.name} (${project.number})` : '' },
+    { label: 'Project', text: project ? projectTitle(project) : '' },
     { label: 'Site', text: project?.address ?? '' },
     { label: 'Client', text: project?.clientName ?? '' },
     { label: 'Filled in by', text: form.authorName },

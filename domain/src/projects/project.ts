@@ -21,6 +21,11 @@ export const projectBadges: Record<Project['status'], Badge> = {
   closed: { label: 'Closed', tone: 'grey' },
 };
 
+/** Such as "Harbor View Clinic (27-014)". */
+export function projectTitle({ name, number }: Pick<Project, 'name' | 'number'>): string {
+  return `${name} (${number})`;
+}
+
 /** The projects whose team this person is on. */
 export function projectsOf(personId: string, projects: Project[]): Project[] {
   return projects.filter((project) => project.teamIds.includes(personId));

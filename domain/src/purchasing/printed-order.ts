@@ -1,7 +1,7 @@
 import type { Company } from '../company/company.ts';
 import { letterheadOf, type Block, type PrintedDocument } from '../documents/document.ts';
 import { formatUnitPrice } from '../lists/prices.ts';
-import type { Project } from '../projects/project.ts';
+import { projectTitle, type Project } from '../projects/project.ts';
 import { formatDate, formatInstant } from '../values/dates.ts';
 import { formatQuantity } from '../values/decimal.ts';
 import { formatMoney } from '../values/money.ts';
@@ -45,7 +45,7 @@ export function printedOrder(
       { label: 'Supplier', text: `${order.supplierName}\n${order.supplierContact}`.trim() },
       { label: 'Deliver to', text: order.deliverTo },
       { label: 'Buyer', text: `${order.buyerName}\n${order.buyerEmail}` },
-      { label: 'Project', text: `${project.name} (${project.number})` },
+      { label: 'Project', text: projectTitle(project) },
       { label: 'Issued', text: formatInstant(order.issuedAt, company.timeZone) },
       ...(order.neededBy ? [{ label: 'Needed by', text: formatDate(order.neededBy) }] : []),
     ],

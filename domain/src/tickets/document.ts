@@ -7,7 +7,7 @@ import {
   type LabelledText,
   type PrintedDocument,
 } from '../documents/document.ts';
-import type { Project } from '../projects/project.ts';
+import { projectTitle, type Project } from '../projects/project.ts';
 import type { Signature } from '../signatures/signature.ts';
 import { formatDate } from '../values/dates.ts';
 import { formatQuantity, sum } from '../values/decimal.ts';
@@ -60,7 +60,7 @@ export function projectFacts(project: Project | null): LabelledText[] {
   if (!project) return [];
 
   return [
-    { label: 'Project', text: `${project.name} (${project.number})` },
+    { label: 'Project', text: projectTitle(project) },
     ...(project.clientName ? [{ label: 'Client', text: project.clientName }] : []),
   ];
 }

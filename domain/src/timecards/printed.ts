@@ -5,9 +5,10 @@ import {
   type Block,
   type PrintedDocument,
 } from '../documents/document.ts';
-import type { Project } from '../projects/project.ts';
+import { projectTitle, type Project } from '../projects/project.ts';
 import { formatInstant } from '../values/dates.ts';
 import { namesOf } from './crew.ts';
+import { decisionTitles } from './decisions.ts';
 import { hoursOf, hourTotals, workedLines } from './hours.ts';
 import { signaturesOf, yetToSign } from './signing.ts';
 import {
@@ -45,6 +46,11 @@ function remarks(label: string, text: string): Block[] {
   return text === '' ? [] : [{ type: 'answer', label, text }];
 }
 
+function reasonBlocks({ status, reason }: Timecard): Block[] {
+  if (status !== 'rejected' && status !== 'void') return [];
+  return remarks(decisionTitles[status], reason ?? '');
+}
+
 /** `project` is null on a phone that has lost it. */
 export function timecardDocument(
   card: Timecard,
@@ -57,7 +63,7 @@ export function timecardDocument(
     .map((worker) => `${worker.employeeName}: ${worker.absence}`);
 
   const facts = [
-    { label: 'Project', text: project ? `${project.name} (${project.number})` : '' },
+    { label: 'Project', text: project ? projectTitle(project) : '' },
     { label: 'Entered by', text: card.authorName },
     { label: 'Submitted', text: submittedAt ? formatInstant(submittedAt, company.timeZone) : '' },
   ];
@@ -68,6 +74,7 @@ export function timecardDocument(
     status: timecardBadges[card.status],
     facts: facts.filter((fact) => fact.text !== ''),
     blocks: [
+      ...reasonBlocks(card),
       hoursTable(crew),
       { type: 'totals', lines: hourTotals(hoursOf(crew)) },
       ...remarks('Absent', absences.join('\n')),

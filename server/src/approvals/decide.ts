@@ -9,13 +9,14 @@ import type { Viewer } from '@triplicate/domain/auth/access';
 import { eq } from 'drizzle-orm';
 import type { Write } from '../company/write.ts';
 import { sendCompleted } from '../forms/completion.ts';
-import { eventOn, mailAuthor } from '../forms/events.ts';
+import { eventOn } from '../forms/events.ts';
 import type { FormRow } from '../forms/tables.ts';
 import { updateForm } from '../forms/update.ts';
 import { addHistory } from '../history/record.ts';
 import { refusal } from '../http/refusals.ts';
-import { teamOf } from '../projects/queries.ts';
+import { mailAuthor } from '../mail/recipients.ts';
 import { approvalsOf, getApprovalWithForm } from './queries.ts';
+import { rosterOf } from './roster.ts';
 import { withdrawApprovals } from './rounds.ts';
 import { approvals } from './tables.ts';
 
@@ -31,7 +32,8 @@ async function settleRound(write: Write, form: FormRow, rejectReason: string | n
     await withdrawApprovals(write, form.id);
     await mailAuthor(write, form, 'formRejected');
   } else {
-    await sendCompleted(write, [{ ...form, team: await teamOf(write.tx, form.projectId) }]);
+    const { team } = await rosterOf(write.tx, write.companyId, form.projectId);
+    await sendCompleted(write, [{ ...form, team }]);
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Person } from '@triplicate/domain/company/person';
 import { isComplete } from '@triplicate/domain/forms/form';
+import { listOfNames } from '../approvals/names.ts';
 import { requestApprovals } from '../approvals/rounds.ts';
 import type { Write } from '../company/write.ts';
 import { addHistory } from '../history/record.ts';
@@ -7,11 +8,9 @@ import { sendCompleted } from './completion.ts';
 import { eventOn } from './events.ts';
 import type { IncomingForm } from './receive.ts';
 
-const listFormat = new Intl.ListFormat('en-US');
-
 function sentTo(approvers: Person[]): string | null {
   if (approvers.length === 0) return null;
-  return `For approval by ${listFormat.format(approvers.map(({ name }) => name))}`;
+  return `For approval by ${listOfNames(approvers.map(({ name }) => name))}`;
 }
 
 /** Puts newly submitted forms in the history, and sends each to its approvers or else to the team. */

@@ -1,23 +1,24 @@
 import { latestRound } from '@triplicate/domain/approvals/approval';
 import { isComplete } from '@triplicate/domain/forms/form';
 import { eq } from 'drizzle-orm';
+import { listOfNames } from '../approvals/names.ts';
 import { approvalsOf } from '../approvals/queries.ts';
 import { rosterOf } from '../approvals/roster.ts';
 import { users } from '../company/tables.ts';
 import type { Database } from '../database/connect.ts';
 import { pdfAttachment } from '../documents/pdf.ts';
 import { recordIdOf, type Composer } from '../mail/letter.ts';
+import { authorEmailOf } from '../mail/origin.ts';
 import { formButton, letterAbout } from './letter.ts';
 import { printForm } from './print.ts';
 import { getFormDetail, type FormDetail } from './queries.ts';
+import { forms } from './tables.ts';
 
 async function howItWasCompleted(db: Database, { form }: FormDetail): Promise<string> {
   if (form.status !== 'approved') return `${form.authorName} submitted this form.`;
 
   const round = latestRound(form, await approvalsOf(db, form.id));
-  const approvers = new Intl.ListFormat('en-US').format(
-    round.map(({ approverName }) => approverName),
-  );
+  const approvers = listOfNames(round.map(({ approverName }) => approverName));
   return `${form.authorName} submitted this form, and ${approvers} approved it.`;
 }
 
@@ -48,6 +49,7 @@ const formCompleted: Composer = async (services, mail) => {
 
   return {
     ...letter,
+    replyTo: await authorEmailOf(db, forms, detail.form.id),
     paragraphs: [`${story} Your copy is attached as a PDF.`],
     attachments: [await pdfAttachment(services, await printForm(db, detail))],
   };

@@ -4,7 +4,8 @@ import type { NewRfiAnswer } from '@triplicate/domain/forms/rfi';
 import type { Write } from '../company/write.ts';
 import { addHistory } from '../history/record.ts';
 import { refusal } from '../http/refusals.ts';
-import { eventOn, mailAuthor } from './events.ts';
+import { mailAuthor } from '../mail/recipients.ts';
+import { eventOn } from './events.ts';
 import { getVisibleForm } from './queries.ts';
 import { updateForm } from './update.ts';
 

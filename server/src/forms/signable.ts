@@ -7,6 +7,7 @@ import { forms } from './tables.ts';
 
 const signableForm: Signable = {
   kind: 'form',
+  table: forms,
   consent:
     'By signing, I confirm that I have read this form, and I agree to sign it electronically.',
 

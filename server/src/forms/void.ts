@@ -4,8 +4,9 @@ import { withdrawApprovals } from '../approvals/rounds.ts';
 import type { Write } from '../company/write.ts';
 import { addHistory } from '../history/record.ts';
 import { refusal } from '../http/refusals.ts';
+import { mailAuthor } from '../mail/recipients.ts';
 import { withdrawLinks } from '../signatures/links.ts';
-import { eventOn, mailAuthor } from './events.ts';
+import { eventOn } from './events.ts';
 import { getVisibleForm } from './queries.ts';
 import { updateForm } from './update.ts';
 

@@ -6,6 +6,8 @@ export interface Letter {
   subject: string;
   /** Whose name heads the email: the company's, or Triplicate's. */
   sender: string;
+  /** For mail to outsiders, whose replies would otherwise go to the server's own address. */
+  replyTo?: string;
   heading: string;
   paragraphs: string[];
   code?: string;

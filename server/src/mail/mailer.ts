@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings.ts';
 import type { Letter } from './letter.ts';
 
-interface Message extends Pick<Letter, 'subject' | 'attachments'> {
+interface Message extends Pick<Letter, 'subject' | 'replyTo' | 'attachments'> {
   messageId: string;
   to: string;
   text: string;

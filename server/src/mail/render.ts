@@ -71,6 +71,7 @@ function textOf({ sender, heading, paragraphs, code, facts, button }: Letter): s
 export async function renderLetter(letter: Letter) {
   return {
     subject: letter.subject,
+    replyTo: letter.replyTo,
     text: textOf(letter),
     html: String(await htmlOf(letter)),
     attachments: letter.attachments,

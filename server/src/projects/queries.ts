@@ -1,11 +1,10 @@
 import type { Flag } from '@triplicate/domain/history/flags';
 import type { Project } from '@triplicate/domain/projects/project';
 import { builtOnce } from '@triplicate/domain/values/built-once';
-import { and, eq, sql } from 'drizzle-orm';
-import { users } from '../company/tables.ts';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect.ts';
 import { found } from '../http/refusals.ts';
-import { projectMembers, projects } from './tables.ts';
+import { projects } from './tables.ts';
 
 export const projectColumns = {
   id: projects.id,
@@ -32,15 +31,6 @@ const projectQuery = builtOnce((db: Database) =>
 export async function getProject(db: Database, id: string): Promise<Project> {
   const [project] = await projectQuery(db).execute({ id });
   return found(project, 'project');
-}
-
-/** The project's active members. */
-export function teamOf(db: Database, projectId: string) {
-  return db
-    .select({ id: users.id, name: users.name, email: users.email, role: users.role })
-    .from(projectMembers)
-    .innerJoin(users, eq(users.id, projectMembers.userId))
-    .where(and(eq(projectMembers.projectId, projectId), eq(users.active, true)));
 }
 
 /** The flags that any record gets by arriving on this project now. */

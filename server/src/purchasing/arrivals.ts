@@ -1,10 +1,8 @@
 import { editOf } from '@triplicate/domain/sync/conflicts';
 import type { Change } from '@triplicate/domain/sync/protocol';
-import { and, eq, inArray } from 'drizzle-orm';
-import { users } from '../company/tables.ts';
+import { inArray } from 'drizzle-orm';
 import type { Write } from '../company/write.ts';
 import { refusal } from '../http/refusals.ts';
-import { teamOf } from '../projects/queries.ts';
 import { checkNoConflict, type Push } from '../sync/receiver.ts';
 import type { materialRequests, receipts } from './tables.ts';
 
@@ -36,16 +34,4 @@ export async function checkNotStored(
       deleted: false,
     });
   }
-}
-
-/** Who hears of what arrives: the project's office users or, if it has none, the company's admins. */
-export async function buyerEmails({ tx, companyId }: Write, projectId: string): Promise<string[]> {
-  const buyers = (await teamOf(tx, projectId)).filter((member) => member.role !== 'field');
-  if (buyers.length > 0) return buyers.map((buyer) => buyer.email);
-
-  const admins = await tx
-    .select({ email: users.email })
-    .from(users)
-    .where(and(eq(users.companyId, companyId), eq(users.role, 'admin'), eq(users.active, true)));
-  return admins.map((admin) => admin.email);
 }

@@ -1,4 +1,3 @@
-import { officePathOf } from '@triplicate/domain/history/history';
 import { describeLine } from '@triplicate/domain/purchasing/lines';
 import type { PurchaseOrder } from '@triplicate/domain/purchasing/order';
 import { printedOrder } from '@triplicate/domain/purchasing/printed-order';
@@ -6,20 +5,12 @@ import { requestTitle } from '@triplicate/domain/purchasing/request';
 import { orderTotals } from '@triplicate/domain/purchasing/totals';
 import { formatDate } from '@triplicate/domain/values/dates';
 import { formatMoney } from '@triplicate/domain/values/money';
-import { getCompany } from '../company/queries.ts';
-import type { Database } from '../database/connect.ts';
 import { pdfAttachment } from '../documents/pdf.ts';
 import { recordIdOf, type Composer } from '../mail/letter.ts';
-import type { Mail } from '../mail/tables.ts';
-import { getProject } from '../projects/queries.ts';
+import { originOf } from '../mail/origin.ts';
+import { headed, officeUrlOf, projectFact } from '../mail/wording.ts';
 import { getOrder } from './orders/queries.ts';
 import { getRequest } from './requests/queries.ts';
-
-async function originOf(db: Database, { companyId, projectId }: Mail) {
-  if (!companyId || !projectId) throw new Error('This mail names no project');
-
-  return { company: await getCompany(db, companyId), project: await getProject(db, projectId) };
-}
 
 function whomToAsk({ buyerName, buyerEmail }: PurchaseOrder): string {
   return `Send any questions to ${buyerName} at ${buyerEmail}.`;
@@ -35,13 +26,13 @@ const materialRequested: Composer = async ({ db, settings }, mail) => {
     heading: `${request.authorName} needs material`,
     paragraphs: request.note ? [request.note] : [],
     facts: [
-      { label: 'Project', value: `${project.name} (${project.number})` },
+      projectFact(project),
       { label: 'Needed by', value: formatDate(request.neededBy) },
       { label: 'Materials', value: request.lines.map(describeLine).join('\n') },
     ],
     button: {
       label: 'Open the request',
-      url: settings.PUBLIC_URL + officePathOf('materialRequest', request.id),
+      url: officeUrlOf(settings, 'materialRequest', request.id),
     },
   };
 };
@@ -52,12 +43,10 @@ const requestCancelled: Composer = async ({ db }, mail) => {
   const givenUp = request.lines.filter((line) => line.orderId === null);
 
   return {
-    subject: `${requestTitle(request)} was cancelled · ${project.name}`,
-    sender: company.name,
-    heading: `${requestTitle(request)} was cancelled`,
+    ...headed(`${requestTitle(request)} was cancelled`, { company, project }),
     paragraphs: request.cancelReason ? [request.cancelReason] : [],
     facts: [
-      { label: 'Project', value: `${project.name} (${project.number})` },
+      projectFact(project),
       { label: 'Not ordered', value: givenUp.map(describeLine).join('\n') },
     ],
   };
@@ -71,6 +60,7 @@ const orderIssued: Composer = async (services, mail) => {
   return {
     subject: `Purchase order ${order.number} from ${company.name}`,
     sender: company.name,
+    replyTo: order.buyerEmail,
     heading: `Purchase order ${order.number}`,
     paragraphs: [
       `Our order is attached. Please put ${order.number} on the delivery ticket and the invoice.`,
@@ -93,6 +83,7 @@ const orderVoided: Composer = async ({ db }, mail) => {
   return {
     subject: `Purchase order ${order.number} from ${company.name} is cancelled`,
     sender: company.name,
+    replyTo: order.buyerEmail,
     heading: `${order.number} is cancelled`,
     paragraphs: [`Please deliver nothing more to ${project.name} on this order.`, whomToAsk(order)],
   };
@@ -103,15 +94,13 @@ const voidOrderDelivered: Composer = async ({ db, settings }, mail) => {
   const order = await getOrder(db, recordIdOf(mail));
 
   return {
-    subject: `A delivery was received on void ${order.number} · ${project.name}`,
-    sender: company.name,
-    heading: `A delivery was received on void ${order.number}`,
+    ...headed(`A delivery was received on void ${order.number}`, { company, project }),
     paragraphs: [
       `The site took goods from ${order.supplierName}. The receipt is kept with the PO, and counts in no cost. Return the goods, or issue a new PO for them.`,
     ],
     button: {
       label: 'Open the PO',
-      url: settings.PUBLIC_URL + officePathOf('purchaseOrder', order.id),
+      url: officeUrlOf(settings, 'purchaseOrder', order.id),
     },
   };
 };

@@ -48,7 +48,8 @@ export async function requestSignature(write: Write, asking: Asking): Promise<vo
     return queueMail(write, [{ topic: 'signedCopy', recipient, projectId, recordId }]);
   }
 
-  const { title } = await signableOf(kind).documentOf(tx, recordId);
+  const signable = signableOf(kind);
+  const { title } = await signable.documentOf(tx, recordId);
   const record = { kind, recordId, projectId, title };
 
   await withdrawLinks(write, recordId);
@@ -59,4 +60,5 @@ export async function requestSignature(write: Write, asking: Asking): Promise<vo
     { ...record, actorName, action: 'sent a link to sign', detail: `To ${recipient}` },
   ]);
   await queueMail(write, [{ topic: 'signingLink', recipient, projectId, recordId }]);
+  await signable.onLinkSent?.(write, recordId, recipient);
 }

@@ -1,11 +1,10 @@
 import type { PrintedDocument } from '@triplicate/domain/documents/document';
 import { formatInstant } from '@triplicate/domain/values/dates';
 import { and, eq } from 'drizzle-orm';
-import { getCompany } from '../company/queries.ts';
 import { writeToCompany } from '../company/write.ts';
 import { pdfAttachment } from '../documents/pdf.ts';
 import { recordIdOf, type Composer } from '../mail/letter.ts';
-import { getProject } from '../projects/queries.ts';
+import { authorEmailOf, originOf } from '../mail/origin.ts';
 import { firstAttachedTo } from './queries.ts';
 import { signableOf } from './signables.ts';
 import { signatureRequests } from './tables.ts';
@@ -31,8 +30,7 @@ const signingLink: Composer = async (services, mail) => {
     );
   if (!request) return null;
 
-  const company = await getCompany(db, request.companyId);
-  const project = await getProject(db, request.projectId);
+  const { company, project } = await originOf(db, mail);
   const signable = signableOf(request.kind);
   const document = await signable.documentOf(db, request.recordId);
   const attachment = await pdfAttachment(services, document);
@@ -46,6 +44,7 @@ const signingLink: Composer = async (services, mail) => {
   return {
     subject: `Please sign ${document.title} · ${project.name}`,
     sender: company.name,
+    replyTo: await authorEmailOf(db, signable.table, request.recordId),
     heading: `Please sign ${document.title}`,
     paragraphs: [
       `${company.name} asks for your signature. You can read it and ${choices} on a phone or a computer, with no account. A PDF is attached.`,
@@ -62,14 +61,15 @@ const signedCopy: Composer = async (services, mail) => {
   const signature = await firstAttachedTo(db, recordIdOf(mail));
   if (!signature) return null;
 
-  const company = await getCompany(db, signature.companyId);
-  const project = await getProject(db, signature.projectId);
-  const document = await signableOf(signature.kind).documentOf(db, signature.recordId);
+  const { company, project } = await originOf(db, mail);
+  const signable = signableOf(signature.kind);
+  const document = await signable.documentOf(db, signature.recordId);
   const time = formatInstant(signature.signedAt.toISOString(), company.timeZone);
 
   return {
     subject: `Your signed copy of ${document.title} · ${project.name}`,
     sender: company.name,
+    replyTo: await authorEmailOf(db, signable.table, signature.recordId),
     heading: `${document.title} is signed`,
     paragraphs: [
       `${signature.signerName} signed it on ${time}. The signed PDF is attached for your records.`,

@@ -8,6 +8,7 @@ import {
   ticketingCompany,
   ticketNow,
 } from '../../../dev/fixtures/tickets.ts';
+import { deliveredTo } from '../../testing/mail.ts';
 import { testServer } from '../../testing/server.ts';
 
 const server = await testServer();
@@ -122,6 +123,16 @@ describe('the list', () => {
 });
 
 describe('voiding', () => {
+  it('tells the author why', async () => {
+    const { foreman, manager, submit } = await ticketingCompany(server);
+
+    await voidTicket(manager, await submit(), 'Entered twice');
+
+    expect(await deliveredTo(server, foreman.email, /#1 was voided/)).toMatchObject([
+      { text: expect.stringContaining('Entered twice') },
+    ]);
+  });
+
   it('keeps the ticket with the reason', async () => {
     const { manager, submit } = await ticketingCompany(server);
     const ticket = await submit();

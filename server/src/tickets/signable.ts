@@ -12,6 +12,7 @@ import { tickets } from './tables.ts';
 
 const ticketSignable: Signable = {
   kind: 'ticket',
+  table: tickets,
   consent: TICKET_CONSENT,
   documentOf: async (db, id) => ticketDocument(await getTicketDetail(db, id)),
   async projectIfSignable(db, id) {
@@ -25,11 +26,15 @@ const ticketSignable: Signable = {
 
 const changeOrderSignable: Signable = {
   kind: 'changeOrder',
+  table: changeOrders,
   consent: 'I accept this change order request for the amount shown, on behalf of the client.',
   documentOf: async (db, id) => changeOrderDocument(await getChangeOrderDetail(db, id)),
   async projectIfSignable(db, id) {
     const [order] = await db.select().from(changeOrders).where(eq(changeOrders.id, id));
     return order?.status === 'sent' ? order.projectId : null;
+  },
+  async onLinkSent({ tx, stamp }, id, sentTo) {
+    await tx.update(changeOrders).set({ sentTo, stamp }).where(eq(changeOrders.id, id));
   },
   onSigned: (write, id, { signerName }) =>
     recordAnswer(write, id, { status: 'accepted', answeredBy: signerName }),

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Write } from '../company/write.ts';
 import { addHistory } from '../history/record.ts';
 import { found, refusal } from '../http/refusals.ts';
+import { mailAuthor } from '../mail/recipients.ts';
 import { withdrawLinks } from '../signatures/links.ts';
 import { ticketEvent } from './announce.ts';
 import { holdersOf } from './change-orders/queries.ts';
@@ -35,4 +36,5 @@ export async function voidTicket(write: Write, viewer: Viewer, id: string, reaso
     .where(eq(tickets.id, id));
   await withdrawLinks(write, id);
   await addHistory(write, [{ ...ticketEvent(ticket, viewer.user.name, 'voided'), detail: reason }]);
+  if (ticket.createdBy !== viewer.user.id) await mailAuthor(write, ticket, 'ticketVoided');
 }

@@ -4,22 +4,15 @@ import {
   type Decision,
   type Submission,
 } from '@triplicate/domain/timecards/decisions';
-import { and, eq, inArray, ne } from 'drizzle-orm';
-import { users } from '../company/tables.ts';
+import { and, inArray, ne } from 'drizzle-orm';
 import { writeToCompany, type Write } from '../company/write.ts';
 import { addHistory } from '../history/record.ts';
 import { found, refusal } from '../http/refusals.ts';
-import { queueMail } from '../mail/queue.ts';
+import { mailAuthor } from '../mail/recipients.ts';
 import type { Services } from '../services.ts';
-import { eventOn } from './history.ts';
+import { decisionActions, eventOn } from './history.ts';
 import { flagLongDays } from './long-days.ts';
 import { timecards, type TimecardRow } from './tables.ts';
-
-const ACTIONS: Record<Decision, string> = {
-  approved: 'approved',
-  rejected: 'rejected',
-  void: 'voided',
-};
 
 /** Decides all of the submissions or, if one has changed since the office saw it, none. */
 async function decide(
@@ -45,7 +38,7 @@ async function decide(
 
   await tx.update(timecards).set({ status, reason, rework: null, stamp }).where(named);
 
-  const event = { actorName: user.name, action: ACTIONS[status], detail: reason };
+  const event = { actorName: user.name, action: decisionActions[status], detail: reason };
   await addHistory(
     write,
     cards.map((card) => ({ ...eventOn(card), ...event })),
@@ -67,17 +60,9 @@ export function rejectTimecard(
   { reason, ...submission }: WithReason,
 ) {
   return writeToCompany(services, viewer.company.id, async (write) => {
-    await decide(write, viewer, [submission], { status: 'rejected', reason });
+    const cards = await decide(write, viewer, [submission], { status: 'rejected', reason });
 
-    const toAuthor = await write.tx
-      .select({ recipient: users.email, projectId: timecards.projectId, recordId: timecards.id })
-      .from(timecards)
-      .innerJoin(users, eq(users.id, timecards.createdBy))
-      .where(and(eq(timecards.id, submission.id), eq(users.active, true)));
-    await queueMail(
-      write,
-      toAuthor.map((mail) => ({ ...mail, topic: 'timecardRejected' })),
-    );
+    for (const card of cards) await mailAuthor(write, card, 'timecardRejected');
   });
 }
 
@@ -89,9 +74,9 @@ export function voidTimecard(
   return writeToCompany(services, viewer.company.id, async (write) => {
     const cards = await decide(write, viewer, [submission], { status: 'void', reason });
 
-    await flagLongDays(
-      write,
-      cards.map((card) => card.date),
-    );
+    for (const card of cards) {
+      await flagLongDays(write, [card.date]);
+      if (card.createdBy !== viewer.user.id) await mailAuthor(write, card, 'timecardVoided');
+    }
   });
 }

@@ -1,35 +1,50 @@
+import type { Decision } from '@triplicate/domain/timecards/decisions';
 import { describeHours } from '@triplicate/domain/timecards/hours';
 import { timecardTitle } from '@triplicate/domain/timecards/timecard';
 import { eq } from 'drizzle-orm';
-import { getCompany } from '../company/queries.ts';
+import type { Database } from '../database/connect.ts';
 import { recordIdOf, type Composer } from '../mail/letter.ts';
-import { getProject } from '../projects/queries.ts';
+import { originOf } from '../mail/origin.ts';
+import type { Mail } from '../mail/tables.ts';
+import { headed, projectFact } from '../mail/wording.ts';
+import { decisionActions } from './history.ts';
 import { timecards } from './tables.ts';
 
-const timecardRejected: Composer = async ({ db }, mail) => {
+/** Null if the card has moved on since that decision. */
+async function letterOf(db: Database, mail: Mail, decision: Decision, advice: string) {
   const [card] = await db
     .select()
     .from(timecards)
     .where(eq(timecards.id, recordIdOf(mail)));
-  if (card?.status !== 'rejected') return null;
+  if (card?.status !== decision) return null;
 
-  const project = await getProject(db, card.projectId);
-  const company = await getCompany(db, card.companyId);
-  const heading = `${timecardTitle(card)} was rejected`;
+  const origin = await originOf(db, mail);
 
   return {
-    subject: `${heading} · ${project.name}`,
-    sender: company.name,
-    heading,
-    paragraphs: [
-      'These hours can’t go to payroll yet. Open the timecard in Triplicate on your phone, correct it and submit it again.',
-    ],
+    ...headed(`${timecardTitle(card)} was ${decisionActions[decision]}`, origin),
+    paragraphs: [advice],
     facts: [
       { label: 'Reason', value: card.reason ?? '' },
-      { label: 'Project', value: `${project.name} (${project.number})` },
+      projectFact(origin.project),
       { label: 'Hours', value: describeHours(card) },
     ],
   };
-};
+}
 
-export const timecardMail = { timecardRejected };
+const timecardRejected: Composer = ({ db }, mail) =>
+  letterOf(
+    db,
+    mail,
+    'rejected',
+    'These hours can’t go to payroll yet. Open the timecard in Triplicate on your phone, correct it and submit it again.',
+  );
+
+const timecardVoided: Composer = ({ db }, mail) =>
+  letterOf(
+    db,
+    mail,
+    'void',
+    'These hours no longer count. If they were worked and are on no other timecard, enter a new one.',
+  );
+
+export const timecardMail = { timecardRejected, timecardVoided };

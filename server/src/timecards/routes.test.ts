@@ -10,6 +10,7 @@ import {
   voidTimecard,
   working,
 } from '../../../dev/fixtures/timecards.ts';
+import { deliveredTo } from '../../testing/mail.ts';
 import { testServer } from '../../testing/server.ts';
 
 const server = await testServer();
@@ -150,6 +151,16 @@ it('keeps the crew of a voided card', async () => {
   });
 });
 
+it('tells the author why a card was voided', async () => {
+  const { foreman, manager, card } = await submittedCard();
+
+  await voidTimecard(manager, card, 'Wrong project');
+
+  expect(await deliveredTo(server, foreman.email, /was voided/)).toMatchObject([
+    { text: expect.stringContaining('Wrong project') },
+  ]);
+});
+
 it('records who did what', async () => {
   const { manager, card, resubmit } = await submittedCard();
   await rejectTimecard(manager, card);
@@ -175,6 +186,16 @@ it('prints hours, absences and signatures in the PDF', async () => {
   expect(text).toContain('Marcus Bell: Sick');
   expect(text).toMatch(/Not signed\s+Irina Volkova/i);
   expect(text).toMatch(/Signatures\s+José Peña/i);
+});
+
+it('prints why a card is void', async () => {
+  const { manager, card } = await submittedCard();
+  await voidTimecard(manager, card, 'Wrong project');
+
+  const response = await manager.request('GET', `/api/timecards/${card.id}/pdf`);
+  const [text] = await pagesOfPdf(await response.bytes());
+
+  expect(text).toMatch(/Voided by the office\s+Wrong project/);
 });
 
 it('lets nobody decide on a draft', async () => {

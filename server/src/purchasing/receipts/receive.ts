@@ -13,12 +13,12 @@ import type { Change } from '@triplicate/domain/sync/protocol';
 import { eq } from 'drizzle-orm';
 import type { Write } from '../../company/write.ts';
 import { refusal } from '../../http/refusals.ts';
-import { queueMail } from '../../mail/queue.ts';
+import { mailOffice } from '../../mail/recipients.ts';
 import { checkUploadedBy, linkMedia } from '../../media/links.ts';
 import { arrivalFlags } from '../../projects/queries.ts';
 import { storeSignatures } from '../../signatures/store.ts';
 import type { Push, Receiver } from '../../sync/receiver.ts';
-import { buyerEmails, checkNotStored, checkSubmitted } from '../arrivals.ts';
+import { checkNotStored, checkSubmitted } from '../arrivals.ts';
 import { addOrderHistory } from '../orders/history.ts';
 import { getOrder } from '../orders/queries.ts';
 import { restateOrder } from '../orders/restate.ts';
@@ -83,15 +83,6 @@ async function storeEvidence(push: Push, write: Write, receipt: IncomingReceipt)
   await linkMedia(write, [{ ...record, draft: false, keys: mediaKeysOfReceipt(receipt) }]);
 }
 
-/** The goods are on site whatever the office did meanwhile, so the receipt is kept and the office told. */
-async function warnOfVoidOrder(write: Write, { id: recordId, projectId }: PurchaseOrder) {
-  const buyers = await buyerEmails(write, projectId);
-  await queueMail(
-    write,
-    buyers.map((recipient) => ({ topic: 'voidOrderDelivered', recipient, projectId, recordId })),
-  );
-}
-
 async function storeReceipt(push: Push, write: Write, receipt: IncomingReceipt) {
   const order = await getOrder(write.tx, receipt.orderId, [receipt.projectId]);
   const lines = namedLines(order, receipt.lines);
@@ -107,7 +98,8 @@ async function storeReceipt(push: Push, write: Write, receipt: IncomingReceipt) 
     action: 'received a delivery on',
     detail: `${summarizeLines(lines)}\n${receipt.note}`.trim(),
   });
-  if (order.status === 'void') await warnOfVoidOrder(write, order);
+  // The goods are on site whatever the office did meanwhile, so the receipt is kept.
+  if (order.status === 'void') await mailOffice(write, order, 'voidOrderDelivered');
 }
 
 export const receiptReceiver: Receiver = {

@@ -1,19 +1,19 @@
 import type { Viewer } from '@triplicate/domain/auth/access';
 import { problemOrdering } from '@triplicate/domain/purchasing/new-order';
 import type { PurchaseOrder } from '@triplicate/domain/purchasing/order';
-import { requestStatusOf, requestTitle } from '@triplicate/domain/purchasing/request';
+import { requestStatusOf } from '@triplicate/domain/purchasing/request';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Write } from '../../company/write.ts';
-import { addHistory } from '../../history/record.ts';
 import { refusal } from '../../http/refusals.ts';
 import { materialRequests, requestLines } from '../tables.ts';
+import { addRequestHistory } from './history.ts';
 import { getRequest } from './queries.ts';
 
 const UNKNOWN_LINE = 'This order’s lines don’t match its request. Start it again from the request.';
 
 async function restateRequest(
   write: Write,
-  { user }: Viewer,
+  viewer: Viewer,
   id: string,
   step: { action: string; detail: string },
 ) {
@@ -24,16 +24,7 @@ async function restateRequest(
     .update(materialRequests)
     .set({ status: requestStatusOf(request), stamp })
     .where(eq(materialRequests.id, id));
-  await addHistory(write, [
-    {
-      ...step,
-      kind: 'materialRequest',
-      recordId: id,
-      projectId: request.projectId,
-      actorName: user.name,
-      title: requestTitle(request),
-    },
-  ]);
+  await addRequestHistory(write, viewer, request, step);
 }
 
 /** Puts a request's lines on a new order. The company's lock lets only one buyer have each. */

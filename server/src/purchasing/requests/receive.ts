@@ -1,19 +1,15 @@
 import { numbered, summarizeLines } from '@triplicate/domain/purchasing/lines';
-import {
-  requestContentSchema,
-  requestTitle,
-  type RequestContent,
-} from '@triplicate/domain/purchasing/request';
+import { requestContentSchema, type RequestContent } from '@triplicate/domain/purchasing/request';
 import { serverTimeOf } from '@triplicate/domain/sync/conflicts';
 import type { Change } from '@triplicate/domain/sync/protocol';
 import { takeNumbers, type Write } from '../../company/write.ts';
-import { addHistory } from '../../history/record.ts';
-import { queueMail } from '../../mail/queue.ts';
+import { mailOffice } from '../../mail/recipients.ts';
 import { arrivalFlags } from '../../projects/queries.ts';
 import type { Push, Receiver } from '../../sync/receiver.ts';
-import { buyerEmails, checkNotStored, checkSubmitted } from '../arrivals.ts';
+import { checkNotStored, checkSubmitted } from '../arrivals.ts';
 import { checkMaterials } from '../materials.ts';
 import { materialRequests, requestLines } from '../tables.ts';
+import { addRequestHistory } from './history.ts';
 import { findRequests } from './queries.ts';
 
 async function storeRequest(
@@ -44,22 +40,12 @@ async function storeRequest(
     .insert(requestLines)
     .values(numbered(lines).map((line) => ({ ...line, requestId: recordId })));
 
-  await addHistory(write, [
-    {
-      kind: 'materialRequest',
-      recordId,
-      projectId,
-      actorName: viewer.user.name,
-      action: 'submitted',
-      title: requestTitle({ number }),
-      detail: summarizeLines(lines),
-    },
-  ]);
-  const buyers = await buyerEmails(write, projectId);
-  await queueMail(
-    write,
-    buyers.map((recipient) => ({ topic: 'materialRequested', recipient, projectId, recordId })),
-  );
+  const request = { id: recordId, projectId, number };
+  await addRequestHistory(write, viewer, request, {
+    action: 'submitted',
+    detail: summarizeLines(lines),
+  });
+  await mailOffice(write, request, 'materialRequested');
 }
 
 export const requestReceiver: Receiver = {

@@ -8,6 +8,7 @@ import { pagesOfPdf } from '../../../../dev/fixtures/documents.ts';
 import { uploadPhoto } from '../../../../dev/fixtures/pictures.ts';
 import { linkClient, openLinkOf } from '../../../../dev/fixtures/signing.ts';
 import { signedOnSite, ticketingCompany, ticketNow } from '../../../../dev/fixtures/tickets.ts';
+import { deliveredTo } from '../../../testing/mail.ts';
 import { testServer } from '../../../testing/server.ts';
 
 const DAY = 24 * 3_600_000;
@@ -49,6 +50,16 @@ describe('sending', () => {
     await server.deliverMail();
 
     expect(server.inbox.sentTo(project.clientEmail)).toHaveLength(1);
+  });
+
+  it('notes the address that a new link went to', async () => {
+    const { manager, order } = await sentRequest();
+
+    await manager.post(`/api/signatures/changeOrder/${order.id}/links`, {
+      recipient: 'walter@example.test',
+    });
+
+    expect((await order.read()).order.sentTo).toBe('walter@example.test');
   });
 
   it('ends editing', async () => {
@@ -93,6 +104,34 @@ describe('the client', () => {
         text: expect.stringContaining('No overtime'),
       },
     ]);
+  });
+
+  it('has their answer emailed to the admins when the project has no office user left', async () => {
+    const { company, project, admin, manager, link } = await sentRequest();
+    await company.leave(manager.id, project.id);
+
+    await link.sign('Walter Nakamura');
+
+    expect(await deliveredTo(server, admin.email, /was accepted/)).toHaveLength(1);
+  });
+
+  it('has their answer emailed to an admin who wrote the request from off the team', async () => {
+    const { admin, submit } = await ticketingCompany(server);
+    const order = await draftChangeOrder(admin, [await submit()]);
+    await order.send();
+
+    await linkClient(server, await openLinkOf(server, order.id)).decline('Walter', 'Too high');
+
+    expect(await deliveredTo(server, admin.email, /was declined/)).toHaveLength(1);
+  });
+
+  it('has their answer kept from someone who became a field user while it waited', async () => {
+    const { company, manager, link } = await sentRequest();
+    await link.decline('Walter Nakamura', 'Too high');
+
+    await company.changeUser(manager.id, { role: 'field' });
+
+    expect(await deliveredTo(server, manager.email)).toEqual([]);
   });
 });
 

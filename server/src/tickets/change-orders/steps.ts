@@ -25,7 +25,7 @@ export async function sendChangeOrder(
 
   await tx
     .update(changeOrders)
-    .set({ status: 'sent', sentAt: now, sentTo: recipient, stamp })
+    .set({ status: 'sent', sentAt: now, stamp })
     .where(eq(changeOrders.id, id));
   await requestSignature(write, {
     kind: 'changeOrder',
