@@ -7,6 +7,7 @@ import {
   type Cell,
 } from '@triplicate/domain/forms/answers';
 import type { Column } from '@triplicate/domain/templates/template';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckboxField } from '@/components/fields/CheckboxField';
 import { ChoiceField } from '@/components/fields/ChoiceField';
@@ -39,7 +40,7 @@ interface Props extends FieldProps, Pick<Column, 'kind' | 'options'> {
 }
 
 /** The input for one value, in a field of its own or in a repeating row. */
-export function CellInput({ kind, options, projectId, value, ...input }: Props) {
+export function CellInput({ kind, options, projectId, value, ...input }: Props): ReactElement {
   switch (kind) {
     case 'shortText':
       return <DictatedField {...input} value={textOf(value)} />;
