@@ -5,7 +5,7 @@ import { requestPhotos, rescuedPhotosFor, rescuePhotos } from '@/lib/media/photo
 import { freeSpace } from '@/lib/media/storage';
 import { pictureUri } from '@/lib/media/transfer';
 import { listProjects } from '@/lib/projects/queries';
-import { findUnfinished, keepUnfinished } from '@/lib/purchasing/unfinished';
+import { findUnfinished, keepUnfinished } from '@/lib/unfinished/work';
 import { staffedCompany } from '../dev/fixtures/company.ts';
 import { sitePicture } from '../dev/fixtures/pictures.ts';
 import { testServer } from '../server/testing/server.ts';

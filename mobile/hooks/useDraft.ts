@@ -49,11 +49,11 @@ export function useDraft<Values>({ recordId, read, save }: Draft<Values>) {
   }
 
   /** Runs the editor's last write, such as a submit, once however often it is tapped, and leaves. */
-  function finish(lastWrite: () => void): boolean {
+  function finish(lastWrite?: () => void): boolean {
     if (finished.current) return false;
 
     try {
-      lastWrite();
+      lastWrite?.();
     } catch (error) {
       showFailure('Couldn’t save that', error);
       return false;

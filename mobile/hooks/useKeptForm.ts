@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Resolver } from 'react-hook-form';
 import { useAccount } from '@/context/AccountContext';
-import type { Editor } from '@/lib/purchasing/tables';
+import type { Editor } from '@/lib/unfinished/tables';
 import {
   discardUnfinished,
   findUnfinished,
   keepUnfinished,
   unfinishedIdOf,
-} from '@/lib/purchasing/unfinished';
+} from '@/lib/unfinished/work';
+import { confirmDeletingUnfinished } from '@/store/questions';
 import { useDraft } from './useDraft';
-import { confirmDeletingUnfinished } from './useUnfinishedWork';
 
 interface KeptForm<Typed extends FieldValues, Parsed> {
   editor: Editor;

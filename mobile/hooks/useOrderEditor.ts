@@ -56,7 +56,7 @@ export function useOrderEditor(project: Project, request: MaterialRequest | null
 
   function onSuccess({ number, supplierName }: PurchaseOrder) {
     // `issueOrder` has made the last write already, and makes it even if this screen was left meanwhile.
-    if (!finish(() => {})) return;
+    if (!finish()) return;
 
     account.device.haptics.success();
     showToast('success', `${number} issued`, supplierName);

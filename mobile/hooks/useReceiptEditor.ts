@@ -12,7 +12,7 @@ import { formatQuantity } from '@triplicate/domain/values/decimal';
 import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
 import { submitReceipt } from '@/lib/purchasing/receipts';
-import { unfinishedIdOf } from '@/lib/purchasing/unfinished';
+import { unfinishedIdOf } from '@/lib/unfinished/work';
 import { confirm } from '@/store/dialogStore';
 import { confirmChangingSigned } from '@/store/questions';
 import { useKeptForm } from './useKeptForm';

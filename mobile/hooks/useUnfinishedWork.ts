@@ -1,21 +1,20 @@
 import { useAccount } from '@/context/AccountContext';
-import type { Editor } from '@/lib/purchasing/tables';
-import { discardUnfinished, listUnfinished } from '@/lib/purchasing/unfinished';
-import { confirmDeleting } from '@/store/questions';
+import type { Editor } from '@/lib/unfinished/tables';
+import { discardUnfinished, listUnfinished } from '@/lib/unfinished/work';
+import { confirmDeletingUnfinished } from '@/store/questions';
 import { useLocal } from './useLocal';
-
-export function confirmDeletingUnfinished(): Promise<boolean> {
-  return confirmDeleting('this draft', 'It was never sent, and this device has the only copy.');
-}
 
 export function useUnfinishedWork() {
   const account = useAccount();
+  const all = useLocal(
+    ['materialRequest', 'purchaseOrder', 'receipt'],
+    ['unfinishedWork'],
+    listUnfinished,
+  );
 
   return {
-    entries: useLocal(
-      ['materialRequest', 'purchaseOrder', 'receipt'],
-      ['unfinishedWork'],
-      listUnfinished,
+    entries: all.flatMap(({ editor, ...entry }) =>
+      editor.kind === 'template' ? [] : [{ ...entry, editor }],
     ),
 
     async remove(editor: Editor) {

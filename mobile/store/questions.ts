@@ -16,6 +16,10 @@ export function confirmDeleting(what: string, message: string): Promise<boolean>
   return confirmBinning('Delete', what, message);
 }
 
+export function confirmDeletingUnfinished(): Promise<boolean> {
+  return confirmDeleting('this draft', 'It was never sent, and this device has the only copy.');
+}
+
 /** For a part of a record. */
 export function confirmRemoving(what: string, message: string): Promise<boolean> {
   return confirmBinning('Remove', what, message);

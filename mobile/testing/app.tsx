@@ -44,11 +44,20 @@ export function newPhone() {
     await screen.findByText('Up to date');
   }
 
+  /** Ends the app with no chance to save, and starts it again. */
+  async function restart() {
+    signedInAccount().close();
+    await screen.unmount();
+    setSession({ status: 'opening' });
+    await open();
+  }
+
   return {
     ...phone,
     server,
     open,
     openSignedIn,
+    restart,
     setOnline: (online) => act(async () => phone.setOnline(online)),
   };
 }

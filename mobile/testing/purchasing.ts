@@ -1,8 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { outbox } from '@/lib/sync/tables';
-import { setSession } from '@/store/sessionStore';
 import { issuedOrder } from '../../dev/fixtures/purchasing.ts';
-import { newPhone, signedInAccount, storedRows, tap } from './app';
+import { newPhone, storedRows, tap } from './app';
 
 export function goToMaterials() {
   return tap(/Harbor View Clinic/, /^Materials/);
@@ -28,13 +26,8 @@ export async function startReceiving(lines) {
   return phone;
 }
 
-/** Ends the app with no chance to save, and opens Materials again. */
 export async function killAndReopen(phone) {
-  signedInAccount().close();
-  await screen.unmount();
-  setSession({ status: 'opening' });
-
-  await phone.open();
+  await phone.restart();
   await goToMaterials();
 }
 

@@ -3,8 +3,8 @@ import * as z from 'zod';
 import { createApi, Refused, Unreachable } from '@/lib/api';
 import type { Device } from '@/lib/device';
 import { countRescued } from '@/lib/media/photos';
-import { countUnfinished } from '@/lib/purchasing/unfinished';
 import { countUnsent } from '@/lib/sync/unsent';
+import { countUnfinished } from '@/lib/unfinished/work';
 import { openAccount, type Account } from './account';
 
 export async function requestCode(device: Device, email: string): Promise<void> {

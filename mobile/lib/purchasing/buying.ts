@@ -5,8 +5,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { Account } from '@/lib/auth/account';
 import type { LocalDatabase } from '@/lib/device';
 import { upsert } from '@/lib/sync/upsert';
+import { clearUnfinished } from '@/lib/unfinished/work';
 import { purchaseOrders, suppliers, type Editor } from './tables';
-import { clearUnfinished } from './unfinished';
 
 export function listActiveSuppliers(db: LocalDatabase): Supplier[] {
   return db

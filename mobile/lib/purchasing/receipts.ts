@@ -15,9 +15,9 @@ import { readViewer } from '@/lib/sync/state';
 import { outbox } from '@/lib/sync/tables';
 import { syncStateColumn } from '@/lib/sync/unsent';
 import { upsert } from '@/lib/sync/upsert';
+import { clearUnfinished } from '@/lib/unfinished/work';
 import { checkCorrectable } from './corrections';
 import { receipts, type Editor } from './tables';
-import { clearUnfinished } from './unfinished';
 
 /** Sent or not, a receipt is one row here, which is why none is ever counted twice. */
 export function receiptsOf(db: LocalDatabase, orderId: string) {

@@ -91,11 +91,3 @@ export type Editor =
   | { kind: 'receipt'; projectId: string; orderId: string; receiptId?: string }
   /** `requestId` is the request that is being ordered from. */
   | { kind: 'purchaseOrder'; projectId: string; requestId?: string };
-
-/** What was typed in an editor and not yet submitted. It never leaves this device. */
-export const unfinishedWork = sqliteTable('unfinishedWork', {
-  id: text().primaryKey(),
-  editor: text({ mode: 'json' }).$type<Editor>().notNull(),
-  title: text().notNull(),
-  values: text({ mode: 'json' }).notNull(),
-});

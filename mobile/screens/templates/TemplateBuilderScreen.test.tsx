@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { newPhone, tap, type } from '@/testing/app';
+import { field } from '@triplicate/domain/templates/fields';
+import { moveAppTo, newPhone, passTime, tap, type } from '@/testing/app';
+import { newTemplate } from '../../../dev/fixtures/forms.ts';
+
+const TO_THE_PICKER = [/Harbor View Clinic/, /^Forms/, 'New'];
 
 async function openPickerAs(role) {
   const phone = newPhone();
   phone.server.viewer.user.role = role;
   phone.server.addProject();
   await phone.openSignedIn();
-  await tap(/Harbor View Clinic/, /^Forms/, 'New');
+  await tap(...TO_THE_PICKER);
   return phone;
 }
 
@@ -88,12 +92,73 @@ it('removes a field after asking', async () => {
   expect(fieldNames()).toEqual(['Photos']);
 });
 
-it('asks before leaving unsaved changes', async () => {
-  await startTemplate();
+describe('an unsaved template', () => {
+  /** The memory server has no route for templates, so this one takes each save as it comes. */
+  function acceptSaves({ device, server }) {
+    const saves = [];
+    device.fetch = async (url, init) => {
+      if (!url.endsWith('/api/templates')) return server.fetch(url, init);
 
-  await tap('Back');
+      const save = JSON.parse(init.body);
+      saves.push(save);
+      return Response.json({ ...newTemplate(server.viewer.company.id, []), ...save.design });
+    };
+    return saves;
+  }
 
-  expect(await screen.findByText('Leave without saving?')).toBeVisible();
+  it('outlives a killed app', async () => {
+    const phone = await startTemplate('Date', 'Photos');
+    await passTime(5000);
+
+    await phone.restart();
+    await tap(...TO_THE_PICKER, 'Build or edit templates', 'Start blank');
+
+    expect(fieldNames()).toEqual(['Date', 'Photos']);
+  });
+
+  it('is kept on leaving the builder', async () => {
+    await startTemplate();
+
+    await tap('Back', 'Start blank');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hot work permit');
+  });
+
+  it('can be deleted', async () => {
+    await startTemplate();
+    await passTime(5000);
+
+    await tap('Delete draft', 'Delete', 'Start blank');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  it('is forgotten once the server has it', async () => {
+    acceptSaves(await startTemplate('Date'));
+    await type('Label', 'Day');
+
+    await tap('Save', 'Start blank');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  it('still names the version that it began from, after a newer one has synced', async () => {
+    const phone = await openPickerAs('admin');
+    const template = newTemplate(phone.server.viewer.company.id, [field('date', 'day', 'Day')]);
+    phone.server.publish('template', template);
+    await moveAppTo('active');
+    await tap('Build or edit templates', /Site check/);
+    await type('Name', 'Morning check');
+    await tap('Back');
+    phone.server.publish('template', { ...template, version: 2, name: 'Site walk' });
+    await moveAppTo('active');
+    const saves = acceptSaves(phone);
+
+    await tap(/Site walk/, 'Save');
+    await screen.findByText('Morning check saved');
+
+    expect(saves).toMatchObject([{ id: template.id, baseVersion: 1 }]);
+  });
 });
 
 describe('saving in airplane mode', () => {

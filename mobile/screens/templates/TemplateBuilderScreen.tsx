@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { newField } from '@triplicate/domain/templates/builder';
 import { fieldsProblem, nameProblem } from '@triplicate/domain/templates/builder-rules';
-import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
 import { IconButton } from '@/components/IconButton';
@@ -13,12 +12,9 @@ import { FieldInputs } from '@/components/templates/FieldInputs';
 import { PartCards } from '@/components/templates/PartCards';
 import { ReorderFields } from '@/components/templates/ReorderFields';
 import { useTemplateBuilder } from '@/hooks/useTemplateBuilder';
-import { useTemplates } from '@/hooks/useTemplates';
 
 export function TemplateBuilderScreen({ route }: StaticScreenProps<{ sourceId?: string }>) {
-  // Kept as it opened, so that no sync can change it under the user's hands.
-  const [source] = useState(useTemplates().find(({ id }) => id === route.params.sourceId));
-  const builder = useTemplateBuilder(source);
+  const builder = useTemplateBuilder(route.params.sourceId);
   const { design, change } = builder;
   const showProblems = builder.blockedSaves > 0;
 
@@ -36,9 +32,14 @@ export function TemplateBuilderScreen({ route }: StaticScreenProps<{ sourceId?: 
     <ScrollScreen
       title={builder.isNew ? 'New template' : 'Edit template'}
       actions={
-        !builder.isNew && (
-          <IconButton icon="archive-outline" label="Archive template" onPress={builder.archive} />
-        )
+        <>
+          {builder.isChanged && (
+            <IconButton icon="trash-outline" label="Delete draft" onPress={builder.removeDraft} />
+          )}
+          {!builder.isNew && (
+            <IconButton icon="archive-outline" label="Archive template" onPress={builder.archive} />
+          )}
+        </>
       }
       submitCount={builder.blockedSaves}
       footer={
@@ -47,18 +48,25 @@ export function TemplateBuilderScreen({ route }: StaticScreenProps<{ sourceId?: 
             grow
             variant="outline"
             label="Reorder"
-            disabled={design.fields.length < 2}
+            disabled={design.fields.length < 2 || builder.isSaving}
             onPress={() => builder.setReordering(true)}
           />
           <Button grow label="Save" busy={builder.isSaving} onPress={builder.save} />
         </>
       }
     >
+      {builder.isResumed && (
+        <Notice
+          tone="violet"
+          title="This is your draft from earlier"
+          message="Only this device has it until you save."
+        />
+      )}
       {builder.seemsOffline && (
         <Notice
           tone="orange"
           title="Saving a template needs a connection"
-          message="What you type stays on this screen. Save it when you have a signal."
+          message="What you type is kept on this device. Save it when you have a signal."
         />
       )}
       <TextField
