@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { expect, it } from 'vitest';
 import { signOut } from '@/lib/auth/sign-in';
 import { forms } from '@/lib/forms/tables';
@@ -39,11 +40,11 @@ it('clears the device on signing out with nothing unsent', async () => {
 });
 
 it('sends work left at sign-out when its author is back', async () => {
-  const { phone, project, manager } = await phoneWithSyncedReport();
+  const { phone, company, project, foreman, manager } = await phoneWithSyncedReport();
   const unsent = submitReport(phone, project, { photos: await takePhotos(phone, 1) });
   await signOut(phone.account);
 
-  await phone.restart();
+  await phone.restart(await company.signIn(foreman));
   await phone.sync();
 
   expect((await manager.get(`/api/forms/${unsent.id}`)).form.status).toBe('submitted');
@@ -141,4 +142,26 @@ it('keeps a rescued photo over a sign-out', async () => {
   await phone.restart();
 
   expect(rescuedPhotosFor(phone.account.db, 'a field')).toHaveLength(1);
+});
+
+it('leaves no token when signing out while a renewal is being written', async () => {
+  const { phone } = await phoneWithSyncedReport();
+  const { tokenStore } = phone.device;
+  const write = tokenStore.write;
+  tokenStore.write = (token) => setImmediate().then(() => write(token));
+
+  await Promise.all([phone.account.renewToken('renewed'), signOut(phone.account)]);
+
+  expect(await tokenStore.read()).toBeNull();
+});
+
+it('ignores a renewal that arrives once sign-out has begun', async () => {
+  const { phone } = await phoneWithSyncedReport();
+  const { tokenStore } = phone.device;
+  const clear = tokenStore.clear;
+  tokenStore.clear = () => clear().then(() => phone.account.renewToken('renewed'));
+
+  await signOut(phone.account);
+
+  expect(await tokenStore.read()).toBeNull();
 });

@@ -6,6 +6,7 @@ import type { Device, LocalDatabase } from '@/lib/device';
 import { createEvent, type Event } from '@/lib/event';
 import { releaseAll } from '@/lib/sync/outbox';
 import { ensureState } from '@/lib/sync/state';
+import { holdToken } from './token';
 
 /** What a screen can watch: a kind of record, or part of the phone's own bookkeeping. */
 export type Topic = Kind | 'outbox' | 'state' | 'media';
@@ -23,6 +24,8 @@ export interface Account {
   closing: Event<void>;
   isClosed(): boolean;
   renewToken(token: string): Promise<void>;
+  /** Takes the token out of the keychain, and gives it so that it can be revoked. */
+  forgetToken(): Promise<string>;
   close(): void;
 }
 
@@ -30,7 +33,7 @@ export async function openAccount(device: Device, firstToken: string): Promise<A
   const { account: id, email } = claimsSchema.parse(jwtDecode(firstToken));
   const { db, close } = await device.databases.open(id);
   const lifetime = new AbortController();
-  let token = firstToken;
+  const token = holdToken(device.tokenStore, firstToken);
 
   ensureState(db, device.newId());
   // No editor is open yet, so any draft that says so was left by an app that was killed.
@@ -41,14 +44,12 @@ export async function openAccount(device: Device, firstToken: string): Promise<A
     email,
     device,
     db,
-    api: createApi(device, { token: () => token, signal: lifetime.signal }),
+    api: createApi(device, { token: token.current, signal: lifetime.signal }),
     changed: createEvent(),
     closing: createEvent(),
     isClosed: () => lifetime.signal.aborted,
-    async renewToken(renewed) {
-      await device.tokenStore.write(renewed);
-      token = renewed;
-    },
+    renewToken: token.renew,
+    forgetToken: token.forget,
     close() {
       if (lifetime.signal.aborted) return;
 

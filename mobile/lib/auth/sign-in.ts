@@ -41,8 +41,8 @@ export function countOnlyOnDevice({ db }: Account): number {
 /** Unsent work stays on the device for this user's next sign-in. Otherwise nothing does. */
 export async function signOut(account: Account): Promise<void> {
   const { device } = account;
-  const token = await device.tokenStore.read();
-  await device.tokenStore.clear();
+  const token = await account.forgetToken();
+  void revoke(device, token);
 
   account.closing.emit();
   const hasUnsentWork = countOnlyOnDevice(account) > 0;
@@ -52,5 +52,4 @@ export async function signOut(account: Account): Promise<void> {
     device.databases.remove(account.id);
     device.files.removeFolder(account.id);
   }
-  if (token) void revoke(device, token);
 }
