@@ -2,24 +2,22 @@ import { PHOTO_LONG_SIDE } from '@triplicate/domain/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { Camera } from '@/lib/device';
+import { hasCode } from './error-code';
 
 const JPEG_QUALITY = 0.7;
 
 /** Always re-encodes, since the gallery may give HEIC, which the server can't read. */
 async function shrink(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-
-  // Measured upright and decoded: the picker's own sizes may be 0, or ignore the rotation.
-  const original = await context.renderAsync();
-  const { width, height } = original;
-  if (Math.max(width, height) > PHOTO_LONG_SIDE) {
-    context.resize(width > height ? { width: PHOTO_LONG_SIDE } : { height: PHOTO_LONG_SIDE });
-  }
-
+  // Bounded while decoding, because a 50-megapixel photo takes 200 MB when it is decoded whole.
+  const context = ImageManipulator.manipulate(uri, {
+    maxWidth: PHOTO_LONG_SIDE,
+    maxHeight: PHOTO_LONG_SIDE,
+  });
   const shrunk = await context.renderAsync();
   const saved = await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
 
-  [original, shrunk, context].forEach((held) => held.release());
+  shrunk.release();
+  context.release();
   return saved.uri;
 }
 
@@ -35,7 +33,13 @@ export const camera: Camera = {
     const permission = await ImagePicker.requestCameraPermissionsAsync();
     if (!permission.granted) return 'denied';
 
-    return shrinkAll(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    try {
+      return await shrinkAll(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+    } catch (error) {
+      // Before Android 10, opening the camera asks for storage as well.
+      if (hasCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return 'denied';
+      throw error;
+    }
   },
 
   // The system's photo picker needs no permission.

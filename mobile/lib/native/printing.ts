@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { Printing } from '@/lib/device';
+import { hasCode } from './error-code';
 
 const NOT_IN_FILE_NAMES = /[^\p{L}\p{N} -]/gu;
 const LONGEST_FILE_NAME = 60;
@@ -14,9 +15,7 @@ export const printing: Printing = {
       await printAsync({ html, margins: MARGINS });
     } catch (error) {
       // iOS rejects when its print dialog is closed without printing.
-      const closed =
-        error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
-      if (!closed) throw error;
+      if (!hasCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
     }
   },
 
