@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { ExpoSpeechRecognitionModule as Speech } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 import { dictation } from './dictation';
 
 jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} }));
@@ -12,6 +13,7 @@ beforeEach(() => {
   Object.assign(Speech, {
     isRecognitionAvailable: () => true,
     requestPermissionsAsync: async () => ({ granted: true }),
+    getSupportedLocales: async () => ({ locales: ['en-CA', 'en-US'] }),
     start: jest.fn(),
     stop: () => emit('end'),
     addListener(name, listener) {
@@ -64,4 +66,24 @@ it('reports a denied microphone', async () => {
   Speech.requestPermissionsAsync = async () => ({ granted: false });
 
   expect(await dictation.listen(jest.fn())).toBe('denied');
+});
+
+it('leaves the microphone off if it was stopped while asking for permission', async () => {
+  const ended = dictation.listen(jest.fn());
+
+  dictation.stop();
+  await ended;
+
+  expect(Speech.start).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['en-CA', 'en-CA'],
+  ['en-MX', Platform.select({ ios: 'en-US', android: 'en-MX' })],
+])('listens to a phone set to %s in %s', async (locale, lang) => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValueOnce({ locale });
+
+  await startListening();
+
+  expect(Speech.start).toHaveBeenCalledWith(expect.objectContaining({ lang }));
 });

@@ -2,7 +2,19 @@ import {
   ExpoSpeechRecognitionModule as Speech,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 import type { Dictation, DictationEnd } from '@/lib/device';
+
+const APP_LANGUAGE = 'en-US';
+
+/** iOS pairs the language with the phone's region, as in en-MX, and knows only some of the pairs. */
+async function spokenLanguage(): Promise<string> {
+  const { locale } = Intl.DateTimeFormat().resolvedOptions();
+  if (Platform.OS !== 'ios') return locale;
+
+  const { locales } = await Speech.getSupportedLocales({});
+  return locales.includes(locale) ? locale : APP_LANGUAGE;
+}
 
 function endAfter(error: ExpoSpeechRecognitionErrorCode): DictationEnd {
   if (error === 'not-allowed') return 'denied';
@@ -11,7 +23,7 @@ function endAfter(error: ExpoSpeechRecognitionErrorCode): DictationEnd {
   return nothingWrong ? 'finished' : 'unavailable';
 }
 
-function recognise(onWords: (words: string) => void): Promise<DictationEnd> {
+function recognise(lang: string, onWords: (words: string) => void): Promise<DictationEnd> {
   let finishedWords = '';
   let end: DictationEnd = 'finished';
 
@@ -34,29 +46,35 @@ function recognise(onWords: (words: string) => void): Promise<DictationEnd> {
       }),
     ];
 
-    const lang = Intl.DateTimeFormat().resolvedOptions().locale;
     Speech.start({ lang, interimResults: true, continuous: true, addsPunctuation: true });
   });
 }
 
 let latest: Promise<DictationEnd> = Promise.resolve('finished');
 let listening = false;
+let stops = 0;
 
 export const dictation: Dictation = {
   async listen(onWords) {
+    // There is one microphone, so another field's turn ends first.
+    dictation.stop();
+    const stopsAtStart = stops;
+
     if (!Speech.isRecognitionAvailable()) return 'unavailable';
     if (!(await Speech.requestPermissionsAsync()).granted) return 'denied';
 
-    // There is one microphone, so another field's turn ends first.
-    dictation.stop();
+    const lang = await spokenLanguage();
     await Promise.allSettled([latest]);
+    // Its field may be gone by now, which would leave the microphone on with nothing to stop it.
+    if (stops !== stopsAtStart) return 'finished';
 
     listening = true;
-    latest = recognise(onWords).finally(() => (listening = false));
+    latest = recognise(lang, onWords).finally(() => (listening = false));
     return latest;
   },
 
   stop() {
+    stops += 1;
     if (listening) Speech.stop();
   },
 };
