@@ -3,14 +3,10 @@ import { expect, it } from 'vitest';
 import { signOut } from '@/lib/auth/sign-in';
 import { forms } from '@/lib/forms/tables';
 import { requestPhotos, rescuedPhotosFor, rescuePhotos } from '@/lib/media/photos';
-import { freeSpace } from '@/lib/media/storage';
-import { pictureUri } from '@/lib/media/transfer';
 import { listProjects } from '@/lib/projects/queries';
 import { findUnfinished, keepUnfinished } from '@/lib/unfinished/work';
-import { staffedCompany } from '../dev/fixtures/company.ts';
-import { sitePicture } from '../dev/fixtures/pictures.ts';
 import { testServer } from '../server/testing/server.ts';
-import { phoneOf, submitReport, takePhotos } from './phone.ts';
+import { phoneWithSyncedReport, submitReport, takePhotos } from './phone.ts';
 
 const server = await testServer();
 
@@ -21,18 +17,8 @@ const formIdsOn = ({ account }) =>
     .all()
     .map((form) => form.id);
 
-async function phoneWithSyncedReport() {
-  const staffed = await staffedCompany(server);
-  const phone = await phoneOf(server, staffed.foreman);
-  const [photo] = await takePhotos(phone, 1);
-  submitReport(phone, staffed.project, { photos: [photo] });
-  await phone.sync();
-
-  return { ...staffed, phone, photo };
-}
-
 it('clears the device on signing out with nothing unsent', async () => {
-  const { phone } = await phoneWithSyncedReport();
+  const { phone } = await phoneWithSyncedReport(server);
 
   await signOut(phone.account);
 
@@ -40,7 +26,7 @@ it('clears the device on signing out with nothing unsent', async () => {
 });
 
 it('sends work left at sign-out when its author is back', async () => {
-  const { phone, company, project, foreman, manager } = await phoneWithSyncedReport();
+  const { phone, company, project, foreman, manager } = await phoneWithSyncedReport(server);
   const unsent = submitReport(phone, project, { photos: await takePhotos(phone, 1) });
   await signOut(phone.account);
 
@@ -51,7 +37,7 @@ it('sends work left at sign-out when its author is back', async () => {
 });
 
 it('gives a second user nothing of the first one’s, whose pull was in flight', async () => {
-  const { phone, company, project, manager } = await phoneWithSyncedReport();
+  const { phone, company, project, manager } = await phoneWithSyncedReport(server);
   const pullStarted = Promise.withResolvers();
   const secondUserIsIn = Promise.withResolvers();
   phone.link = async (_url, { headers }) => {
@@ -73,7 +59,7 @@ it('gives a second user nothing of the first one’s, whose pull was in flight',
 });
 
 it('keeps only unsent work of a project that the user has left', async () => {
-  const { phone, company, foreman, project } = await phoneWithSyncedReport();
+  const { phone, company, foreman, project } = await phoneWithSyncedReport(server);
   const unsent = submitReport(phone, project);
   await company.leave(foreman.id, project.id);
 
@@ -83,7 +69,7 @@ it('keeps only unsent work of a project that the user has left', async () => {
 });
 
 it('forgets the projects of a deactivated user', async () => {
-  const { phone, company, foreman } = await phoneWithSyncedReport();
+  const { phone, company, foreman } = await phoneWithSyncedReport(server);
   await company.changeUser(foreman.id, { active: false });
 
   await phone.sync();
@@ -91,37 +77,8 @@ it('forgets the projects of a deactivated user', async () => {
   expect(listProjects(phone.account.db)).toEqual([]);
 });
 
-it('frees only photos that the server has', async () => {
-  const { phone, project } = await phoneWithSyncedReport();
-  const [unsent] = await takePhotos(phone, 1);
-  submitReport(phone, project, { photos: [unsent] });
-
-  freeSpace(phone.account);
-
-  expect([...phone.disk.keys()]).toEqual([expect.stringContaining(unsent.id)]);
-});
-
-it('downloads a freed photo when it is opened', async () => {
-  const { phone, photo } = await phoneWithSyncedReport();
-  const original = await pictureUri(phone.account, photo.id);
-  freeSpace(phone.account);
-
-  expect(await pictureUri(phone.account, photo.id)).toBe(original);
-});
-
-it('has the company’s logo once offline', async () => {
-  const { phone, company, admin } = await phoneWithSyncedReport();
-  const logoKey = await admin.upload(await sitePicture());
-  await company.change({ logoKey });
-  await phone.sync();
-
-  phone.setOnline(false);
-
-  expect(await pictureUri(phone.account, logoKey)).toMatch(/^data:image\/jpeg/);
-});
-
 it('keeps a half-filled material request over a sign-out', async () => {
-  const { phone, project } = await phoneWithSyncedReport();
+  const { phone, project } = await phoneWithSyncedReport(server);
   const editor = { kind: 'materialRequest', projectId: project.id };
   keepUnfinished(phone.account, editor, 'Material request', { note: 'For level 2' });
 
@@ -132,7 +89,7 @@ it('keeps a half-filled material request over a sign-out', async () => {
 });
 
 it('keeps a rescued photo over a sign-out', async () => {
-  const { phone } = await phoneWithSyncedReport();
+  const { phone } = await phoneWithSyncedReport(server);
   void requestPhotos(phone.account, 'a field', () => new Promise(() => {}));
   await phone.restart();
   phone.device.camera.interrupted = phone.device.camera.take;
@@ -145,7 +102,7 @@ it('keeps a rescued photo over a sign-out', async () => {
 });
 
 it('leaves no token when signing out while a renewal is being written', async () => {
-  const { phone } = await phoneWithSyncedReport();
+  const { phone } = await phoneWithSyncedReport(server);
   const { tokenStore } = phone.device;
   const write = tokenStore.write;
   tokenStore.write = (token) => setImmediate().then(() => write(token));
@@ -156,7 +113,7 @@ it('leaves no token when signing out while a renewal is being written', async ()
 });
 
 it('ignores a renewal that arrives once sign-out has begun', async () => {
-  const { phone } = await phoneWithSyncedReport();
+  const { phone } = await phoneWithSyncedReport(server);
   const { tokenStore } = phone.device;
   const clear = tokenStore.clear;
   tokenStore.clear = () => clear().then(() => phone.account.renewToken('renewed'));

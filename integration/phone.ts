@@ -7,6 +7,7 @@ import { keepPhotos } from '@/lib/media/photos';
 import { release } from '@/lib/sync/outbox';
 import { syncOnce } from '@/lib/sync/run';
 import { findUnsent } from '@/lib/sync/unsent';
+import { staffedCompany } from '../dev/fixtures/company.ts';
 
 const MIGRATIONS = path.join(import.meta.dirname, '../mobile/migrations');
 
@@ -56,4 +57,14 @@ export function editDraft({ account }, draft, work) {
 
 export function draftReport(phone, project, work) {
   return editDraft(phone, startForm(phone.account, project.id, dailyReport), work);
+}
+
+export async function phoneWithSyncedReport(server) {
+  const staffed = await staffedCompany(server);
+  const phone = await phoneOf(server, staffed.foreman);
+  const [photo] = await takePhotos(phone, 1);
+  submitReport(phone, staffed.project, { photos: [photo] });
+  await phone.sync();
+
+  return { ...staffed, phone, photo };
 }

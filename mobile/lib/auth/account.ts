@@ -4,6 +4,7 @@ import { jwtDecode } from 'jwt-decode';
 import { createApi, type Api } from '@/lib/api';
 import type { Device, LocalDatabase } from '@/lib/device';
 import { createEvent, type Event } from '@/lib/event';
+import { removeAbandonedPictures } from '@/lib/media/storage';
 import { releaseAll } from '@/lib/sync/outbox';
 import { ensureState } from '@/lib/sync/state';
 import { holdToken } from './token';
@@ -38,6 +39,7 @@ export async function openAccount(device: Device, firstToken: string): Promise<A
   ensureState(db, device.newId());
   // No editor is open yet, so any draft that says so was left by an app that was killed.
   releaseAll(db);
+  removeAbandonedPictures(device, db);
 
   return {
     id,

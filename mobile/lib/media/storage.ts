@@ -1,7 +1,7 @@
-import { eq, inArray, sum } from 'drizzle-orm';
+import { eq, inArray, sum, type SQL } from 'drizzle-orm';
 import type { Account } from '@/lib/auth/account';
-import type { LocalDatabase } from '@/lib/device';
-import { outbox } from '@/lib/sync/tables';
+import type { Device, LocalDatabase } from '@/lib/device';
+import { keysInUse, keysOnlyOnDevice } from './in-use';
 import { media } from './tables';
 
 /** Copies a picture out of a cache that the system may clear, and gives its key. */
@@ -34,17 +34,32 @@ export function storageUsed(db: LocalDatabase): { bytes: number; freeableBytes: 
   };
 }
 
+function removePictures(device: Device, tx: LocalDatabase, which: SQL, except: string[]): void {
+  const kept = new Set(except);
+  const files = tx.select().from(media).where(which).all();
+
+  for (const { key, path } of files.filter((file) => !kept.has(file.key))) {
+    device.files.remove(path);
+    tx.delete(media).where(eq(media.key, key)).run();
+  }
+}
+
 /** Removes this device's copy of files that the server has. They download again when opened. */
 export function freeSpace({ db, device, changed }: Account): void {
-  const unsent = db.select({ keys: outbox.mediaKeys }).from(outbox).all();
-  const inUse = new Set(unsent.flatMap(({ keys }) => keys));
-  const freeable = db.select().from(media).where(eq(media.freeable, true)).all();
-
-  db.transaction((tx) => {
-    for (const { key, path } of freeable.filter((file) => !inUse.has(file.key))) {
-      device.files.remove(path);
-      tx.delete(media).where(eq(media.key, key)).run();
-    }
-  });
+  db.transaction((tx) =>
+    removePictures(device, tx, eq(media.freeable, true), keysOnlyOnDevice(tx)),
+  );
   changed.emit(['media']);
+}
+
+/** For after records have left this device. A picture that isn't uploaded may be in an open editor. */
+export function removePicturesOfGoneRecords(device: Device, tx: LocalDatabase): void {
+  removePictures(device, tx, eq(media.uploaded, true), keysInUse(tx));
+}
+
+/** Pictures that were taken and then removed or given up. No editor may be open. */
+export function removeAbandonedPictures(device: Device, db: LocalDatabase): void {
+  db.transaction((tx) =>
+    removePictures(device, tx, eq(media.uploaded, false), keysOnlyOnDevice(tx)),
+  );
 }

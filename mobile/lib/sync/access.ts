@@ -1,4 +1,4 @@
-import { canSeeKind, type Viewer } from '@triplicate/domain/auth/access';
+import { canSeeKind, visibleKinds, type Viewer } from '@triplicate/domain/auth/access';
 import { and, eq, isNotNull, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { LocalDatabase } from '@/lib/device';
 import type { Replica } from './replica';
@@ -22,6 +22,14 @@ function hiddenFrom(
 
   const ofLostProject = and(isNotNull(projectId), notInArray(projectId, viewer.user.projectIds));
   return or(ofLostProject, alsoHiddenFrom?.(viewer));
+}
+
+export function hasLostAccess(before: Viewer | null, now: Viewer | null): boolean {
+  if (!before) return false;
+  if (!now) return true;
+
+  const lostProject = before.user.projectIds.some((id) => !now.user.projectIds.includes(id));
+  return lostProject || visibleKinds(before).some((kind) => !canSeeKind(now, kind));
 }
 
 /** Removes the synced copy of all that the user may no longer see. Unsent work stays. */

@@ -5,7 +5,8 @@ import { eq, inArray } from 'drizzle-orm';
 import { Refused } from '@/lib/api';
 import type { Account } from '@/lib/auth/account';
 import type { LocalDatabase } from '@/lib/device';
-import { forgetHidden } from './access';
+import { removePicturesOfGoneRecords } from '@/lib/media/storage';
+import { forgetHidden, hasLostAccess } from './access';
 import { readState, writeState } from './state';
 import { replicas } from './subjects';
 import { outbox } from './tables';
@@ -37,10 +38,13 @@ type Page = Omit<PullPage, 'viewer'> & { viewer: Viewer | null };
 
 /** A page and its position are stored together, so a kill between them can't skip a page. */
 function storePage({ db, device, changed }: Account, { viewer, rows, next, more }: Page): void {
-  const accessChanged = JSON.stringify(viewer) !== JSON.stringify(readState(db).viewer);
+  const lastViewer = readState(db).viewer;
+  const accessChanged = JSON.stringify(viewer) !== JSON.stringify(lastViewer);
+  const accessLost = hasLostAccess(lastViewer, viewer);
 
   db.transaction((tx) => {
     if (accessChanged) forgetHidden(tx, viewer);
+    if (accessLost) removePicturesOfGoneRecords(device, tx);
     storeRows(tx, withoutUnsent(tx, rows));
     writeState(tx, { viewer, since: next });
     if (!more) writeState(tx, { lastSyncAt: device.now().toISOString() });
@@ -48,6 +52,7 @@ function storePage({ db, device, changed }: Account, { viewer, rows, next, more 
 
   const touched = kinds.filter((kind) => accessChanged || rows.some((row) => row.kind === kind));
   changed.emit([...touched, 'state']);
+  if (accessLost) changed.emit(['media']);
 }
 
 const NO_COMPANY: Page = { viewer: null, rows: [], next: '', more: false, renewedToken: null };

@@ -16,6 +16,12 @@ export function findUnfinished<Values>(db: LocalDatabase, editor: Editor): Value
     Values | undefined;
 }
 
+export function unfinishedOfKind<Values>(db: LocalDatabase, kind: Editor['kind']): Values[] {
+  return listUnfinished(db)
+    .filter(({ editor }) => editor.kind === kind)
+    .flatMap(({ editor }) => findUnfinished<Values>(db, editor) ?? []);
+}
+
 export function listUnfinished(db: LocalDatabase) {
   const { id, editor, title } = unfinishedWork;
   return db.select({ id, editor, title }).from(unfinishedWork).orderBy(title).all();
