@@ -83,7 +83,7 @@ async function seedReports({ server, clock, school, foreman, manager, superinten
   );
   await approve(signed, manager);
   clock.turnTo(workingDaysAgo(8).endOfShift);
-  await linkClient(server, await openLinkOf(server, signed.id)).sign('Grace Okafor');
+  await linkClient(server, await openLinkOf(server, signed.id)).sign('Curtis Bell');
 
   const twice = await report(superintendent, 9, 'Underslab conduit inspected.');
   await manager.post(`/api/forms/${twice.id}/void`, {

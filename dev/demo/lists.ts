@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Material, Trade } from '@triplicate/domain/lists/entries';
 import type { TestCompany } from '../fixtures/company.ts';
 import { newEmployee, newMaterial, newTrade } from '../fixtures/lists.ts';
 
@@ -67,19 +68,20 @@ export async function seedLists(company: TestCompany, schoolId: string) {
     }),
   };
 
-  const { breaker } = materials;
-  const schoolBreaker = {
-    ...breaker,
-    id: randomUUID(),
-    projectId: schoolId,
-    overridesId: breaker.id,
-    unitPrice: '28.4',
-  };
+  function atSchool<Entry extends Trade | Material>(entry: Entry, prices: Partial<Entry>): Entry {
+    return { ...entry, ...prices, id: randomUUID(), projectId: schoolId, overridesId: entry.id };
+  }
+
+  // A public job pays prevailing wages.
+  const schoolTrades = [
+    atSchool(trades.journeyman, { regularRate: '102', overtimeRate: '142.5' }),
+    atSchool(trades.apprentice, { regularRate: '64', overtimeRate: '89' }),
+  ];
 
   await company.addLists({
-    trades: Object.values(trades),
+    trades: [...Object.values(trades), ...schoolTrades],
     employees,
-    materials: [...Object.values(materials), schoolBreaker],
+    materials: [...Object.values(materials), atSchool(materials.breaker, { unitPrice: '28.4' })],
   });
-  return { trades, employees, materials };
+  return { trades, schoolTrades, employees, materials };
 }

@@ -5,6 +5,8 @@ import { seedApprovals } from './approvals.ts';
 import { borrowClock } from './clock.ts';
 import { seedCompany, type Demo } from './company.ts';
 import { seedForms } from './forms.ts';
+import { seedLogo } from './logo.ts';
+import { seedFailingMail } from './mail.ts';
 import { seedPurchasing } from './purchasing.ts';
 import { seedTemplates } from './templates.ts';
 import { seedTickets } from './tickets.ts';
@@ -27,6 +29,11 @@ export async function seedDemo(server: LocalServer): Promise<Demo> {
   return demo;
 }
 
+/** The same for `npm run dev`, with what the screenshots and tests add for themselves. */
 export async function seedDemoOnce(server: LocalServer): Promise<void> {
-  if ((await server.services.db.$count(companies)) === 0) await seedDemo(server);
+  if ((await server.services.db.$count(companies)) > 0) return;
+
+  const demo = await seedDemo(server);
+  await seedLogo(demo);
+  await seedFailingMail(demo);
 }

@@ -9,7 +9,9 @@ import type { Demo } from './company.ts';
 import { workingDaysAgo } from './days.ts';
 import { EXTRA_WORK, type ExtraWork } from './extra-work.ts';
 
-function contentOf({ employees, trades, materials }: Demo, work: ExtraWork): TicketContent {
+function contentOf(demo: Demo, work: ExtraWork): TicketContent {
+  const { employees, trades, schoolTrades, materials } = demo;
+  const siteTrades = [...Object.values(trades), ...(work.site === 'school' ? schoolTrades : [])];
   const crew = employees.filter((_, index) => index % 4 === work.daysAgo % 4);
   const listed: Record<string, Material> = materials;
 
@@ -18,7 +20,7 @@ function contentOf({ employees, trades, materials }: Demo, work: ExtraWork): Tic
     orderedBy: work.site === 'clinic' ? 'Ana Petrova' : 'Curtis Bell',
     description: work.description,
     labour: crew.map((employee) =>
-      labourLine(employee, entryInForce(Object.values(trades), employee.tradeId), ...work.hours),
+      labourLine(employee, entryInForce(siteTrades, employee.tradeId), ...work.hours),
     ),
     materials: [
       ...Object.entries(work.used).flatMap(([name, quantity]) =>
@@ -39,7 +41,7 @@ async function seedTicket(demo: Demo, work: ExtraWork): Promise<Ticket> {
   );
   const content = { ...contentOf(demo, work), createdAt, photos };
 
-  return sendTicket(
+  const ticket = await sendTicket(
     author,
     demo[work.site].id,
     work.state ? content : await signedOnSite(author, content),
@@ -48,6 +50,10 @@ async function seedTicket(demo: Demo, work: ExtraWork): Promise<Ticket> {
       updatedAt: content.createdAt,
     },
   );
+
+  // A link's days count from its email, so the older of these has expired.
+  if (content.requestSignature) await openLinkOf(demo.server, ticket.id);
+  return ticket;
 }
 
 async function seedChangeOrders(demo: Demo, tickets: Ticket[]) {
@@ -90,7 +96,7 @@ async function seedChangeOrders(demo: Demo, tickets: Ticket[]) {
         type: 'labour',
         quantity: '4',
         unit: 'h',
-        unitPrice: '36.5',
+        unitPrice: '40.5',
         credit: true,
       },
     ],
