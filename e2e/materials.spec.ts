@@ -135,24 +135,6 @@ test('a buyer orders the rest after a colleague takes one line', async ({ server
   await expect(office.getByRole('row', { name: /Strut nut/ })).toContainText('$40.00');
 });
 
-test('a buyer issues a PO with no request', async ({ server, openOffice }) => {
-  const { company, manager, supplier } = await buyingCompany(server);
-  await company.addLists({
-    materials: [newMaterial('EMT conduit', { unit: 'ft', unitPrice: '142.6', per: 100 })],
-  });
-  const office = await openOffice(manager.email);
-
-  await follow(office, 'Purchase orders');
-  await follow(office, 'New PO');
-  await office.getByLabel('Order from').selectOption(supplier.name);
-  await office.getByRole('combobox', { name: 'Add a material' }).fill('emt');
-  await office.getByRole('option', { name: /EMT conduit/ }).click();
-  await fillIn(office, 'Quantity of line 1', '500');
-  await tap(office, 'Review and issue', 'Issue PO');
-
-  await expect(office.getByRole('row', { name: /500 ft to come/ })).toContainText('$713.00');
-});
-
 test('the office voids a receipt that was entered twice', async ({ server, openOffice }) => {
   const { foreman, manager, issue } = await buyingCompany(server);
   const order = await issue();

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, MouseEvent } from 'react';
 import type { IconType } from 'react-icons';
 
 const VARIANTS = {
@@ -14,10 +14,17 @@ export type ButtonVariant = keyof typeof VARIANTS;
 /** For a link that should look like a button. */
 export function buttonClasses(variant: ButtonVariant = 'primary'): string {
   return clsx(
-    'inline-flex min-h-11 shrink-0 items-center justify-center gap-2 whitespace-nowrap rounded-button px-4 font-medium motion-safe:transition active:opacity-80 disabled:opacity-50',
+    'inline-flex min-h-11 shrink-0 items-center justify-center gap-2 whitespace-nowrap rounded-button px-4 font-medium motion-safe:transition active:opacity-80 disabled:opacity-50 aria-busy:cursor-progress aria-busy:opacity-50',
     VARIANTS[variant],
   );
 }
+
+/** A busy button ignores presses. It isn't `disabled`, which would take the focus from it. */
+const WHILE_BUSY = {
+  'aria-busy': true,
+  'aria-disabled': true,
+  onClick: (event: MouseEvent) => event.preventDefault(),
+};
 
 interface Props extends ComponentProps<'button'> {
   variant?: ButtonVariant;
@@ -25,22 +32,13 @@ interface Props extends ComponentProps<'button'> {
   busy?: boolean;
 }
 
-export function Button({
-  variant,
-  icon: Icon,
-  busy,
-  disabled,
-  className,
-  children,
-  ...props
-}: Props) {
+export function Button({ variant, icon: Icon, busy, className, children, ...props }: Props) {
   return (
     <button
       type="button"
-      disabled={disabled || busy}
-      aria-busy={busy}
-      className={clsx(buttonClasses(variant), busy && 'cursor-progress', className)}
+      className={clsx(buttonClasses(variant), className)}
       {...props}
+      {...(busy && WHILE_BUSY)}
     >
       {Icon && <Icon aria-hidden size={18} />}
       {children}
@@ -51,15 +49,17 @@ export function Button({
 export function IconButton({
   icon: Icon,
   label,
+  busy,
   ...props
-}: ComponentProps<'button'> & { icon: IconType; label: string }) {
+}: ComponentProps<'button'> & { icon: IconType; label: string; busy?: boolean }) {
   return (
     <button
       type="button"
       aria-label={label}
       title={label}
-      className="inline-grid size-10 shrink-0 place-items-center rounded-button text-secondary hover-tint disabled:opacity-40"
+      className="inline-grid size-10 shrink-0 place-items-center rounded-button text-secondary hover-tint disabled:opacity-40 aria-busy:opacity-40"
       {...props}
+      {...(busy && WHILE_BUSY)}
     >
       <Icon aria-hidden size={20} />
     </button>

@@ -12,7 +12,7 @@ interface Props {
   danger?: boolean;
   wide?: boolean;
   /** The mutation that confirming runs. Its error shows in the dialog. */
-  action: { isPending: boolean; error: Error | null };
+  action: { isPending: boolean; error: Error | null; reset?(): void };
   onConfirm(): void;
   onClose(): void;
   children?: ReactNode;
@@ -33,6 +33,7 @@ export function Dialog({
 }: Props) {
   const ref = useRef<HTMLDialogElement>(null);
   const titleId = useId();
+  const messageId = useId();
 
   useLayoutEffect(() => {
     const dialog = ref.current;
@@ -40,11 +41,18 @@ export function Dialog({
     return () => dialog?.close();
   }, []);
 
+  function cancel() {
+    // Otherwise the error would greet whoever opens this next.
+    if (action.error) action.reset?.();
+    onClose();
+  }
+
   return (
     <dialog
       ref={ref}
       aria-labelledby={titleId}
-      onCancel={onClose}
+      aria-describedby={message && messageId}
+      onCancel={cancel}
       className={clsx(
         '!m-auto w-full rounded-sheet bg-sheet p-6 text-left text-ink backdrop:bg-black/50',
         wide ? 'max-w-2xl' : 'max-w-md',
@@ -70,12 +78,16 @@ export function Dialog({
           <h2 id={titleId} className="font-dm text-xl font-semibold">
             {title}
           </h2>
-          {message && <p className="text-secondary">{message}</p>}
+          {message && (
+            <p id={messageId} className="text-secondary">
+              {message}
+            </p>
+          )}
         </div>
         {children}
         {action.error && <Notice tone="red" title={action.error.message} />}
         <div className="mt-2 grid grid-cols-2 gap-3">
-          <Button variant="outline" onClick={onClose}>
+          <Button variant="outline" onClick={cancel}>
             Cancel
           </Button>
           <Button type="submit" variant={danger ? 'danger' : 'primary'} busy={action.isPending}>

@@ -43,7 +43,7 @@ export function PersonActions({ person, projects }: { person: Person; projects: 
           <IconButton
             icon={IoMailOutline}
             label={`Send ${person.name} the invite again`}
-            disabled={inviteAgain.isPending}
+            busy={inviteAgain.isPending}
             onClick={() => inviteAgain.mutate()}
           />
           <IconButton

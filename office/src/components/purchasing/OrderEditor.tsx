@@ -58,10 +58,7 @@ export function OrderEditor({ defaultValues, suppliers, request }: Props) {
   const { control, register } = form;
   const { errors, isDirty } = form.formState;
 
-  function review(order: NewOrder) {
-    issuing.reset();
-    setReviewing(order);
-  }
+  const review = form.handleSubmit((order) => setReviewing(order));
 
   if (issuing.data) return <Navigate replace to={`/purchase-orders/${issuing.data.id}`} />;
 
@@ -80,7 +77,7 @@ export function OrderEditor({ defaultValues, suppliers, request }: Props) {
           <TextArea
             label="Deliver to"
             required
-            rows={2}
+            rows={3}
             error={errors.deliverTo?.message}
             {...register('deliverTo')}
           />
@@ -114,7 +111,7 @@ export function OrderEditor({ defaultValues, suppliers, request }: Props) {
           </div>
           <div className="flex flex-col items-end gap-4">
             <RunningTotals control={control} />
-            <Button onClick={form.handleSubmit(review)}>Review and issue</Button>
+            <Button onClick={review}>Review and issue</Button>
           </div>
         </div>
       </Card>
