@@ -8,9 +8,7 @@ import { Td } from '@/components/Table';
 import { TextLink } from '@/components/TextLink';
 import { useDismissMail, useResendMail, type FailingMail } from '@/hooks/useFailingMail';
 import { useFormats } from '@/hooks/useFormats';
-
-/** "formCompleted" reads as "form completed". */
-const inWords = (topic: string) => topic.replace(/[A-Z]/g, ' $&').toLowerCase();
+import { topicLabels } from './topic-labels';
 
 export function FailingMailRow({ mail }: { mail: FailingMail }) {
   const { id, topic, record, recipient, queuedAt, failures, lastFailure } = mail;
@@ -22,7 +20,7 @@ export function FailingMailRow({ mail }: { mail: FailingMail }) {
   return (
     <tr>
       <Td>
-        <p className="first-letter:uppercase">{inWords(topic)}</p>
+        <p>{topicLabels[topic]}</p>
         {record && <TextLink to={officePathOf(record.kind, record.id)}>{record.title}</TextLink>}
       </Td>
       <Td>{recipient}</Td>
