@@ -119,8 +119,14 @@ test('a declined request is revised and sent again', async ({
     await expect(office.getByText('Declined by Walter Nakamura')).toBeVisible();
   });
 
+  await test.step('the revision keeps that reason in sight', async () => {
+    await tap(office, 'Revise', 'Start revision');
+
+    await expect(office.getByText('Why Walter Nakamura declined #1')).toBeVisible();
+  });
+
   await test.step('the office swaps the ticket and adds a credit', async () => {
-    await tap(office, 'Revise', 'Start revision', 'Add tickets');
+    await tap(office, 'Add tickets');
     await office.getByRole('checkbox', { name: /T&M ticket #2/ }).check();
     await tap(office, 'Add', 'Take out T&M ticket #1', 'Add credit');
     await fill(office, 'Description', 'Overtime premium');

@@ -72,6 +72,7 @@ export function useChangeOrderDraft(detail: ChangeOrderDetail) {
     addTickets,
     pricing: pricingOf({ tickets, lines, markups }, knownTickets),
     isSaving: saving.isPending,
+    saveError: saving.error,
     changedElsewhere: !saving.isPending && detail.order.version > version,
     saveThen,
   };

@@ -44,34 +44,29 @@ export function useChangeOrderDetail(id: string) {
   });
 }
 
-/** The options of a mutation that makes a draft: it opens the draft, or says why not. */
-function useOpeningDraft() {
+function useOpenDraft() {
   const navigate = useNavigate();
-
-  return {
-    onSuccess: ({ id }: { id: string }) => navigate(officePathOf('changeOrder', id)),
-    onError: showFailure,
-  };
+  return ({ id }: { id: string }) => navigate(officePathOf('changeOrder', id));
 }
 
 export function useGatherTickets() {
   return useMutation({
     mutationFn: (json: Gathering) => answerOf(client.index.$post({ json })),
-    ...useOpeningDraft(),
+    onSuccess: useOpenDraft(),
+    onError: showFailure,
   });
 }
 
 export function useReviseChangeOrder(id: string) {
   return useMutation({
     mutationFn: () => answerOf(one.revise.$post({ param: { id } })),
-    ...useOpeningDraft(),
+    onSuccess: useOpenDraft(),
   });
 }
 
 export function useSaveChangeOrder(id: string) {
   return useMutation({
     mutationFn: (json: ChangeOrderEdit) => answerOf(one.$put({ param: { id }, json })),
-    onError: showFailure,
   });
 }
 

@@ -14,17 +14,19 @@ import { saveDownload } from '@/lib/download';
 import { showFailure, showToast } from '@/store/toastStore';
 import { AddedLinesCard } from './AddedLinesCard';
 import { ChangeOrderFrame } from './ChangeOrderFrame';
+import { DeclinedNotice } from './DeclinedNotice';
 import { DraftTickets } from './DraftTickets';
 import { MarkupsCard } from './MarkupsCard';
 import { SendDialog } from './SendDialog';
 
 export function DraftChangeOrder({ detail }: { detail: ChangeOrderDetail }) {
-  const { order, company } = detail;
+  const { order, company, revisions } = detail;
   const draft = useChangeOrderDraft(detail);
   const [sending, setSending] = useState(false);
 
   const { register, formState } = draft.form;
   const { total, costs } = draft.pricing;
+  const revised = revisions.find(({ revision }) => revision === order.revision - 1);
 
   const save = draft.saveThen(() => showToast('success', 'Draft saved'));
   const send = draft.saveThen(() => setSending(true));
@@ -47,6 +49,7 @@ export function DraftChangeOrder({ detail }: { detail: ChangeOrderDetail }) {
           Reload the page to see their changes.
         </Notice>
       )}
+      {revised && <DeclinedNotice order={revised} />}
       <Card title="Cover">
         <Input
           label="Subject"
@@ -68,6 +71,7 @@ export function DraftChangeOrder({ detail }: { detail: ChangeOrderDetail }) {
         summary={
           <BarFigure>Total {formatCost(total, costs.unpricedLines, company.currency)}</BarFigure>
         }
+        error={draft.saveError}
       >
         <Button variant="outline" busy={draft.isSaving} onClick={save}>
           Save draft
