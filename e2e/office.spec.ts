@@ -1,6 +1,12 @@
 import { buyingCompany } from '../dev/fixtures/buying-company.ts';
-import { addSupplier } from '../dev/fixtures/purchasing.ts';
-import { crewedCompany, sendTimecard, WORK_DAY, working } from '../dev/fixtures/timecards.ts';
+import { addSupplier, orderLine, receiptChange, sendRequest } from '../dev/fixtures/purchasing.ts';
+import {
+  approveTimecards,
+  crewedCompany,
+  sendTimecard,
+  WORK_DAY,
+  working,
+} from '../dev/fixtures/timecards.ts';
 import { tap } from './support/phone.ts';
 import { expect, test } from './support/test.ts';
 
@@ -46,6 +52,20 @@ test('a timecard that was entered twice reaches payroll once', async ({ server, 
   });
 });
 
+test('an export whose download fails says where the file is', async ({ server, openOffice }) => {
+  const { project, foreman, manager, jose } = await crewedCompany(server);
+  const card = await sendTimecard(foreman, { projectId: project.id, crew: [working(jose)] });
+  await approveTimecards(manager, [card]);
+  const office = await openOffice(manager.email);
+  await office.goto(`/timecards/payroll?week=${WORK_DAY}`);
+  await office.route(/format=csv/, (route) => route.abort());
+
+  await tap(office, 'Export CSV');
+
+  await expect(office.getByRole('alert')).toContainText('Earlier exports');
+  await expect(office.getByRole('region', { name: 'Earlier exports' })).toBeVisible();
+});
+
 test('a new PO starts with the project’s last tax rate', async ({ server, openOffice }) => {
   const { manager, issue } = await buyingCompany(server);
   await issue({ taxRate: '8.25' });
@@ -68,4 +88,27 @@ test('emailing a PO asks for a missing address', async ({ server, openOffice }) 
   await tap(office, 'Save', 'Send');
 
   expect((await server.inbox.waitFor('orders@foss.test', /PO-0001/)).attachments).toHaveLength(1);
+});
+
+test('a PO for part of a request leads on to the rest', async ({ server, openOffice }) => {
+  const { project, foreman, manager, issue } = await buyingCompany(server);
+  const request = await sendRequest(foreman, project.id);
+  const order = await issue({ requestId: request.id, lines: [orderLine({ requestLine: 1 })] });
+  const office = await openOffice(manager.email);
+  await office.goto(`/purchase-orders/${order.id}`);
+
+  await office.getByRole('link', { name: 'Order the rest' }).click();
+
+  await expect(office.getByLabel('Description of line 1')).toHaveValue('Strut nut');
+});
+
+test('a project that got all that it ordered shows 100%', async ({ server, openOffice }) => {
+  const { foreman, manager, issue } = await buyingCompany(server);
+  const order = await issue({ lines: [orderLine({ qty: '1', unitPrice: '327.72' })] });
+  await foreman.send(receiptChange(order, ['1']));
+  const office = await openOffice(manager.email);
+
+  await office.goto('/purchase-orders/costs');
+
+  await expect(office.getByRole('table')).toContainText('100%');
 });

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 
 /** A row of headline numbers. */
 export function Figures({ children }: { children: ReactNode }) {
-  return <dl className="grid grid-cols-[repeat(auto-fit,minmax(11rem,1fr))] gap-3">{children}</dl>;
+  return (
+    <dl className="grid grid-cols-[repeat(auto-fit,minmax(10.5rem,1fr))] gap-3">{children}</dl>
+  );
 }
 
 export function Figure({ label, value, note }: { label: string; value: string; note?: string }) {

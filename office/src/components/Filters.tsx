@@ -1,6 +1,6 @@
 import type { Badge } from '@triplicate/domain/look/tokens';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useFilter } from '@/hooks/useFilter';
+import { useFilter, useTypedFilter } from '@/hooks/useFilter';
 import { useProjects } from '@/hooks/useProjects';
 import { Input, NamedOptions, Select } from './Fields';
 
@@ -13,7 +13,7 @@ export function FilterBar({ children }: { children: ReactNode }) {
 
 /** Sets the page's `search` filter, once typing pauses. */
 export function SearchFilter({ label }: { label: string }) {
-  const [search, setSearch] = useFilter('search');
+  const [input, setSearch] = useTypedFilter('search');
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(timer.current), []);
 
@@ -29,7 +29,7 @@ export function SearchFilter({ label }: { label: string }) {
       hideLabel
       placeholder={label}
       className="w-64"
-      defaultValue={search}
+      {...input}
       onChange={(event) => searchSoon(event.target.value)}
     />
   );
@@ -88,7 +88,7 @@ export function StatusFilter({ badges, except }: StatusProps) {
 }
 
 function DayFilter({ name, label }: { name: string; label: string }) {
-  const [day, setDay] = useFilter(name);
+  const [input, setDay] = useTypedFilter(name);
 
   return (
     <Input
@@ -96,7 +96,7 @@ function DayFilter({ name, label }: { name: string; label: string }) {
       label={label}
       hideLabel
       max="9999-12-31"
-      defaultValue={day}
+      {...input}
       onChange={(event) => setDay(event.target.value)}
     />
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { IoCloudOfflineOutline } from 'react-icons/io5';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
 
 const SKELETON_ROWS = [1, 2, 3, 4];
 
@@ -18,16 +19,18 @@ export function Skeleton() {
 
 interface Props<Data> {
   query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  wholePage?: boolean;
   children(data: Data): ReactNode;
 }
 
 /** Shows a query's data, or that it is loading, or why it failed. */
-export function Loaded<Data>({ query, children }: Props<Data>) {
+export function Loaded<Data>({ query, wholePage, children }: Props<Data>) {
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <Skeleton />;
 
   return (
     <EmptyState
+      wholePage={wholePage}
       icon={IoCloudOfflineOutline}
       title="This couldn’t be loaded"
       message={query.error.message}
@@ -53,6 +56,7 @@ export function LoadedPages<Row>({ query, empty, children }: PagesProps<Row>) {
   return (
     <>
       <Loaded query={{ data: rows, error: query.error, refetch: query.refetch }}>{children}</Loaded>
+      {query.isFetchNextPageError && <Notice tone="red" title={query.error.message} />}
       {query.hasNextPage && (
         <Button
           variant="outline"

@@ -1,30 +1,31 @@
-import type { ReactNode } from 'react';
-import { IoChevronBack } from 'react-icons/io5';
-import { Link } from 'react-router';
+import { useEffect, type ReactNode } from 'react';
+import { useLocation } from 'react-router';
+import { useLastListStore } from '@/store/lastListStore';
+import { BackLink, type WayBack } from './BackLink';
 
 interface Props {
   title: string;
   subtitle?: ReactNode;
-  back?: { to: string; label: string };
+  /** Left out for a list. */
+  back?: WayBack;
   actions?: ReactNode;
   children: ReactNode;
 }
 
 export function Page({ title, subtitle, back, actions, children }: Props) {
+  const { pathname, search } = useLocation();
+  const isList = !back;
+
+  useEffect(() => {
+    if (isList) useLastListStore.setState({ pathname, search });
+  }, [isList, pathname, search]);
+
   return (
     <div className="flex flex-col gap-5">
       <title>{`${title} · Triplicate`}</title>
       <header className="flex flex-wrap items-end justify-between gap-4">
         <div className="min-w-0 space-y-1">
-          {back && (
-            <Link
-              to={back.to}
-              className="inline-flex items-center gap-1 py-1 font-medium text-accent hover:underline"
-            >
-              <IoChevronBack aria-hidden />
-              {back.label}
-            </Link>
-          )}
+          {back && <BackLink {...back} />}
           <h1 className="font-dm text-2xl font-bold">{title}</h1>
           {subtitle && <div className="text-secondary">{subtitle}</div>}
         </div>
@@ -35,12 +36,36 @@ export function Page({ title, subtitle, back, actions, children }: Props) {
   );
 }
 
-/** A record's own content, with its facts and history beside it. */
-export function DetailColumns({ aside, children }: { aside: ReactNode; children: ReactNode }) {
+/** A record's pills and its project, under its title. */
+export function RecordSubtitle({
+  project,
+  children,
+}: {
+  project: { name: string };
+  children: ReactNode;
+}) {
   return (
-    <div className="grid grid-cols-1 items-start gap-5 xl:grid-cols-[minmax(0,1fr)_22rem]">
+    <span className="flex flex-wrap items-center gap-3">
+      {children}
+      {project.name}
+    </span>
+  );
+}
+
+interface ColumnsProps {
+  aside: ReactNode;
+  /** Something long, which follows the aside where the window has room for only one column. */
+  last?: ReactNode;
+  children: ReactNode;
+}
+
+/** A record's own content, with its facts and history beside it. */
+export function DetailColumns({ aside, last, children }: ColumnsProps) {
+  return (
+    <div className="grid grid-cols-1 items-start gap-x-5 xl:grid-cols-[minmax(0,1fr)_22rem] xl:grid-rows-[auto_1fr]">
       <div className="flex flex-col gap-5">{children}</div>
-      <div className="flex flex-col gap-5">{aside}</div>
+      <div className="flex flex-col gap-5 max-xl:mt-5 xl:row-span-2">{aside}</div>
+      {last && <div className="mt-5 flex flex-col gap-3">{last}</div>}
     </div>
   );
 }

@@ -1,6 +1,9 @@
 import { clsx } from 'clsx';
 import type { ComponentProps, ReactNode } from 'react';
 
+/** Narrower between columns on a small laptop, so that the last of them stays in view. */
+const GUTTERS = 'px-2 first:pl-4 last:pr-4 xl:px-4';
+
 export function Table({
   label,
   head,
@@ -35,7 +38,8 @@ export function Th({ numeric, className, ...props }: ComponentProps<'th'> & { nu
     <th
       scope="col"
       className={clsx(
-        'whitespace-nowrap px-4 py-3 font-medium',
+        'whitespace-nowrap py-3 font-medium',
+        GUTTERS,
         numeric && 'text-right',
         className,
       )}
@@ -48,7 +52,8 @@ export function Td({ numeric, className, ...props }: ComponentProps<'td'> & { nu
   return (
     <td
       className={clsx(
-        'px-4 py-2.5',
+        'py-2.5',
+        GUTTERS,
         numeric && 'whitespace-nowrap text-right tabular-nums',
         className,
       )}

@@ -3,7 +3,7 @@ import type { CompanySettings } from '@triplicate/domain/company/settings';
 import { uploadedSchema } from '@triplicate/domain/media/photo';
 import type { companyRoutes } from '@triplicate/server/company/routes';
 import { hc } from 'hono/client';
-import { answerOf, succeeded } from '@/lib/api';
+import { answerOf, succeeded, unreachable } from '@/lib/api';
 import { showFailure, showToast } from '@/store/toastStore';
 
 const client = hc<typeof companyRoutes>('/api/company');
@@ -24,7 +24,7 @@ export function useUploadLogo() {
       body.set('file', file);
 
       const response = await succeeded(fetch('/media', { method: 'POST', body }));
-      return uploadedSchema.parse(await response.json()).remoteKey;
+      return uploadedSchema.parse(await response.json().catch(unreachable)).remoteKey;
     },
   });
 }

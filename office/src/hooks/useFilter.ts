@@ -1,4 +1,5 @@
-import { useSearchParams } from 'react-router';
+import { useEffect, useRef } from 'react';
+import { NavigationType, useNavigationType, useSearchParams } from 'react-router';
 
 /** A filter kept in the page's address, so that it outlives a reload and can be sent to someone. */
 export function useFilter(name: string): [string | undefined, (value: string | undefined) => void] {
@@ -13,6 +14,22 @@ export function useFilter(name: string): [string | undefined, (value: string | u
   }
 
   return [params.get(name) ?? undefined, setFilter];
+}
+
+/**
+ * The same for a filter that is typed. The address lags behind the keys, so the input keeps its own
+ * text, and takes the address's only when a link or the Back button brings another.
+ */
+export function useTypedFilter(name: string) {
+  const [value = '', setValue] = useFilter(name);
+  const arrived = useNavigationType() !== NavigationType.Replace;
+  const ref = useRef<HTMLInputElement>(null);
+
+  useEffect(() => {
+    if (arrived && ref.current) ref.current.value = value;
+  }, [arrived, value]);
+
+  return [{ ref, defaultValue: value }, setValue] as const;
 }
 
 /** The same for a filter with fixed choices. Anything else in the address counts as none. */

@@ -3,14 +3,15 @@ import { meSchema } from '@triplicate/domain/auth/access';
 import type { SignIn } from '@triplicate/domain/auth/sign-in';
 import type { authRoutes } from '@triplicate/server/auth/routes';
 import { hc } from 'hono/client';
-import { answerOf, ApiError, succeeded } from '@/lib/api';
+import { answerOf, ApiError, succeeded, unreachable } from '@/lib/api';
 import { showFailure } from '@/store/toastStore';
 
 const client = hc<typeof authRoutes>('/auth');
 
 async function fetchMe() {
   try {
-    return meSchema.parse(await (await succeeded(fetch('/me'))).json());
+    const response = await succeeded(fetch('/me'));
+    return meSchema.parse(await response.json().catch(unreachable));
   } catch (error) {
     if (error instanceof ApiError && error.status === 401) return null;
     throw error;

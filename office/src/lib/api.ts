@@ -17,13 +17,16 @@ interface AnyResponse {
   json(): Promise<unknown>;
 }
 
+/** For a request that got no answer, one that was cut off, or one from a Wi-Fi login page. */
+export function unreachable(): never {
+  throw new ApiError(0, UNREACHABLE);
+}
+
 /** The response if it is a success. Otherwise throws the server's reason. */
 export async function succeeded<Answer extends AnyResponse>(
   request: Promise<Answer>,
 ): Promise<Answer> {
-  const response = await request.catch(() => {
-    throw new ApiError(0, UNREACHABLE);
-  });
+  const response = await request.catch(unreachable);
   if (response.ok) return response;
 
   const body = await response.json().catch(() => null);
@@ -35,5 +38,5 @@ export async function succeeded<Answer extends AnyResponse>(
 export async function answerOf<Body>(
   request: Promise<ClientResponse<Body, number, 'json'>>,
 ): Promise<Body> {
-  return (await succeeded(request)).json();
+  return (await succeeded(request)).json().catch(unreachable);
 }

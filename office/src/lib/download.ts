@@ -1,4 +1,4 @@
-import { succeeded } from './api';
+import { succeeded, unreachable } from './api';
 
 /** Saves a response as the file that the server named. */
 export async function saveDownload(request: Promise<Response>): Promise<void> {
@@ -6,7 +6,7 @@ export async function saveDownload(request: Promise<Response>): Promise<void> {
   const [, filename = ''] = response.headers.get('content-disposition')?.split("''") ?? [];
 
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(await response.blob());
+  link.href = URL.createObjectURL(await response.blob().catch(unreachable));
   link.download = decodeURIComponent(filename);
   link.click();
   URL.revokeObjectURL(link.href);

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 export function NotFoundPage() {
   return (
     <EmptyState
+      wholePage
       icon={IoCompassOutline}
       title="There is no page here"
       message="Check the address, or start from the latest activity."
@@ -19,6 +20,7 @@ export function NotFoundPage() {
 export function NotAllowedPage() {
   return (
     <EmptyState
+      wholePage
       icon={IoLockClosedOutline}
       title="You can’t open this page"
       message={NOT_AVAILABLE}
@@ -30,6 +32,7 @@ export function BrokenPage() {
   return (
     <main>
       <EmptyState
+        wholePage
         icon={IoConstructOutline}
         title="This page couldn’t load"
         message="Triplicate may have just been updated. Reloading usually helps."

@@ -17,7 +17,7 @@ export function FormCell({ form, children }: Props) {
         <TextLink to={`/forms/${form.id}`}>{formTitle(form)}</TextLink>
         {children}
       </div>
-      <p className="max-w-64 truncate text-xs text-secondary">{form.summary}</p>
+      <p className="max-w-52 truncate text-xs text-secondary xl:max-w-80">{form.summary}</p>
     </Td>
   );
 }

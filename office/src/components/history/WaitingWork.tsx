@@ -81,7 +81,7 @@ export function WaitingWork({ project }: Props) {
   return (
     <nav
       aria-label="Waiting work"
-      className="grid grid-cols-[repeat(auto-fill,minmax(12rem,1fr))] gap-3 empty:hidden"
+      className="grid grid-cols-[repeat(auto-fill,minmax(11rem,1fr))] gap-3 empty:hidden"
     >
       <Forms project={project} />
       {mayVisit(viewer, '/timecards') && <Timecards project={project} />}

@@ -34,7 +34,7 @@ export function ProjectTable({ projects }: { projects: Project[] }) {
             <TextLink to={`/projects/${project.id}`}>{project.name}</TextLink>
             <p className="text-xs text-secondary">{project.address}</p>
           </Td>
-          <Td>{project.number}</Td>
+          <Td className="whitespace-nowrap">{project.number}</Td>
           <Td>{project.clientName}</Td>
           <Td>
             <Pill {...projectBadges[project.status]} />

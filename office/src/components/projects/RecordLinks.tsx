@@ -1,5 +1,5 @@
 import { Link } from 'react-router';
-import { sectionGroups } from '@/components/shell/sections';
+import { mayVisit, sectionGroups } from '@/components/shell/sections';
 import { useViewer } from '@/context/ViewerContext';
 
 const RECORD_LISTS = [
@@ -19,7 +19,7 @@ const recordSections = sectionGroups
 /** Each list of records that the viewer may open, narrowed to one project. */
 export function RecordLinks({ projectId }: { projectId: string }) {
   const viewer = useViewer();
-  const shown = recordSections.filter(({ shownTo }) => shownTo?.(viewer) ?? true);
+  const shown = recordSections.filter(({ to }) => mayVisit(viewer, to));
 
   return (
     <nav

@@ -35,17 +35,17 @@ function LineRow({ form, index, onRemove }: { form: OrderForm; index: number; on
   }
 
   return (
-    <tr className="[&>td]:pr-0">
+    <tr className="[&>td]:!pr-0">
       <Td>
-        {listed ? line.name : <Input className="min-w-48" {...input('Description', 'name')} />}
+        {listed ? line.name : <Input className="min-w-36" {...input('Description', 'name')} />}
         <p className="text-xs text-secondary">{line.code}</p>
       </Td>
       <Td>
-        <Input className="w-28" inputMode="decimal" {...input('Quantity', 'qty')} />
+        <Input className="w-20 xl:w-28" inputMode="decimal" {...input('Quantity', 'qty')} />
       </Td>
-      <Td>{listed ? line.unit : <Input className="w-24" {...input('Unit', 'unit')} />}</Td>
+      <Td>{listed ? line.unit : <Input className="w-20 xl:w-24" {...input('Unit', 'unit')} />}</Td>
       <Td>
-        <Input className="w-28" inputMode="decimal" {...input('Price', 'unitPrice')} />
+        <Input className="w-24 xl:w-28" inputMode="decimal" {...input('Price', 'unitPrice')} />
       </Td>
       <Td>
         <Select className="w-24" {...input('Units per price', 'per')}>
@@ -82,7 +82,7 @@ export function OrderLinesCard({ form }: { form: OrderForm }) {
               <Th>Unit</Th>
               <Th>Price</Th>
               <Th>Per</Th>
-              <Th numeric className="pr-0">
+              <Th numeric className="!pr-0">
                 Amount
               </Th>
               <HiddenTh label="Remove" />

@@ -31,7 +31,7 @@ function Desk() {
         ref={content}
         id="content"
         tabIndex={-1}
-        className="mx-auto min-w-0 max-w-7xl flex-1 space-y-5 p-4 outline-none md:p-8"
+        className="mx-auto min-w-0 max-w-7xl flex-1 space-y-5 p-4 outline-none md:p-5 xl:p-8"
       >
         {!connected && (
           <Notice tone="orange" title="Reconnecting. What you see may be out of date." />
@@ -58,5 +58,9 @@ function Entrance({ me }: { me: Me | null }) {
 
 /** Signing in happens in place, so a link from an email still leads where it pointed. */
 export function Shell() {
-  return <Loaded query={useMe()}>{(me) => <Entrance me={me} />}</Loaded>;
+  return (
+    <Loaded wholePage query={useMe()}>
+      {(me) => <Entrance me={me} />}
+    </Loaded>
+  );
 }

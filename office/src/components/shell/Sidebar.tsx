@@ -5,11 +5,11 @@ import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/Button';
 import { useViewer } from '@/context/ViewerContext';
 import { useSignOut } from '@/hooks/useSession';
-import { sectionGroups } from './sections';
+import { mayVisit, sectionGroups } from './sections';
 
 function SectionGroup({ title, sections }: (typeof sectionGroups)[number]) {
   const viewer = useViewer();
-  const shown = sections.filter(({ shownTo }) => shownTo?.(viewer) ?? true);
+  const shown = sections.filter(({ to }) => mayVisit(viewer, to));
   if (shown.length === 0) return null;
 
   return (
@@ -34,7 +34,7 @@ export function Sidebar() {
   const signOut = useSignOut();
 
   return (
-    <aside className="flex flex-wrap items-center gap-3 border-divider bg-tile p-3 max-md:border-b md:sticky md:top-0 md:h-screen md:w-64 md:shrink-0 md:flex-col md:flex-nowrap md:items-stretch md:border-r">
+    <aside className="flex flex-wrap items-center gap-3 border-divider bg-tile p-3 max-md:border-b md:sticky md:top-0 md:h-screen md:w-56 md:shrink-0 md:flex-col md:flex-nowrap md:items-stretch md:border-r xl:w-64">
       <div className="flex min-w-0 items-center gap-3 p-2 max-md:flex-1">
         <img src="/logo.svg" alt="" className="size-10" />
         <div className="min-w-0">

@@ -27,7 +27,7 @@ function TicketRow({ ticket, checkbox }: { ticket: ListedTicket; checkbox: React
   return (
     <tr>
       <Td className="w-9 !pr-0">{checkbox}</Td>
-      <Td className="w-full min-w-56 max-w-0">
+      <Td className="w-full min-w-48 max-w-0">
         <TextLink to={officePathOf('ticket', ticket.id)}>{ticketTitle(ticket)}</TextLink>
         <span className="ml-2 whitespace-nowrap text-xs text-secondary">{ticket.reference}</span>
         <p className="truncate text-xs">{ticket.summary}</p>
@@ -66,6 +66,7 @@ export function TicketTable({ tickets }: { tickets: ListedTicket[] }) {
 
   const ticked = tickets.filter((ticket) => isFree(ticket) && tickedIds.includes(ticket.id));
   const projectId = ticked[0]?.projectId;
+  const tickable = tickets.filter((ticket) => isFree(ticket) && ticket.projectId === projectId);
 
   function toggle(id: string) {
     setTickedIds(
@@ -111,6 +112,11 @@ export function TicketTable({ tickets }: { tickets: ListedTicket[] }) {
 
       {projectId && (
         <ActionBar summary={<BarFigure>{countOf(ticked.length, 'ticket')} selected</BarFigure>}>
+          {ticked.length < tickable.length && (
+            <Button variant="quiet" onClick={() => setTickedIds(tickable.map(({ id }) => id))}>
+              Select all {tickable.length}
+            </Button>
+          )}
           <Button
             icon={IoCashOutline}
             busy={gather.isPending}

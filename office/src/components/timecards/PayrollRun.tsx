@@ -4,6 +4,7 @@ import { timecardTitle } from '@triplicate/domain/timecards/timecard';
 import { countOf } from '@triplicate/domain/values/text';
 import { useState } from 'react';
 import { IoDownloadOutline } from 'react-icons/io5';
+import { useLocation } from 'react-router';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Checkbox } from '@/components/Fields';
@@ -11,7 +12,6 @@ import { Figure, Figures } from '@/components/Figures';
 import { Notice } from '@/components/Notice';
 import { TextLink } from '@/components/TextLink';
 import { useExportPayroll, type PayrollPreview } from '@/hooks/usePayroll';
-import { pathWith } from '@/lib/paths';
 
 interface Props {
   period: PayPeriod;
@@ -47,6 +47,7 @@ export function PayrollRun({ period, preview }: Props) {
   const { ready, exported, notApproved, voidedSinceExport } = preview;
   const [includeExported, setIncludeExported] = useState(false);
   const run = useExportPayroll({ ...period, includeExported });
+  const { search } = useLocation();
 
   const included = includeExported ? [ready, exported] : [ready];
   const isEmpty = included.every((tally) => tally.cards === 0);
@@ -67,9 +68,7 @@ export function PayrollRun({ period, preview }: Props) {
         {notApproved.cards > 0 && (
           <Notice tone="orange" title={`Not yet approved: ${describeTotal(notApproved)}`}>
             The file will leave them out. Approve them first, or export them later.{' '}
-            <TextLink to={pathWith('/timecards/cards', { project: period.projectId })}>
-              See the cards
-            </TextLink>
+            <TextLink to={`/timecards/cards${search}`}>See the cards</TextLink>
           </Notice>
         )}
         <p>
@@ -85,6 +84,7 @@ export function PayrollRun({ period, preview }: Props) {
             onChange={(event) => setIncludeExported(event.target.checked)}
           />
         )}
+        {run.error && <Notice tone="red" title={run.error.message} />}
         <div className="flex flex-wrap gap-3">
           <Button {...button} onClick={() => exportAs('csv')}>
             Export CSV

@@ -5,16 +5,19 @@ import { TabLinks } from '@/components/TabLinks';
 import { useFilter } from '@/hooks/useFilter';
 import { pathWith } from '@/lib/paths';
 
-const TABS = [
-  { path: '/timecards', label: 'Week' },
-  { path: '/timecards/cards', label: 'Cards' },
-  { path: '/timecards/payroll', label: 'Payroll export' },
-];
-
 /** The heading and tabs of the three timecard pages. The project and week carry from tab to tab. */
 export function TimecardsFrame({ children }: { children: ReactNode }) {
   const [project] = useFilter('project');
   const [week] = useFilter('week');
+  const [from] = useFilter('from');
+  const [to] = useFilter('to');
+
+  // Week leaves a typed pay period behind, so that the export follows the week chosen there.
+  const tabs = [
+    { to: pathWith('/timecards', { project, week }), label: 'Week' },
+    { to: pathWith('/timecards/cards', { project, week, from, to }), label: 'Cards' },
+    { to: pathWith('/timecards/payroll', { project, week, from, to }), label: 'Payroll export' },
+  ];
 
   return (
     <Page
@@ -22,10 +25,7 @@ export function TimecardsFrame({ children }: { children: ReactNode }) {
       subtitle="The crews’ hours, from approval to payroll."
       actions={<ProjectFilter />}
     >
-      <TabLinks
-        label="Timecards"
-        tabs={TABS.map(({ path, label }) => ({ to: pathWith(path, { project, week }), label }))}
-      />
+      <TabLinks label="Timecards" tabs={tabs} />
       {children}
     </Page>
   );

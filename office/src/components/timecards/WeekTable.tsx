@@ -97,7 +97,7 @@ export function WeekTable({ grid }: { grid: WeekGrid }) {
     >
       {grid.rows.map((row) => (
         <tr key={row.employeeId}>
-          <th scope="row" className="min-w-40 px-4 py-2 font-medium">
+          <th scope="row" className="min-w-36 py-2 pl-4 font-medium">
             {row.name}{' '}
             <span className="block text-xs font-normal text-secondary">{row.number}</span>
           </th>

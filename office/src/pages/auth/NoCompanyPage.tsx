@@ -11,6 +11,7 @@ export function NoCompanyPage() {
   return (
     <main className="pt-[12vh]">
       <EmptyState
+        wholePage
         icon={IoMailOpenOutline}
         title={ASK_FOR_INVITE}
         message="Your email address is not part of a company yet."

@@ -5,10 +5,15 @@ import { Input } from '@/components/Fields';
 import { useRequestCode, useSignIn } from '@/hooks/useSession';
 import { showFailure, showToast } from '@/store/toastStore';
 
-function EmailStep({ onSent }: { onSent(email: string): void }) {
-  const [email, setEmail] = useState('');
+interface EmailProps {
+  email: string;
+  onChange(email: string): void;
+  onSent(): void;
+}
+
+function EmailStep({ email, onChange, onSent }: EmailProps) {
   const requestCode = useRequestCode();
-  const send = () => requestCode.mutate(email, { onSuccess: () => onSent(email) });
+  const send = () => requestCode.mutate(email, { onSuccess: onSent });
 
   return (
     <form noValidate action={send} className="flex flex-col gap-5">
@@ -20,7 +25,7 @@ function EmailStep({ onSent }: { onSent(email: string): void }) {
         autoFocus
         placeholder="name@company.com"
         value={email}
-        onChange={(event) => setEmail(event.target.value)}
+        onChange={(event) => onChange(event.target.value)}
         error={requestCode.error?.message}
       />
       <Button type="submit" busy={requestCode.isPending}>
@@ -73,17 +78,18 @@ function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
 }
 
 export function SignInPage() {
-  const [email, setEmail] = useState<string | null>(null);
+  const [email, setEmail] = useState('');
+  const [codeSent, setCodeSent] = useState(false);
 
   return (
     <main className="mx-auto max-w-sm px-4 pt-[18vh]">
       <title>Sign in · Triplicate</title>
       <img src="/logo.svg" alt="" className="size-16" />
       <h1 className="mb-2 mt-8 font-dm text-2xl font-bold">Sign in to Triplicate</h1>
-      {email ? (
-        <CodeStep email={email} onBack={() => setEmail(null)} />
+      {codeSent ? (
+        <CodeStep email={email} onBack={() => setCodeSent(false)} />
       ) : (
-        <EmailStep onSent={setEmail} />
+        <EmailStep email={email} onChange={setEmail} onSent={() => setCodeSent(true)} />
       )}
     </main>
   );

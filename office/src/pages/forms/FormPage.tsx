@@ -13,7 +13,7 @@ import { AnswersCard } from '@/components/forms/AnswersCard';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
-import { DetailColumns, Page } from '@/components/Page';
+import { DetailColumns, Page, RecordSubtitle } from '@/components/Page';
 import { StatusPills } from '@/components/Pill';
 import { ReasonButton } from '@/components/ReasonButton';
 import { ClientSignatureCard } from '@/components/signatures/ClientSignatureCard';
@@ -22,6 +22,12 @@ import { useFormats } from '@/hooks/useFormats';
 import { useFormDetail, useVoidForm, type FormDetail } from '@/hooks/useForms';
 import { usePeople } from '@/hooks/usePeople';
 import { pathWith } from '@/lib/paths';
+
+const LISTS = [
+  { to: '/forms', label: 'Forms' },
+  { to: '/approvals', label: 'Waiting on you' },
+  { to: '/approvals/all', label: 'Waiting on anyone' },
+];
 
 function Actions({ form, approvals }: FormDetail) {
   const viewer = useViewer();
@@ -62,14 +68,13 @@ function Reason({ form, approvals }: FormDetail) {
   );
 }
 
-function DetailsCard({ form, project }: FormDetail) {
+function DetailsCard({ form }: FormDetail) {
   const copies = copiesOf(form, usePeople().data ?? []);
   const formats = useFormats();
 
   return (
     <Card title="Details">
       <Facts>
-        <Fact label="Project">{project.name}</Fact>
         <Fact label="Submitted by">{form.authorName}</Fact>
         <Fact label={form.round > 1 ? 'Resubmitted' : 'Submitted'}>
           {formats.instant(form.submittedAt)}
@@ -87,8 +92,12 @@ function FormView(detail: FormDetail) {
   return (
     <Page
       title={formTitle(form)}
-      subtitle={<StatusPills status={formBadges[form.status]} flags={form.flags} />}
-      back={{ to: pathWith(list, { project: project.id }), label }}
+      subtitle={
+        <RecordSubtitle project={project}>
+          <StatusPills status={formBadges[form.status]} flags={form.flags} />
+        </RecordSubtitle>
+      }
+      back={{ to: pathWith(list, { project: project.id }), label, others: LISTS }}
       actions={<Actions {...detail} />}
     >
       <DetailColumns
@@ -111,5 +120,9 @@ function FormView(detail: FormDetail) {
 
 export default function FormPage() {
   const { id = '' } = useParams();
-  return <Loaded query={useFormDetail(id)}>{(detail) => <FormView key={id} {...detail} />}</Loaded>;
+  return (
+    <Loaded wholePage query={useFormDetail(id)}>
+      {(detail) => <FormView key={id} {...detail} />}
+    </Loaded>
+  );
 }

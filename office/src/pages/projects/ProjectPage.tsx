@@ -36,6 +36,7 @@ function ProjectDetail({ project }: { project: Project | undefined }) {
   if (!project) {
     return (
       <EmptyState
+        wholePage
         icon={IoBusinessOutline}
         title="You can’t open this project"
         message={NOT_ON_PROJECT}
@@ -63,11 +64,15 @@ function ProjectDetail({ project }: { project: Project | undefined }) {
             {canEdit && <DefaultApproversCard project={project} />}
           </>
         }
+        last={
+          <>
+            <h2 className="font-dm text-lg font-medium">Activity</h2>
+            <ActivityList projectId={project.id} />
+          </>
+        }
       >
         <RecordLinks projectId={project.id} />
         {canEdit && <ProjectListsCard projectId={project.id} />}
-        <h2 className="-mb-2 font-dm text-lg font-medium">Activity</h2>
-        <ActivityList projectId={project.id} />
       </DetailColumns>
     </Page>
   );
@@ -77,7 +82,7 @@ export default function ProjectPage() {
   const { id } = useParams();
 
   return (
-    <Loaded query={useProjects()}>
+    <Loaded wholePage query={useProjects()}>
       {(projects) => <ProjectDetail project={projects.find((project) => project.id === id)} />}
     </Loaded>
   );

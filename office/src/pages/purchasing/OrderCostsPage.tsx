@@ -15,11 +15,11 @@ type ProjectCost = NonNullable<ReturnType<typeof useOrderCosts>['data']>[number]
 function ReceivedShare({ ordered, received }: ProjectCost) {
   if (Number(ordered) === 0) return null;
 
-  const percent = Math.floor((100 * Number(received)) / Number(ordered));
+  const share = Number(received) / Number(ordered);
   return (
     <div className="flex items-center gap-3 tabular-nums">
-      <Meter share={percent / 100} className="w-28" />
-      {percent}%
+      <Meter share={share} className="w-28" />
+      {Math.floor(100 * share)}%
     </div>
   );
 }

@@ -1,4 +1,4 @@
-import type { PurchaseOrder } from '@triplicate/domain/purchasing/order';
+import { isBuyer, type PurchaseOrder } from '@triplicate/domain/purchasing/order';
 import { formatDate } from '@triplicate/domain/values/dates';
 import { useParams } from 'react-router';
 import { Card } from '@/components/Card';
@@ -6,19 +6,20 @@ import { Fact, Facts } from '@/components/Facts';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
-import { DetailColumns, Page } from '@/components/Page';
+import { DetailColumns, Page, RecordSubtitle } from '@/components/Page';
 import { OrderActions } from '@/components/purchasing/OrderActions';
 import { OrderProgressCard } from '@/components/purchasing/OrderProgressCard';
 import { OrderPills } from '@/components/purchasing/PurchasingPills';
 import { ReceiptCard } from '@/components/purchasing/ReceiptCard';
+import { RestOfRequest } from '@/components/purchasing/RestOfRequest';
 import { TextLink } from '@/components/TextLink';
+import { useViewer } from '@/context/ViewerContext';
 import { useOrderDetail } from '@/hooks/usePurchaseOrders';
 
-function DetailsCard({ order, projectName }: { order: PurchaseOrder; projectName: string }) {
+function DetailsCard({ order }: { order: PurchaseOrder }) {
   return (
     <Card title="Details">
       <Facts>
-        <Fact label="Project">{projectName}</Fact>
         {order.supplierContact && <Fact label="Supplier’s contact">{order.supplierContact}</Fact>}
         {order.neededBy && <Fact label="Needed by">{formatDate(order.neededBy)}</Fact>}
         <Fact label="Deliver to">{order.deliverTo}</Fact>
@@ -33,13 +34,18 @@ function DetailsCard({ order, projectName }: { order: PurchaseOrder; projectName
 
 export default function OrderPage() {
   const { id = '' } = useParams();
+  const canOrder = isBuyer(useViewer());
 
   return (
-    <Loaded query={useOrderDetail(id)}>
+    <Loaded wholePage query={useOrderDetail(id)}>
       {({ order, project, receipts, signatures }) => (
         <Page
           title={`${order.number} · ${order.supplierName}`}
-          subtitle={<OrderPills order={order} />}
+          subtitle={
+            <RecordSubtitle project={project}>
+              <OrderPills order={order} />
+            </RecordSubtitle>
+          }
           back={{ to: '/purchase-orders', label: 'Purchase orders' }}
           actions={<OrderActions order={order} />}
         >
@@ -48,11 +54,12 @@ export default function OrderPage() {
               {order.voidReason}
             </Notice>
           )}
+          {canOrder && order.requestId && <RestOfRequest requestId={order.requestId} />}
           <OrderProgressCard order={order} />
           <DetailColumns
             aside={
               <>
-                <DetailsCard order={order} projectName={project.name} />
+                <DetailsCard order={order} />
                 <HistoryCard recordId={id} />
               </>
             }

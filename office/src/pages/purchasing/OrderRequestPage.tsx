@@ -28,5 +28,9 @@ function OrderRequest(requested: RequestDetail) {
 export default function OrderRequestPage() {
   const { id = '' } = useParams();
 
-  return <Loaded query={useRequestDetail(id)}>{(detail) => <OrderRequest {...detail} />}</Loaded>;
+  return (
+    <Loaded wholePage query={useRequestDetail(id)}>
+      {(detail) => <OrderRequest {...detail} />}
+    </Loaded>
+  );
 }

@@ -9,7 +9,7 @@ import { Fact, Facts } from '@/components/Facts';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
-import { DetailColumns, Page } from '@/components/Page';
+import { DetailColumns, Page, RecordSubtitle } from '@/components/Page';
 import { Pill } from '@/components/Pill';
 import { RequestPills } from '@/components/purchasing/PurchasingPills';
 import { ReasonButton } from '@/components/ReasonButton';
@@ -85,7 +85,11 @@ function RequestView(detail: RequestDetail) {
   return (
     <Page
       title={requestTitle(request)}
-      subtitle={<RequestPills request={request} />}
+      subtitle={
+        <RecordSubtitle project={project}>
+          <RequestPills request={request} />
+        </RecordSubtitle>
+      }
       back={{ to: '/material-requests', label: 'Material requests' }}
       actions={<Actions {...detail} />}
     >
@@ -95,7 +99,6 @@ function RequestView(detail: RequestDetail) {
             <Card title="Details">
               <Facts>
                 <Fact label="Needed by">{formatDate(request.neededBy)}</Fact>
-                <Fact label="Project">{project.name}</Fact>
                 <Fact label="Requested by">{request.authorName}</Fact>
               </Facts>
             </Card>
@@ -122,5 +125,9 @@ function RequestView(detail: RequestDetail) {
 export default function RequestPage() {
   const { id = '' } = useParams();
 
-  return <Loaded query={useRequestDetail(id)}>{(detail) => <RequestView {...detail} />}</Loaded>;
+  return (
+    <Loaded wholePage query={useRequestDetail(id)}>
+      {(detail) => <RequestView {...detail} />}
+    </Loaded>
+  );
 }

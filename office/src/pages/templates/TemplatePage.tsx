@@ -57,7 +57,7 @@ export default function TemplatePage() {
   const { id = '' } = useParams();
 
   return (
-    <Loaded query={useTemplateVersions(id)}>
+    <Loaded wholePage query={useTemplateVersions(id)}>
       {(template) => <TemplateDetail {...template} />}
     </Loaded>
   );

@@ -8,7 +8,7 @@ export default function ChangeOrderPage() {
   const { id = '' } = useParams();
 
   return (
-    <Loaded query={useChangeOrderDetail(id)}>
+    <Loaded wholePage query={useChangeOrderDetail(id)}>
       {(detail) =>
         detail.order.status === 'draft' ? (
           <DraftChangeOrder key={id} detail={detail} />

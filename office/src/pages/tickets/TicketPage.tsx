@@ -14,7 +14,7 @@ import { HistoryCard } from '@/components/history/HistoryCard';
 import { Loaded } from '@/components/Loaded';
 import { Photos } from '@/components/media/Photos';
 import { Notice } from '@/components/Notice';
-import { DetailColumns, Page } from '@/components/Page';
+import { DetailColumns, Page, RecordSubtitle } from '@/components/Page';
 import { StatusPills } from '@/components/Pill';
 import { ReasonButton } from '@/components/ReasonButton';
 import { ClientSignatureCard } from '@/components/signatures/ClientSignatureCard';
@@ -49,14 +49,13 @@ function PricingActions({ ticket: { id, projectId } }: Pick<TicketDetail, 'ticke
   );
 }
 
-function Aside({ ticket, project, signatures, changeOrder }: TicketDetail) {
+function Aside({ ticket, signatures, changeOrder }: TicketDetail) {
   const onSite = signatures.find(({ attached }) => !attached);
 
   return (
     <>
       <Card title="Details">
         <Facts>
-          <Fact label="Project">{project.name}</Fact>
           {ticketFacts(ticket).map(({ label, text }) => (
             <Fact key={label} label={label}>
               {text}
@@ -107,7 +106,7 @@ function Notices({ ticket }: Pick<TicketDetail, 'ticket'>) {
 }
 
 function TicketView(detail: TicketDetail) {
-  const { ticket, changeOrder } = detail;
+  const { ticket, project, changeOrder } = detail;
   const viewer = useViewer();
 
   const inOffice = worksInOffice(viewer);
@@ -117,7 +116,11 @@ function TicketView(detail: TicketDetail) {
   return (
     <Page
       title={ticketTitle(ticket)}
-      subtitle={<StatusPills status={ticketBadges[ticket.status]} flags={ticket.flags} />}
+      subtitle={
+        <RecordSubtitle project={project}>
+          <StatusPills status={ticketBadges[ticket.status]} flags={ticket.flags} />
+        </RecordSubtitle>
+      }
       back={inOffice ? { to: ticketListPath(ticket.projectId), label: 'Tickets' } : undefined}
       actions={
         <>
@@ -149,5 +152,9 @@ function TicketView(detail: TicketDetail) {
 
 export default function TicketPage() {
   const { id = '' } = useParams();
-  return <Loaded query={useTicketDetail(id)}>{(detail) => <TicketView {...detail} />}</Loaded>;
+  return (
+    <Loaded wholePage query={useTicketDetail(id)}>
+      {(detail) => <TicketView {...detail} />}
+    </Loaded>
+  );
 }

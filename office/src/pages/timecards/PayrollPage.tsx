@@ -1,6 +1,5 @@
 import { isAdmin } from '@triplicate/domain/auth/access';
 import { payPeriodSchema, type PayPeriod } from '@triplicate/domain/timecards/payroll';
-import { useState } from 'react';
 import { Input } from '@/components/Fields';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
@@ -9,9 +8,8 @@ import { PayrollRun } from '@/components/timecards/PayrollRun';
 import { TimecardsFrame } from '@/components/timecards/TimecardsFrame';
 import { useViewer } from '@/context/ViewerContext';
 import { useFilter } from '@/hooks/useFilter';
-import { usePayrollPreview } from '@/hooks/usePayroll';
+import { usePayDays, usePayrollPreview } from '@/hooks/usePayroll';
 import { useProjects } from '@/hooks/useProjects';
-import { useChosenWeek } from '@/hooks/useTimecards';
 
 /** A clerk who is missing from one team would otherwise leave its crew unpaid without knowing. */
 function OwnProjectsOnly() {
@@ -43,18 +41,18 @@ function Payroll({ period }: { period: PayPeriod }) {
 export default function PayrollPage() {
   const [projectId] = useFilter('project');
   const seesAll = isAdmin(useViewer());
-  const [week] = useChosenWeek();
-  const [days, setDays] = useState(week);
+  const [days, setDay] = usePayDays();
   const { data: period, error } = payPeriodSchema.safeParse({ ...days, projectId });
 
   const dayInput = (end: 'from' | 'to', label: string) => (
     <Input
       type="date"
       label={label}
+      max="9999-12-31"
       className="w-48"
       value={days[end]}
       error={error?.issues.find((issue) => issue.path[0] === end)?.message}
-      onChange={(event) => setDays({ ...days, [end]: event.target.value })}
+      onChange={(event) => setDay(end, event.target.value)}
     />
   );
 

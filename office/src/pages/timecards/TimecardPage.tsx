@@ -15,7 +15,7 @@ import { Fact, Facts } from '@/components/Facts';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
-import { DetailColumns, Page } from '@/components/Page';
+import { DetailColumns, Page, RecordSubtitle } from '@/components/Page';
 import { StatusPills } from '@/components/Pill';
 import { SignatureView } from '@/components/signatures/SignatureView';
 import { CrewTable } from '@/components/timecards/CrewTable';
@@ -25,6 +25,11 @@ import { useViewer } from '@/context/ViewerContext';
 import { useFormats } from '@/hooks/useFormats';
 import { useExportsOfCard } from '@/hooks/usePayroll';
 import { useTimecardDetail } from '@/hooks/useTimecards';
+
+function wayBackFrom({ date }: Timecard) {
+  const others = [{ to: '/timecards/cards', label: 'Cards' }];
+  return { to: `/timecards?week=${date}`, label: 'Week', others };
+}
 
 function Notices({ card: { status, reason, crew } }: { card: Timecard }) {
   const unsigned = status === 'void' ? [] : yetToSign(crew);
@@ -56,12 +61,16 @@ export default function TimecardPage() {
   const formats = useFormats();
 
   return (
-    <Loaded query={useTimecardDetail(id)}>
+    <Loaded wholePage query={useTimecardDetail(id)}>
       {({ timecard: card, project, signatures }) => (
         <Page
           title={timecardTitle(card)}
-          subtitle={<StatusPills status={timecardBadges[card.status]} flags={card.flags} />}
-          back={inOffice ? { to: `/timecards?week=${card.date}`, label: 'Week' } : undefined}
+          subtitle={
+            <RecordSubtitle project={project}>
+              <StatusPills status={timecardBadges[card.status]} flags={card.flags} />
+            </RecordSubtitle>
+          }
+          back={inOffice ? wayBackFrom(card) : undefined}
           actions={
             <>
               <DownloadButton label="Download PDF" url={`/api/timecards/${id}/pdf`} />
@@ -74,7 +83,6 @@ export default function TimecardPage() {
               <>
                 <Card title="Details">
                   <Facts>
-                    <Fact label="Project">{project.name}</Fact>
                     <Fact label="Submitted by">{card.authorName}</Fact>
                     <Fact label="Submitted">{formats.instant(card.submittedAt)}</Fact>
                     {inOffice && <ExportedFact timecardId={id} />}

@@ -14,7 +14,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { Notice } from '@/components/Notice';
-import { DetailColumns, Page } from '@/components/Page';
+import { DetailColumns, Page, RecordSubtitle } from '@/components/Page';
 import { Pill } from '@/components/Pill';
 import { ReasonButton } from '@/components/ReasonButton';
 import { ClientSignatureCard } from '@/components/signatures/ClientSignatureCard';
@@ -61,10 +61,9 @@ export function ChangeOrderFrame({ detail, pricing, actions, children }: Props) 
     <Page
       title={changeOrderTitle(order)}
       subtitle={
-        <span className="flex flex-wrap items-center gap-3">
+        <RecordSubtitle project={project}>
           <ChangeOrderPills order={order} />
-          {project.name}
-        </span>
+        </RecordSubtitle>
       }
       back={{ to: `/change-orders?project=${project.id}`, label: 'Change order requests' }}
       actions={
