@@ -23,4 +23,9 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: [projectFor('ios'), projectFor('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [projectFor('ios'), projectFor('android')],
+  testTimeout: 60_000,
+  // A worker ends with about 2 GB of heap, which can take longer to free than the default 500 ms.
+  workerGracefulExitTimeout: 5000,
+};
