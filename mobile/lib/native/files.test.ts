@@ -63,6 +63,15 @@ it('leaves no file after a broken download', async () => {
   expect(files.exists('dana/3')).toBe(false);
 });
 
+it('downloads a picture that two screens ask for at once', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation((_url, to) => to.write('whole'));
+  const download = () => files.download('dana/4', transfer);
+
+  await Promise.all([download(), download()]);
+
+  expect(await new File(files.uriOf('dana/4')).text()).toBe('whole');
+});
+
 it('removes only the one user’s folder', async () => {
   await keepFromCache('omar/1.jpg');
   await keepFromCache('sam/1.jpg');

@@ -11,6 +11,9 @@ function newFileAt(path: string): File {
   return file;
 }
 
+/** Two screens can ask for the same picture at once, so each download has a file of its own. */
+let downloads = 0;
+
 export const files: Files = {
   async keep(sourceUri, path) {
     const file = newFileAt(path);
@@ -41,9 +44,10 @@ export const files: Files = {
 
   // Android leaves part of a file behind when a download breaks, so it gets its name only when whole.
   async download(path, { url, headers, signal }) {
-    const unfinished = newFileAt(`${path}.part`);
-    await File.downloadFileAsync(url, unfinished, { headers, signal, idempotent: true });
-    await unfinished.move(fileAt(path), { overwrite: true });
+    downloads += 1;
+    const part = new File(Paths.cache, `download-${downloads}.part`);
+    await File.downloadFileAsync(url, part, { headers, signal, idempotent: true });
+    await part.move(newFileAt(path), { overwrite: true });
 
     return fileAt(path).size;
   },
