@@ -3,9 +3,14 @@ import type { Form } from '@triplicate/domain/forms/form';
 import type { Template } from '@triplicate/domain/templates/template';
 import { useAccount } from '@/context/AccountContext';
 import { useViewer } from '@/context/ViewerContext';
-import { countRejectedForms } from '@/lib/forms/counts';
 import { startForm } from '@/lib/forms/drafts';
-import { findForm, findLastForm, listForms, type FormFilter } from '@/lib/forms/queries';
+import {
+  countRejectedForms,
+  findForm,
+  findLastForm,
+  listForms,
+  type FormFilter,
+} from '@/lib/forms/queries';
 import { findTemplate } from '@/lib/templates/queries';
 import { useLocal, useLocalList } from './useLocal';
 import { useShowFailure } from './useShowFailure';

@@ -4,11 +4,11 @@ import type { Ticket } from '@triplicate/domain/tickets/ticket';
 import { useViewer } from '@/context/ViewerContext';
 import {
   countOpenTickets,
+  earlierOrderers,
   findTicket,
   listTickets,
   type TicketFilter,
 } from '@/lib/tickets/queries';
-import { earlierOrderers } from '@/lib/tickets/suggestions';
 import { useLocal, useLocalList } from './useLocal';
 import { useProject } from './useProjects';
 import { useUnsent } from './useSync';

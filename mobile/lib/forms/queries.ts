@@ -4,7 +4,7 @@ import { localNoonOf, type CalendarDate } from '@triplicate/domain/values/dates'
 import { searchWords } from '@triplicate/domain/values/search';
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
-import { and, between, desc, eq, notInArray, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, notInArray, sql } from 'drizzle-orm';
 import type { LocalDatabase } from '@/lib/device';
 import { outbox } from '@/lib/sync/tables';
 import { syncStateColumn } from '@/lib/sync/unsent';
@@ -84,4 +84,14 @@ export function findLastForm(db: LocalDatabase, like: Form): LocalForm | null {
     .get();
 
   return last ?? null;
+}
+
+export function countRejectedForms(db: LocalDatabase, projectId: string, authorId: string): number {
+  const rejected = and(
+    eq(forms.projectId, projectId),
+    eq(forms.status, 'rejected'),
+    eq(forms.createdBy, authorId),
+  );
+
+  return db.select({ total: count() }).from(forms).where(rejected).get()?.total ?? 0;
 }
