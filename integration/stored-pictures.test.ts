@@ -103,6 +103,18 @@ describe('the next start', () => {
     expect(filesOn(phone)).toEqual([fileOf(photo)]);
   });
 
+  it('opens the account even if a photo can’t be removed', async () => {
+    const { phone } = await phoneWithSyncedReport(server);
+    await takePhotos(phone, 1);
+    phone.device.files.remove = () => {
+      throw new Error('The file is locked');
+    };
+
+    await phone.restart();
+
+    expect(phone.account.isClosed()).toBe(false);
+  });
+
   it('keeps the photo of a half-filled receipt', async () => {
     const { phone, project } = await phoneWithSyncedReport(server);
     const [ticket] = await takePhotos(phone, 1);

@@ -86,6 +86,10 @@ export function useDraft<Values>({ recordId, read, save }: Draft<Values>) {
   const autosave = useEffectEvent(saveNow);
   useAppState('background', saveNow);
 
+  // Staying would show work that is no longer stored, and one more keystroke would bring it back.
+  const leaveIfOwn = useEffectEvent((discardedId: string) => discardedId === recordId && finish());
+  useEffect(() => account.discarded.listen((id) => leaveIfOwn(id)), [account]);
+
   // On a tablet, the screen that takes this one's place reads the draft before this one unmounts.
   useEffect(() => navigation.addListener('beforeRemove', () => autosave()), [navigation]);
 

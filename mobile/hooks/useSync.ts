@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { showToast } from '@/components/Toasts';
 import { useAccount } from '@/context/AccountContext';
+import { removePicturesOfGoneRecords } from '@/lib/media/storage';
 import { retry } from '@/lib/sync/outbox';
 import { discard } from '@/lib/sync/settle';
 import { readState } from '@/lib/sync/state';
@@ -44,7 +45,13 @@ export function useUnsentActions(recordId: string) {
       void syncNow();
     },
     async discard() {
-      if (await confirmDiscardingUnsent()) discard(account, recordId);
+      if (!(await confirmDiscardingUnsent())) return;
+      // A Retry or an edit may have overtaken the question.
+      if (!findUnsent(account.db, recordId)?.refused) return;
+
+      discard(account, recordId);
+      account.discarded.emit(recordId);
+      removePicturesOfGoneRecords(account);
     },
   };
 }

@@ -23,6 +23,8 @@ export interface Account {
   changed: Event<Topic[]>;
   /** Emitted before signing out, so that open editors can save. */
   closing: Event<void>;
+  /** Emitted with a record's id when the user gives up its refused change, so that its editor can close. */
+  discarded: Event<string>;
   isClosed(): boolean;
   renewToken(token: string): Promise<void>;
   /** Takes the token out of the keychain, and gives it so that it can be revoked. */
@@ -39,9 +41,8 @@ export async function openAccount(device: Device, firstToken: string): Promise<A
   ensureState(db, device.newId());
   // No editor is open yet, so any draft that says so was left by an app that was killed.
   releaseAll(db);
-  removeAbandonedPictures(device, db);
 
-  return {
+  const account: Account = {
     id,
     email,
     device,
@@ -49,6 +50,7 @@ export async function openAccount(device: Device, firstToken: string): Promise<A
     api: createApi(device, { token: token.current, signal: lifetime.signal }),
     changed: createEvent(),
     closing: createEvent(),
+    discarded: createEvent(),
     isClosed: () => lifetime.signal.aborted,
     renewToken: token.renew,
     forgetToken: token.forget,
@@ -59,4 +61,7 @@ export async function openAccount(device: Device, firstToken: string): Promise<A
       close();
     },
   };
+
+  removeAbandonedPictures(account);
+  return account;
 }

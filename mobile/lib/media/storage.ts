@@ -1,6 +1,6 @@
 import { eq, inArray, sum, type SQL } from 'drizzle-orm';
 import type { Account } from '@/lib/auth/account';
-import type { Device, LocalDatabase } from '@/lib/device';
+import type { LocalDatabase } from '@/lib/device';
 import { keysInUse, keysOnlyOnDevice } from './in-use';
 import { media } from './tables';
 
@@ -34,32 +34,35 @@ export function storageUsed(db: LocalDatabase): { bytes: number; freeableBytes: 
   };
 }
 
-function removePictures(device: Device, tx: LocalDatabase, which: SQL, except: string[]): void {
+function removePictures({ db, device, changed }: Account, which: SQL, except: string[]): void {
   const kept = new Set(except);
-  const files = tx.select().from(media).where(which).all();
+  const files = db.select().from(media).where(which).all();
 
-  for (const { key, path } of files.filter((file) => !kept.has(file.key))) {
-    device.files.remove(path);
-    tx.delete(media).where(eq(media.key, key)).run();
-  }
-}
-
-/** Removes this device's copy of files that the server has. They download again when opened. */
-export function freeSpace({ db, device, changed }: Account): void {
-  db.transaction((tx) =>
-    removePictures(device, tx, eq(media.freeable, true), keysOnlyOnDevice(tx)),
-  );
+  db.transaction((tx) => {
+    for (const { key, path } of files.filter((file) => !kept.has(file.key))) {
+      device.files.remove(path);
+      tx.delete(media).where(eq(media.key, key)).run();
+    }
+  });
   changed.emit(['media']);
 }
 
+/** Removes this device's copy of files that the server has. They download again when opened. */
+export function freeSpace(account: Account): void {
+  removePictures(account, eq(media.freeable, true), keysOnlyOnDevice(account.db));
+}
+
 /** For after records have left this device. A picture that isn't uploaded may be in an open editor. */
-export function removePicturesOfGoneRecords(device: Device, tx: LocalDatabase): void {
-  removePictures(device, tx, eq(media.uploaded, true), keysInUse(tx));
+export function removePicturesOfGoneRecords(account: Account): void {
+  removePictures(account, eq(media.uploaded, true), keysInUse(account.db));
 }
 
 /** Pictures that were taken and then removed or given up. No editor may be open. */
-export function removeAbandonedPictures(device: Device, db: LocalDatabase): void {
-  db.transaction((tx) =>
-    removePictures(device, tx, eq(media.uploaded, false), keysOnlyOnDevice(tx)),
-  );
+export function removeAbandonedPictures(account: Account): void {
+  try {
+    removePictures(account, eq(media.uploaded, false), keysOnlyOnDevice(account.db));
+  } catch (error) {
+    // Tidying up must never keep a user from opening their records.
+    account.device.reportError(error);
+  }
 }

@@ -37,14 +37,13 @@ function storeRows(tx: LocalDatabase, rows: PulledRow[]): void {
 type Page = Omit<PullPage, 'viewer'> & { viewer: Viewer | null };
 
 /** A page and its position are stored together, so a kill between them can't skip a page. */
-function storePage({ db, device, changed }: Account, { viewer, rows, next, more }: Page): void {
+function storePage(account: Account, { viewer, rows, next, more }: Page): void {
+  const { db, device, changed } = account;
   const lastViewer = readState(db).viewer;
   const accessChanged = JSON.stringify(viewer) !== JSON.stringify(lastViewer);
-  const accessLost = hasLostAccess(lastViewer, viewer);
 
   db.transaction((tx) => {
     if (accessChanged) forgetHidden(tx, viewer);
-    if (accessLost) removePicturesOfGoneRecords(device, tx);
     storeRows(tx, withoutUnsent(tx, rows));
     writeState(tx, { viewer, since: next });
     if (!more) writeState(tx, { lastSyncAt: device.now().toISOString() });
@@ -52,7 +51,7 @@ function storePage({ db, device, changed }: Account, { viewer, rows, next, more 
 
   const touched = kinds.filter((kind) => accessChanged || rows.some((row) => row.kind === kind));
   changed.emit([...touched, 'state']);
-  if (accessLost) changed.emit(['media']);
+  if (hasLostAccess(lastViewer, viewer)) removePicturesOfGoneRecords(account);
 }
 
 const NO_COMPANY: Page = { viewer: null, rows: [], next: '', more: false, renewedToken: null };

@@ -122,3 +122,32 @@ it('deletes a synced draft from the server too', async () => {
 
   await waitFor(() => expect(server.recordsOf('form')).toEqual([]));
 });
+
+describe('discarding a refused draft from inside its editor', () => {
+  async function discardInEditor() {
+    const phone = await startDailyReport();
+    await tap('Add photo', 'Camera');
+    await screen.findByLabelText('Photo 1');
+    phone.device.fetch = async (url, init) =>
+      url.endsWith('/push')
+        ? Response.json({ message: 'Not today.' }, { status: 403 })
+        : phone.server.fetch(url, init);
+    await tap('Save draft');
+    await screen.findByText('error');
+
+    await tap(/Daily report/, 'Discard', 'Discard');
+    return phone;
+  }
+
+  it('closes the editor', async () => {
+    await discardInEditor();
+
+    await waitFor(() => expect(screen.queryByLabelText('Work completed')).toBeNull());
+  });
+
+  it('removes its photo from the device', async () => {
+    const { disk } = await discardInEditor();
+
+    await waitFor(() => expect(disk.size).toBe(0));
+  });
+});
