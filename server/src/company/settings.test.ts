@@ -34,6 +34,13 @@ it.each([
   expect(await response.json()).toEqual({ message });
 });
 
+it('refuses a time zone that browsers know and the database doesn’t', async () => {
+  const { admin } = await staffedCompany(server);
+  const settings = companySettings({ timeZone: 'Canada/East-Saskatchewan' });
+
+  await expect(admin.put('/api/company', settings)).rejects.toThrow(/422.*database doesn’t know/);
+});
+
 it('lets the whole company see its logo', async () => {
   const { admin, foreman } = await staffedCompany(server);
   const logoKey = await admin.upload(await sitePicture());
