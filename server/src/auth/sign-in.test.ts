@@ -1,3 +1,4 @@
+import { decode } from 'hono/jwt';
 import { expect, it, onTestFinished } from 'vitest';
 import { clientOf } from '../../../dev/fixtures/client.ts';
 import { staffedCompany, uniqueEmail } from '../../../dev/fixtures/company.ts';
@@ -41,6 +42,33 @@ it('lets one of five simultaneous uses of a code in', async () => {
   const answers = await times(5, () => verify(email, code));
 
   expect(answers.map((answer) => answer.status).sort()).toEqual([200, 401, 401, 401, 401]);
+});
+
+it('keeps a code nowhere in the database', async () => {
+  const email = uniqueEmail();
+  const code = await codeFor(email);
+
+  const { db } = server.services;
+  const stored = JSON.stringify([
+    await db.select().from(signInCodes),
+    await db.select().from(mails),
+  ]);
+
+  expect(stored).toContain(email);
+  expect(stored).not.toMatch(new RegExp(`\\b${code}\\b`));
+});
+
+it('gives a token that names the role, the company and its expiry', async () => {
+  const { company, foreman } = await staffedCompany(server);
+  const { email } = foreman;
+
+  const { token } = await visitor.post('/auth/verify', { email, code: await codeFor(email) });
+
+  expect(decode(token).payload).toMatchObject({
+    role: 'field',
+    companyId: company.id,
+    exp: expect.any(Number),
+  });
 });
 
 it('refuses a code after ten minutes', async () => {
