@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { unitPriceSchema } from '../values/decimal.ts';
+import { priceOrBlankSchema } from '../values/decimal.ts';
 import { shortText, storable } from '../values/text.ts';
 import { perSchema } from './entries.ts';
 
@@ -11,13 +11,6 @@ export function tidy(text: string): string {
 const entryText = shortText.overwrite(tidy);
 const name = entryText.min(1, 'Enter a name');
 
-/** Left empty, it is "unpriced". */
-const price = z
-  .string()
-  .nullable()
-  .transform((typed) => typed?.trim() || null)
-  .pipe(unitPriceSchema.nullable());
-
 export const employeeInputSchema = z.object({
   name,
   number: entryText,
@@ -25,14 +18,18 @@ export const employeeInputSchema = z.object({
 });
 export type EmployeeInput = z.infer<typeof employeeInputSchema>;
 
-export const tradeInputSchema = z.object({ name, regularRate: price, overtimeRate: price });
+export const tradeInputSchema = z.object({
+  name,
+  regularRate: priceOrBlankSchema,
+  overtimeRate: priceOrBlankSchema,
+});
 export type TradeInput = z.infer<typeof tradeInputSchema>;
 
 export const materialInputSchema = z.object({
   name,
   code: entryText,
   unit: entryText,
-  unitPrice: price,
+  unitPrice: priceOrBlankSchema,
   per: perSchema,
   equipment: z.boolean(),
 });

@@ -1,21 +1,13 @@
 import * as z from 'zod';
-import { emailSchema, shortText } from '../values/text.ts';
-
-const emailOrBlank = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .refine(
-    (email) => email === '' || emailSchema.safeParse(email).success,
-    'Enter one email address, or leave it empty',
-  );
+import { emailOrBlankSchema } from '../values/email-or-blank.ts';
+import { shortText } from '../values/text.ts';
 
 export const projectDetailsSchema = z.object({
   name: shortText.min(1, 'Enter the project’s name'),
   number: shortText.min(1, 'Enter the project’s number'),
   address: shortText,
   clientName: shortText,
-  clientEmail: emailOrBlank,
+  clientEmail: emailOrBlankSchema,
 });
 export type ProjectDetails = z.infer<typeof projectDetailsSchema>;
 

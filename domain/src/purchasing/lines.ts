@@ -1,18 +1,10 @@
-import Big from 'big.js';
 import * as z from 'zod';
 import { MAX_LINES } from '../limits.ts';
-import { formatQuantity, quantitySchema } from '../values/decimal.ts';
+import { formatQuantity, positiveQuantitySchema } from '../values/decimal.ts';
 import { shortText } from '../values/text.ts';
 
 /** A line's place on its request or order, from 1. Lines never change, so this names one for good. */
 export const lineNumberSchema = z.int().min(1).max(MAX_LINES);
-
-export const positiveQuantitySchema = quantitySchema.refine(
-  (qty) => Big(qty).gt(0),
-  'Enter more than 0',
-);
-
-export const zeroIfBlank = z.string().transform((typed) => typed.trim() || '0');
 
 /** So much of one thing. */
 export const goodsSchema = z.object({

@@ -5,9 +5,9 @@ import type { Badge } from '../look/tokens.ts';
 import { mediaKeysOfPhotos, photosSchema } from '../media/photo.ts';
 import { signatureSchema } from '../signatures/signature.ts';
 import { instantSchema } from '../values/dates.ts';
-import { quantitySchema } from '../values/decimal.ts';
+import { positiveQuantitySchema, quantitySchema, zeroIfBlank } from '../values/decimal.ts';
 import { longText } from '../values/text.ts';
-import { lineNumberSchema, positiveQuantitySchema, zeroIfBlank } from './lines.ts';
+import { lineNumberSchema } from './lines.ts';
 import { orderBadges, type PurchaseOrder } from './order.ts';
 
 export const NOTHING_RECEIVED = 'Enter what arrived on at least one line.';

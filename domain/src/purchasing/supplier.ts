@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { emailSchema, shortText } from '../values/text.ts';
+import { emailOrBlankSchema } from '../values/email-or-blank.ts';
+import { shortText } from '../values/text.ts';
 
 export const supplierSchema = z.object({
   /** Made by the client, so that saving twice adds one supplier. */
@@ -7,10 +8,7 @@ export const supplierSchema = z.object({
   name: shortText.min(1, 'Enter the supplier’s name'),
   contact: shortText,
   /** Empty for a supplier who takes no orders by email. */
-  email: z
-    .string()
-    .trim()
-    .pipe(z.union([z.literal(''), emailSchema], 'Enter an email address, or leave it empty')),
+  email: emailOrBlankSchema,
   /** Suppliers are deactivated and never deleted, because old orders name them. */
   active: z.boolean(),
 });

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { covers } from '../signatures/signature.ts';
 import type { Intent } from '../sync/protocol.ts';
 import { HOURS_IN_DAY } from '../timecards/hours.ts';
-import { hoursSchema, quantitySchema } from '../values/decimal.ts';
+import { hoursSchema, positiveQuantitySchema, zeroIfBlank } from '../values/decimal.ts';
 import { longText, shortText } from '../values/text.ts';
 import { costLinesOf, costsOf } from './costs.ts';
 import { counted, labourLineSchema, materialLineSchema, type LabourLine } from './lines.ts';
@@ -12,15 +12,7 @@ import { ticketContentSchema, type Ticket, type TicketContent } from './ticket.t
 
 export const NO_LINES = 'Add labour, material or equipment';
 
-export const lineHoursSchema = z
-  .string()
-  .overwrite((typed) => typed.trim() || '0')
-  .pipe(hoursSchema);
-
-export const lineQuantitySchema = quantitySchema.refine(
-  (quantity) => quantity !== '0',
-  'Enter more than 0',
-);
+export const lineHoursSchema = zeroIfBlank.pipe(hoursSchema);
 
 function checkHours(labour: LabourLine[], context: z.RefinementCtx): void {
   const hoursByEmployee = new Map<string, Big>();
@@ -49,7 +41,7 @@ export const completeTicketSchema = ticketContentSchema
     materials: z.array(
       materialLineSchema.extend({
         name: shortText.min(1, 'Say what it is'),
-        quantity: lineQuantitySchema,
+        quantity: positiveQuantitySchema,
       }),
     ),
   })

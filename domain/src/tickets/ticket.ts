@@ -84,8 +84,10 @@ export function headlineOf({ description }: Pick<Ticket, 'description'>): string
 }
 
 /** Submitted and not void: the client can sign it, and the office can price or void it. */
+export const standingStatuses: TicketStatus[] = ['submitted', 'priced'];
+
 export function isStanding(status: TicketStatus): boolean {
-  return status === 'submitted' || status === 'priced';
+  return standingStatuses.includes(status);
 }
 
 export function mediaKeysOfTicket({ photos, signature }: TicketContent): string[] {

@@ -55,6 +55,20 @@ export const unitPriceSchema = decimalSchema({ decimals: 4, min: 0 });
 export const quantitySchema = decimalSchema({ decimals: 4, min: 0 });
 export const hoursSchema = decimalSchema({ decimals: 2, min: 0, max: 24 });
 
+export const positiveQuantitySchema = quantitySchema.refine(
+  (quantity) => Big(quantity).gt(0),
+  'Enter more than 0',
+);
+
+/** Left empty, it is "unpriced". */
+export const priceOrBlankSchema = z
+  .string()
+  .nullable()
+  .transform((typed) => typed?.trim() || null)
+  .pipe(unitPriceSchema.nullable());
+
+export const zeroIfBlank = z.string().overwrite((typed) => typed.trim() || '0');
+
 export function sum(numbers: Decimal[]): Decimal {
   return numbers.reduce((total, number) => total.plus(number), Big(0)).toFixed();
 }

@@ -1,6 +1,7 @@
 import type { PrintedDocument } from '@triplicate/domain/documents/document';
 import { downloadHeaders } from '../http/download.ts';
 import type { Services } from '../services.ts';
+import { takingTurns } from '../turns.ts';
 import { layOutInThread } from './layout-thread.ts';
 import { picturesOf } from './pictures.ts';
 
@@ -10,7 +11,7 @@ const LONGEST_FILE_NAME = 80;
 
 /** By document. A picture never changes under its key, so the same document is the same PDF. */
 const recentPdfs = new Map<string, Buffer>();
-let lastTurn: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 
 async function findOrMake(services: Services, document: PrintedDocument): Promise<Buffer> {
   const key = JSON.stringify(document);
@@ -26,9 +27,7 @@ async function findOrMake(services: Services, document: PrintedDocument): Promis
 
 /** PDFs take turns, which bounds their memory, and one for ten recipients is made once. */
 export function renderPdf(services: Services, document: PrintedDocument): Promise<Buffer> {
-  const pdf = lastTurn.then(() => findOrMake(services, document));
-  lastTurn = Promise.allSettled([pdf]);
-  return pdf;
+  return inTurn(() => findOrMake(services, document));
 }
 
 function filenameOf({ title }: PrintedDocument): string {

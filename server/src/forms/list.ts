@@ -1,13 +1,13 @@
 import type { Viewer } from '@triplicate/domain/auth/access';
 import { formStatuses } from '@triplicate/domain/forms/form';
 import { calendarDateSchema } from '@triplicate/domain/values/dates';
-import { searchWords } from '@triplicate/domain/values/search';
 import { shortText } from '@triplicate/domain/values/text';
 import { and, eq, gte, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { projectsInScope } from '../auth/guards.ts';
 import type { Database } from '../database/connect.ts';
 import { beforeSchema, newestFirst, olderThan, PAGE_SIZE, pageOf } from '../database/paging.ts';
+import { holdsWords } from '../search.ts';
 import { forms } from './tables.ts';
 
 export const formFilterSchema = z.object({
@@ -35,7 +35,7 @@ export function formsMatching(viewer: Viewer, filter: FormFilter) {
     status ? eq(forms.status, status) : undefined,
     from ? gte(forms.submittedAt, startOf(sql`${from}::date`)) : undefined,
     to ? lt(forms.submittedAt, startOf(sql`${to}::date + 1`)) : undefined,
-    ...searchWords(filter.search).map((word) => sql`strpos(${forms.search}, ${word}) > 0`),
+    holdsWords(forms.search, filter.search),
     olderThan(filter.before, forms.submittedAt, forms.id),
   );
 }

@@ -12,9 +12,9 @@ import { writeToCompany, type Write } from '../company/write.ts';
 import { found, refusal } from '../http/refusals.ts';
 import type { Services } from '../services.ts';
 import { namesakesOf } from './namesakes.ts';
-import { checkOverridable, linkOverrides, type PricedTable } from './overrides.ts';
+import { checkOverridable, linkOverrides } from './overrides.ts';
 import { scopeFor, usableIn, visibleTo, type Scope } from './scope.ts';
-import { employees, trades, type ListTable } from './tables.ts';
+import { employees, trades, type ListTable, type PricedTable } from './tables.ts';
 
 interface Caller {
   services: Services;

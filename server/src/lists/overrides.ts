@@ -4,9 +4,7 @@ import type { Write } from '../company/write.ts';
 import { refusal } from '../http/refusals.ts';
 import { keyColumnsOf, namesakesOf } from './namesakes.ts';
 import { companyScope, inScope, type Scope } from './scope.ts';
-import type { materials, trades } from './tables.ts';
-
-export type PricedTable = typeof trades | typeof materials;
+import type { PricedTable } from './tables.ts';
 
 export async function checkOverridable(
   { tx }: Write,

@@ -5,7 +5,8 @@ import * as z from 'zod';
 import type { Database } from '../database/connect.ts';
 import { PAGE_SIZE } from '../database/paging.ts';
 import { refusal } from '../http/refusals.ts';
-import { holdsWords, selectEmployees, selectMaterials, selectTrades } from './queries.ts';
+import { holdsWords } from '../search.ts';
+import { selectEmployees, selectMaterials, selectTrades } from './queries.ts';
 import { inScope, type Scope } from './scope.ts';
 import { employees, materials, trades, type ListTable } from './tables.ts';
 
@@ -26,7 +27,7 @@ function shown(table: ListTable, show: ListFilter['show']) {
 }
 
 function filtered(table: ListTable, scope: Scope, { search, show }: ListFilter) {
-  return and(inScope(table, scope), holdsWords(table, search), shown(table, show));
+  return and(inScope(table, scope), holdsWords(table.search, search), shown(table, show));
 }
 
 function onePage<Query extends PgSelect>(

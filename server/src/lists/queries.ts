@@ -1,7 +1,7 @@
-import { searchWords } from '@triplicate/domain/values/search';
 import { and, eq, getTableColumns, notExists, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../database/connect.ts';
+import { holdsWords } from '../search.ts';
 import { usableIn, type Scope } from './scope.ts';
 import { employees, materials, trades, type ListTable } from './tables.ts';
 
@@ -11,10 +11,6 @@ const MAX_SUGGESTIONS = 20;
 export function entryColumnsOf<Table extends ListTable>(table: Table) {
   const { companyId, stamp, search, ...columns } = getTableColumns(table);
   return columns;
-}
-
-export function holdsWords(table: ListTable, search: string): SQL | undefined {
-  return and(...searchWords(search).map((word) => sql`strpos(${table.search}, ${word}) > 0`));
 }
 
 export function selectEmployees(db: Database, where: SQL | undefined) {
@@ -49,7 +45,7 @@ export function searchMaterialsOnOffer(db: Database, scope: Scope, search: strin
     );
   const onOffer = and(usableIn(materials, scope), eq(materials.active, true), notExists(overrides));
 
-  return selectMaterials(db, and(onOffer, holdsWords(materials, search)))
+  return selectMaterials(db, and(onOffer, holdsWords(materials.search, search)))
     .orderBy(sql`${materials.projectId} nulls last`, materials.search)
     .limit(MAX_SUGGESTIONS);
 }

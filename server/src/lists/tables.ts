@@ -15,6 +15,7 @@ import {
 import { companyId } from '../company/tables.ts';
 import { stamp } from '../database/columns.ts';
 import { projects } from '../projects/tables.ts';
+import { searchableSql } from '../search.ts';
 
 const entryColumns = () => ({
   id: uuid().primaryKey().defaultRandom(),
@@ -25,13 +26,8 @@ const entryColumns = () => ({
   stamp: stamp(),
 });
 
-/** What lists are searched and sorted by: the text as domain's `searchable` gives it. */
-const searchColumn = (source: SQL) =>
-  text()
-    .notNull()
-    .generatedAlwaysAs(
-      sql`replace(lower(regexp_replace(normalize(${source}, NFD), '[\\u0300-\\u036f]', '', 'g')), 'đ', 'd')`,
-    );
+/** What lists are searched and sorted by. */
+const searchColumn = (source: SQL) => text().notNull().generatedAlwaysAs(searchableSql(source));
 
 export const trades = pgTable(
   'trades',
@@ -82,3 +78,4 @@ export const materials = pgTable(
 
 export const listTables = { employees, trades, materials };
 export type ListTable = (typeof listTables)[keyof typeof listTables];
+export type PricedTable = typeof trades | typeof materials;

@@ -1,10 +1,9 @@
 import type { Material } from '@triplicate/domain/lists/entries';
 import type { Goods } from '@triplicate/domain/purchasing/lines';
-import { and, inArray, or } from 'drizzle-orm';
 import type { Database } from '../database/connect.ts';
 import { refusal } from '../http/refusals.ts';
+import { areAllUsable, relatedTo } from '../lists/named-entries.ts';
 import { selectMaterials } from '../lists/queries.ts';
-import { usableIn } from '../lists/scope.ts';
 import { materials } from '../lists/tables.ts';
 
 interface WithLines {
@@ -12,20 +11,14 @@ interface WithLines {
   lines: Pick<Goods, 'materialId'>[];
 }
 
-function idsNamedBy(lines: WithLines['lines']): string[] {
-  return [...new Set(lines.flatMap((line) => line.materialId ?? []))];
-}
-
 export async function checkMaterials(
   db: Database,
   companyId: string,
   { projectId, lines }: WithLines,
 ): Promise<void> {
-  const ids = idsNamedBy(lines);
-  if (ids.length === 0) return;
+  const ids = lines.map((line) => line.materialId);
 
-  const usable = and(inArray(materials.id, ids), usableIn(materials, { companyId, projectId }));
-  if ((await db.$count(materials, usable)) < ids.length) {
+  if (!(await areAllUsable(db, materials, { companyId, projectId }, ids))) {
     throw refusal(422, 'One of these materials is not on this project’s list.');
   }
 }
@@ -36,9 +29,7 @@ export async function materialsBehind(
   companyId: string,
   { projectId, lines }: WithLines,
 ): Promise<Material[]> {
-  const named = await selectMaterials(db, inArray(materials.id, idsNamedBy(lines)));
-  const ids = named.map((material) => material.overridesId ?? material.id);
-  const related = or(inArray(materials.id, ids), inArray(materials.overridesId, ids));
+  const ids = lines.map((line) => line.materialId);
 
-  return selectMaterials(db, and(related, usableIn(materials, { companyId, projectId })));
+  return selectMaterials(db, await relatedTo(db, materials, { companyId, projectId }, ids));
 }

@@ -18,7 +18,7 @@ it('changes a supplier that is saved again', async () => {
 it.each([
   [{ name: 'NARROWS electric supply' }, /already on the supplier list/],
   [{ name: ' ' }, /Enter the supplier’s name/],
-  [{ name: 'Foss', email: 'foss.test' }, /Enter an email address/],
+  [{ name: 'Foss', email: 'foss.test' }, /Enter one email address/],
 ])('refuses %o', async (details, message) => {
   const { manager } = await buyingCompany(server);
 

@@ -1,11 +1,13 @@
 import type { Viewer } from '@triplicate/domain/auth/access';
 import { ticketViews, waits, type TicketView } from '@triplicate/domain/tickets/follow-up';
+import { standingStatuses } from '@triplicate/domain/tickets/ticket';
 import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { shortText } from '@triplicate/domain/values/text';
 import { projectsInScope } from '../auth/guards.ts';
 import type { Database } from '../database/connect.ts';
 import { PAGE_SIZE } from '../database/paging.ts';
+import { holdsWords, searchableSql } from '../search.ts';
 import { changeOrders, changeOrderTickets } from './change-orders/tables.ts';
 import { ticketsVisibleTo, workOrder } from './queries.ts';
 import { tickets } from './tables.ts';
@@ -23,16 +25,17 @@ type TicketFilter = z.infer<typeof ticketFilterSchema>;
 
 export function inView(view: TicketView): SQL | undefined {
   if (view === 'unsigned') {
-    return and(inArray(tickets.status, ['submitted', 'priced']), eq(tickets.signed, false));
+    return and(inArray(tickets.status, standingStatuses), eq(tickets.signed, false));
   }
   return eq(tickets.status, view === 'unpriced' ? 'submitted' : view);
 }
 
-function holdsWords(search: string) {
+function searchText(): SQL {
   const { number, reference, description, orderedBy, authorName } = tickets;
-  const text = sql`concat_ws(' ', '#' || ${number}, ${reference}, replace(${reference}, '-', ''), ${description}, ${orderedBy}, ${authorName})`;
 
-  return and(...search.split(/\s+/).map((word) => sql`strpos(lower(${text}), lower(${word})) > 0`));
+  return searchableSql(
+    sql`concat_ws(' ', '#' || ${number}, ${reference}, replace(${reference}, '-', ''), ${description}, ${orderedBy}, ${authorName})`,
+  );
 }
 
 function past(id: string, oldestFirst: boolean): SQL {
@@ -78,7 +81,7 @@ export async function listTickets(db: Database, viewer: Viewer, filter: TicketFi
       and(
         ticketsVisibleTo(viewer, projectsInScope(viewer, filter.projectId)),
         filter.view && inView(filter.view),
-        filter.search ? holdsWords(filter.search) : undefined,
+        holdsWords(searchText(), filter.search),
         filter.after ? past(filter.after, oldestFirst) : undefined,
       ),
     )

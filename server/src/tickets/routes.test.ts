@@ -120,6 +120,14 @@ describe('the list', () => {
 
     expect(numbersIn(await manager.get('/api/tickets?search=k7m2qx'))).toEqual([2]);
   });
+
+  it('searches without regard to accents', async () => {
+    const { manager, submit } = await ticketingCompany(server);
+    await submit({ orderedBy: 'Ana Petrova' });
+    await submit({ orderedBy: 'Raúl Muñoz' });
+
+    expect(numbersIn(await manager.get('/api/tickets?search=munoz'))).toEqual([2]);
+  });
 });
 
 describe('voiding', () => {

@@ -2,11 +2,10 @@ import * as z from 'zod';
 import { MAX_LINES } from '../../limits.ts';
 import type { Badge } from '../../look/tokens.ts';
 import { dateIn } from '../../values/dates.ts';
-import { unitPriceSchema, type Decimal } from '../../values/decimal.ts';
+import { positiveQuantitySchema, priceOrBlankSchema, type Decimal } from '../../values/decimal.ts';
 import { emailSchema, longText, shortText } from '../../values/text.ts';
 import { costTypes } from '../costs.ts';
 import { daysSince } from '../follow-up.ts';
-import { lineQuantitySchema } from '../submission.ts';
 import { TOO_MANY_LINES } from '../ticket.ts';
 import { markupsSchema } from './markups.ts';
 
@@ -25,25 +24,18 @@ export const changeOrderBadges: Record<ChangeOrderStatus, Badge> = {
   void: { label: 'Void', tone: 'grey' },
 };
 
-const priceOrBlank = z
-  .string()
-  .trim()
-  .nullable()
-  .transform((typed) => typed || null)
-  .pipe(unitPriceSchema.nullable());
-
 const includedTicketSchema = z.object({
   ticketId: z.uuid(),
   /** The office's prices for the ticket's unpriced lines, by each line's key. */
-  prices: z.record(shortText, priceOrBlank),
+  prices: z.record(shortText, priceOrBlankSchema),
 });
 
 const addedLineSchema = z.object({
   description: shortText.min(1, 'Describe the line'),
   type: z.enum(costTypes),
-  quantity: lineQuantitySchema,
+  quantity: positiveQuantitySchema,
   unit: shortText,
-  unitPrice: priceOrBlank,
+  unitPrice: priceOrBlankSchema,
   credit: z.boolean(),
 });
 export type AddedLine = z.infer<typeof addedLineSchema>;

@@ -1,6 +1,7 @@
 import { Worker } from 'node:worker_threads';
 import type { Reading } from '@triplicate/domain/lists/import/reading';
 import { HTTPException } from 'hono/http-exception';
+import { takingTurns } from '../../turns.ts';
 import type { ListFile } from './read.ts';
 import { notSpreadsheet, tooMuchInside } from './refusals.ts';
 import type { WorkerAnswer } from './worker.ts';
@@ -39,14 +40,9 @@ function startReading(file: ListFile): Promise<Reading> {
   });
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 
 /** Files take turns, so that ten sent at once need the memory of one. */
 export function readInWorker(file: ListFile): Promise<Reading> {
-  const reading = lastTurn.then(() => startReading(file));
-
-  // Resolves to nothing, so that the rows aren't kept until the next import.
-  lastTurn = Promise.allSettled([reading]).then(() => undefined);
-
-  return reading;
+  return inTurn(() => startReading(file));
 }

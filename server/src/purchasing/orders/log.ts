@@ -1,13 +1,13 @@
 import type { Viewer } from '@triplicate/domain/auth/access';
 import { openStatuses, orderStatuses } from '@triplicate/domain/purchasing/order';
 import { calendarDateSchema, dateIn } from '@triplicate/domain/values/dates';
-import { searchWords } from '@triplicate/domain/values/search';
 import { shortText } from '@triplicate/domain/values/text';
 import { and, eq, gte, inArray, lt, lte, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { projectsInScope } from '../../auth/guards.ts';
 import { beforeSchema, newestFirst, olderThan, PAGE_SIZE, pageOf } from '../../database/paging.ts';
 import { projects } from '../../projects/tables.ts';
+import { holdsWords } from '../../search.ts';
 import type { Services } from '../../services.ts';
 import { purchaseOrders as orders } from '../tables.ts';
 
@@ -70,9 +70,7 @@ export function readLog({ db, now }: Services, viewer: Viewer, filter: OrderFilt
         filter.from ? gte(issuedOn, filter.from) : undefined,
         filter.to ? lte(issuedOn, filter.to) : undefined,
         shown(filter.show, dateIn(timeZone, now())),
-        ...searchWords(filter.search ?? '').map(
-          (word) => sql`strpos(${orders.search}, ${word}) > 0`,
-        ),
+        holdsWords(orders.search, filter.search),
         olderThan(filter.before, orders.issuedAt, orders.id),
       ),
     )
