@@ -6,7 +6,8 @@ import { projectRowsIn, type Feed } from '../sync/feed.ts';
 import type { Receiver } from '../sync/receiver.ts';
 import { readCrews } from './crews.ts';
 import { notOthersDrafts, timecardsVisibleTo, toTimecard } from './queries.ts';
-import { readTimecards, storeTimecards } from './receive.ts';
+import { readTimecards } from './receive.ts';
+import { storeTimecards } from './store.ts';
 import { timecards, type TimecardRow } from './tables.ts';
 
 /** An author's own copy of a rejected card holds their corrections so far. */
