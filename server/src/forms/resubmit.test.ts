@@ -146,6 +146,13 @@ describe('half-made edits of a rejected form', () => {
 
     expect(resubmitted).toMatchObject({ values: edits, rework: null });
     expect((await detailOf(form, manager)).signatures).toMatchObject([{ id: edits.signature.id }]);
+  });
+
+  it('show their new photo once the form is resubmitted', async () => {
+    const { form, edits, foreman, manager } = await halfEdited();
+
+    await foreman.send(editChange(form, 'submit', edits));
+
     expect((await manager.request('GET', `/media/${edits.photos[0].id}`)).status).toBe(200);
   });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { pagesOfPdf } from '../../../dev/fixtures/documents.ts';
 import {
   absent,
@@ -176,26 +176,33 @@ it('records who did what', async () => {
   ]);
 });
 
-it('prints hours, absences and signatures in the PDF', async () => {
-  const { manager, card } = await submittedCard();
+describe('the PDF', () => {
+  async function firstPageOf({ manager, card }) {
+    const response = await manager.request('GET', `/api/timecards/${card.id}/pdf`);
+    return (await pagesOfPdf(await response.bytes()))[0];
+  }
 
-  const response = await manager.request('GET', `/api/timecards/${card.id}/pdf`);
-  const [text] = await pagesOfPdf(await response.bytes());
+  let page;
+  beforeAll(async () => {
+    page = await firstPageOf(await submittedCard());
+  });
 
-  expect(text).toMatch(/José Peña\s+Electrician\s+26-100\s+8\s+1.5/);
-  expect(text).toContain('Marcus Bell: Sick');
-  expect(text).toMatch(/Not signed\s+Irina Volkova/i);
-  expect(text).toMatch(/Signatures\s+José Peña/i);
-});
+  it.each([
+    ['hours', /José Peña\s+Electrician\s+26-100\s+8\s+1.5/],
+    ['absences', /Marcus Bell: Sick/],
+    ['who didn’t sign', /Not signed\s+Irina Volkova/],
+    ['signatures', /Signatures\s+José Peña/],
+  ])('prints %s', (_part, printed) => {
+    expect(page).toMatch(printed);
+  });
 
-it('prints why a card is void', async () => {
-  const { manager, card } = await submittedCard();
-  await voidTimecard(manager, card, 'Wrong project');
+  it('prints why a card is void', async () => {
+    const { manager, card } = await submittedCard();
 
-  const response = await manager.request('GET', `/api/timecards/${card.id}/pdf`);
-  const [text] = await pagesOfPdf(await response.bytes());
+    await voidTimecard(manager, card, 'Wrong project');
 
-  expect(text).toMatch(/Voided by the office\s+Wrong project/);
+    expect(await firstPageOf({ manager, card })).toMatch(/Voided by the office\s+Wrong project/);
+  });
 });
 
 it('lets nobody decide on a draft', async () => {
