@@ -15,6 +15,9 @@ export function useResumedSession() {
   const session = useSessionStore();
 
   const open = useCallback(async () => {
+    // After a crash's "Try again" it is still open, and a database opened twice can't be removed.
+    if (useSessionStore.getState().status === 'signedIn') return;
+
     setSession({ status: 'opening' });
     try {
       const account = await resume(device);

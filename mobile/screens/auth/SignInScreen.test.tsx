@@ -50,6 +50,18 @@ it('stays signed in when the keychain was locked at the start', async () => {
   expect(await screen.findByText('No projects assigned')).toBeVisible();
 });
 
+it('opens the database once when the app is drawn afresh after a crash', async () => {
+  const phone = newPhone();
+  const openDatabase = jest.spyOn(phone.device.databases, 'open');
+  await phone.openSignedIn();
+  await screen.unmount();
+
+  await phone.open();
+  await screen.findByText('No projects assigned');
+
+  expect(openDatabase).toHaveBeenCalledTimes(1);
+});
+
 it('goes from the code back to the email on Android’s back button', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   await askForCode(newPhone());
