@@ -9,6 +9,8 @@ export const topicLabels: Record<string, string> = {
   formVoided: 'Voided form',
   rfiAnswered: 'Answer to an RFI',
   timecardRejected: 'Rejected timecard',
+  timecardVoided: 'Voided timecard',
+  ticketVoided: 'Voided T&M ticket',
   changeOrderAnswered: 'Client’s answer',
   materialRequested: 'New material request',
   requestCancelled: 'Cancelled material request',
