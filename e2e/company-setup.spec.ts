@@ -100,27 +100,52 @@ test('a module that is switched off leaves the office and the phone', async ({
   await expect(phone.getByRole('button', { name: /^Materials/ })).toBeHidden();
 });
 
-test('the office edits a project, changes its team, closes it and reopens it', async ({
-  server,
-  openOffice,
-}) => {
-  const { manager, project } = await staffedCompany(server);
-  const office = await openOffice(manager.email);
+async function openProject(server, openOffice, options) {
+  const { company, manager, project } = await staffedCompany(server);
+  const office = await openOffice(manager.email, options);
   await office.goto(`/projects/${project.id}`);
+  return { company, office };
+}
+
+test('the office edits a project', async ({ server, openOffice }) => {
+  const { office } = await openProject(server, openOffice);
 
   await tap(office, 'Edit project');
   await fillIn(office, { 'Client name': 'Sound Health' });
   await tap(office, 'Save');
+
   await expect(office.getByRole('region', { name: 'Details' })).toContainText('Sound Health');
+});
+
+test('a dialog’s refusal is in view in a short window', async ({ server, openOffice }) => {
+  const viewport = { width: 1024, height: 400 };
+  const { company, office } = await openProject(server, openOffice, { viewport });
+  const taken = await company.addProject();
+
+  await tap(office, 'Edit project');
+  await fillIn(office, { Number: taken.number });
+  await office.keyboard.press('Enter');
+
+  await expect(office.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
+test('the office takes someone off a team', async ({ server, openOffice }) => {
+  const { office } = await openProject(server, openOffice);
 
   await tap(office, 'Edit team');
   await office.getByRole('checkbox', { name: /Dana Reyes/ }).uncheck();
   await tap(office, 'Save team');
-  await expect(office.getByRole('region', { name: 'Team' })).not.toContainText('Dana Reyes');
 
+  await expect(office.getByRole('region', { name: 'Team' })).not.toContainText('Dana Reyes');
+});
+
+test('the office reopens a project that it closed', async ({ server, openOffice }) => {
+  const { office } = await openProject(server, openOffice);
   await tap(office, 'Close project');
-  await office.getByRole('dialog').getByRole('button', { name: 'Close project' }).click();
+  await tap(office.getByRole('dialog'), 'Close project');
+
   await tap(office, 'Reopen project');
+
   await expect(office.getByRole('link', { name: /Omar Haddad reopened/ })).toBeVisible();
 });
 

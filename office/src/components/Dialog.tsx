@@ -54,7 +54,7 @@ export function Dialog({
       aria-describedby={message && messageId}
       onCancel={cancel}
       className={clsx(
-        '!m-auto w-full rounded-sheet bg-sheet p-6 text-left text-ink backdrop:bg-black/50',
+        '!m-auto w-[calc(100%-1.5rem)] scroll-pb-28 rounded-sheet border border-divider bg-sheet px-6 pb-0 pt-6 text-left text-ink backdrop:bg-black/50',
         wide ? 'max-w-2xl' : 'max-w-md',
       )}
     >
@@ -85,14 +85,16 @@ export function Dialog({
           )}
         </div>
         {children}
-        {action.error && <Notice tone="red" title={action.error.message} />}
-        <div className="mt-2 grid grid-cols-2 gap-3">
-          <Button variant="outline" onClick={cancel}>
-            Cancel
-          </Button>
-          <Button type="submit" variant={danger ? 'danger' : 'primary'} busy={action.isPending}>
-            {confirmLabel}
-          </Button>
+        <div className="sticky bottom-0 -mx-6 space-y-4 bg-sheet px-6 pb-6 pt-2">
+          {action.error && <Notice tone="red" title={action.error.message} />}
+          <div className="grid grid-cols-2 gap-3">
+            <Button variant="outline" onClick={cancel}>
+              Cancel
+            </Button>
+            <Button type="submit" variant={danger ? 'danger' : 'primary'} busy={action.isPending}>
+              {confirmLabel}
+            </Button>
+          </div>
         </div>
       </form>
     </dialog>
