@@ -20,7 +20,8 @@ const heading = (page) => page.getByRole('heading', { level: 1 });
 
 test('a client signs by keyboard alone', async ({ server, openBrowser }) => {
   const page = await openBrowser((await askedToSign(server)).link);
-  await page.getByRole('link', { name: 'Download PDF' }).focus();
+  await page.getByRole('link', { name: 'Go to the signature' }).press('Enter');
+  await expect(page.getByLabel('Signature pad')).toBeInViewport();
 
   await page.keyboard.press('Tab');
   await page.keyboard.type('Ana Petrova');

@@ -10,7 +10,7 @@ export function DocumentView({ document }: { document: PrintedDocument }) {
 
   return (
     <>
-      <header className="flex items-center gap-3">
+      <header className="flex flex-wrap items-center gap-3">
         {company.logoKey && (
           <img
             src={pictureUrl(company.logoKey)}
@@ -18,10 +18,13 @@ export function DocumentView({ document }: { document: PrintedDocument }) {
             className="h-14 max-w-32 rounded-button bg-white object-contain p-1"
           />
         )}
-        <div className="min-w-0">
+        <div className="min-w-0 flex-1">
           <p className="font-dm text-lg font-semibold">{company.name}</p>
           <p className="text-sm text-secondary">asks you to review and sign</p>
         </div>
+        <a href="#answer" className={clsx(buttonClasses('outline'), 'min-h-touch max-sm:w-full')}>
+          Go to the signature
+        </a>
       </header>
 
       <article className="flex flex-col gap-4 rounded-card border border-divider bg-sheet p-5">

@@ -23,8 +23,9 @@ export function SignForm({ consent, name, onName, onSigned }: Props) {
   return (
     <Card title="Your signature">
       <form
+        id="answer"
         noValidate
-        className="flex flex-col gap-4"
+        className="flex scroll-mt-20 flex-col gap-4"
         onSubmit={(event) => {
           event.preventDefault();
           submit({ name, ink: read() });
