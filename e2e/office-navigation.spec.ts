@@ -1,6 +1,7 @@
 import { dailyReport } from '@triplicate/domain/templates/library';
 import { PAGE_SIZE } from '@triplicate/server/database/paging';
 import { formInApproval } from '../dev/fixtures/approvals.ts';
+import { buyingCompany } from '../dev/fixtures/buying-company.ts';
 import { staffedCompany } from '../dev/fixtures/company.ts';
 import { storeSubmittedForms } from '../dev/fixtures/stored-forms.ts';
 import { crewedCompany, sendTimecard, working } from '../dev/fixtures/timecards.ts';
@@ -20,6 +21,19 @@ test('a record leads back to its list as it was filtered', async ({ server, open
   await follow(office, 'Forms');
 
   await expect(office).toHaveURL('/forms?search=feeders');
+});
+
+test('a record has no link to a list that its reader can’t open', async ({
+  server,
+  openOffice,
+}) => {
+  const { foreman, issue } = await buyingCompany(server);
+  const office = await openOffice(foreman.email);
+
+  await office.goto(`/purchase-orders/${(await issue()).id}`);
+
+  await expect(office.getByRole('heading', { name: /^PO-0001/ })).toBeVisible();
+  await expect(office.getByRole('link', { name: 'Purchase orders' })).toBeHidden();
 });
 
 test('a list opened afresh empties its search box', async ({ server, openOffice }) => {

@@ -1,6 +1,8 @@
 import { IoChevronBack } from 'react-icons/io5';
-import { Link, parsePath } from 'react-router';
+import { Link, resolvePath } from 'react-router';
+import { useViewer } from '@/context/ViewerContext';
 import { useLastListStore } from '@/store/lastListStore';
+import { mayVisit } from './shell/sections';
 
 interface Destination {
   to: string;
@@ -12,12 +14,15 @@ export interface WayBack extends Destination {
   others?: Destination[];
 }
 
+const pathnameOf = ({ to }: Destination) => resolvePath(to).pathname;
+
 /** Leads to the list that the reader came from, as they left it, or else to `to`. */
 export function BackLink({ others = [], ...usual }: WayBack) {
+  const viewer = useViewer();
   const lastList = useLastListStore();
-  const cameFrom = [usual, ...others].find(
-    ({ to }) => parsePath(to).pathname === lastList.pathname,
-  );
+  if (!mayVisit(viewer, pathnameOf(usual))) return null;
+
+  const cameFrom = [usual, ...others].find((list) => pathnameOf(list) === lastList.pathname);
 
   return (
     <Link

@@ -35,7 +35,7 @@ function PricingActions({ ticket: { id, projectId } }: Pick<TicketDetail, 'ticke
       <ReasonButton
         label="Void"
         title="Void this ticket?"
-        message="It stays on record, and leaves the totals. The project’s team can read the reason."
+        message="It stays on record, and leaves the totals. Its author is emailed the reason, and the project’s team can read it."
         action={useVoidTicket(id)}
       />
       <Button
@@ -109,8 +109,7 @@ function TicketView(detail: TicketDetail) {
   const { ticket, project, changeOrder } = detail;
   const viewer = useViewer();
 
-  const inOffice = worksInOffice(viewer);
-  const canPrice = inOffice && isStanding(ticket.status) && !changeOrder;
+  const canPrice = worksInOffice(viewer) && isStanding(ticket.status) && !changeOrder;
   const lines = costLinesOf(ticket);
 
   return (
@@ -121,7 +120,7 @@ function TicketView(detail: TicketDetail) {
           <StatusPills status={ticketBadges[ticket.status]} flags={ticket.flags} />
         </RecordSubtitle>
       }
-      back={inOffice ? { to: ticketListPath(ticket.projectId), label: 'Tickets' } : undefined}
+      back={{ to: ticketListPath(ticket.projectId), label: 'Tickets' }}
       actions={
         <>
           <DownloadButton label="Client’s PDF" url={`/api/tickets/${ticket.id}/pdf`} />

@@ -70,7 +70,7 @@ export default function TimecardPage() {
               <StatusPills status={timecardBadges[card.status]} flags={card.flags} />
             </RecordSubtitle>
           }
-          back={inOffice ? wayBackFrom(card) : undefined}
+          back={wayBackFrom(card)}
           actions={
             <>
               <DownloadButton label="Download PDF" url={`/api/timecards/${id}/pdf`} />
