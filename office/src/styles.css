@@ -24,7 +24,9 @@
     scroll-margin-top: 6.5rem;
   }
 
-  :focus-visible {
+  /* A date's calendar button takes the focus without giving it to the input. */
+  :focus-visible,
+  input[type='date']:focus-within {
     @apply outline outline-2 outline-offset-2 outline-accent;
   }
 }

@@ -1,37 +1,20 @@
 import type { Badge } from '@triplicate/domain/look/tokens';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFilter, useTypedFilter } from '@/hooks/useFilter';
 import { useProjects } from '@/hooks/useProjects';
 import { Input, NamedOptions, Select } from './Fields';
-
-const TYPING_PAUSE_MS = 250;
 
 /** A row of filters. Each keeps its value in the page's address. */
 export function FilterBar({ children }: { children: ReactNode }) {
   return <div className="flex flex-wrap items-center gap-3">{children}</div>;
 }
 
-/** Sets the page's `search` filter, once typing pauses. */
+/** Sets the page's `search` filter. */
 export function SearchFilter({ label }: { label: string }) {
-  const [input, setSearch] = useTypedFilter('search');
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timer.current), []);
-
-  function searchSoon(typed: string) {
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => setSearch(typed), TYPING_PAUSE_MS);
-  }
+  const input = useTypedFilter('search');
 
   return (
-    <Input
-      type="search"
-      label={label}
-      hideLabel
-      placeholder={label}
-      className="w-64"
-      {...input}
-      onChange={(event) => searchSoon(event.target.value)}
-    />
+    <Input type="search" label={label} hideLabel placeholder={label} className="w-64" {...input} />
   );
 }
 
@@ -88,18 +71,9 @@ export function StatusFilter({ badges, except }: StatusProps) {
 }
 
 function DayFilter({ name, label }: { name: string; label: string }) {
-  const [input, setDay] = useTypedFilter(name);
+  const input = useTypedFilter(name);
 
-  return (
-    <Input
-      type="date"
-      label={label}
-      hideLabel
-      max="9999-12-31"
-      {...input}
-      onChange={(event) => setDay(event.target.value)}
-    />
-  );
+  return <Input type="date" label={label} hideLabel max="9999-12-31" {...input} />;
 }
 
 /** Sets the page's `from` and `to` filters. */

@@ -1,5 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ChangeEvent } from 'react';
 import { NavigationType, useNavigationType, useSearchParams } from 'react-router';
+
+const TYPING_PAUSE_MS = 250;
 
 /** A filter kept in the page's address, so that it outlives a reload and can be sent to someone. */
 export function useFilter(name: string): [string | undefined, (value: string | undefined) => void] {
@@ -17,19 +19,27 @@ export function useFilter(name: string): [string | undefined, (value: string | u
 }
 
 /**
- * The same for a filter that is typed. The address lags behind the keys, so the input keeps its own
- * text, and takes the address's only when a link or the Back button brings another.
+ * The props of an input that sets a filter once typing pauses. It keeps its own text, and takes the
+ * address's only when a link or the Back button brings another.
  */
 export function useTypedFilter(name: string) {
   const [value = '', setValue] = useFilter(name);
   const arrived = useNavigationType() !== NavigationType.Replace;
   const ref = useRef<HTMLInputElement>(null);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => () => clearTimeout(timer.current), []);
 
   useEffect(() => {
     if (arrived && ref.current) ref.current.value = value;
   }, [arrived, value]);
 
-  return [{ ref, defaultValue: value }, setValue] as const;
+  function onChange({ target }: ChangeEvent<HTMLInputElement>) {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => setValue(target.value), TYPING_PAUSE_MS);
+  }
+
+  return { ref, defaultValue: value, onChange };
 }
 
 /** The same for a filter with fixed choices. Anything else in the address counts as none. */
