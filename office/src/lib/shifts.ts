@@ -1,6 +1,6 @@
 import type { WeekGrid } from '@triplicate/server/timecards/week';
 
-type Day = WeekGrid['rows'][number]['days'][number];
+export type Day = WeekGrid['rows'][number]['days'][number];
 
 /** Hours on two cards of one project and day usually mean that a card was entered twice. */
 export function isOnTwoCards({ shifts }: Day): boolean {

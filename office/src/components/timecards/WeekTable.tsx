@@ -5,10 +5,8 @@ import { clsx } from 'clsx';
 import { Link } from 'react-router';
 import { Table, Td, Th } from '@/components/Table';
 import { useProjectName } from '@/hooks/useProjects';
-import { isOnTwoCards } from '@/lib/shifts';
+import { isOnTwoCards, type Day } from '@/lib/shifts';
 import { Mark } from './Marks';
-
-type Day = WeekGrid['rows'][number]['days'][number];
 
 function shortHours({ regHours, otHours }: Hours): string {
   const regular = formatHours(regHours);
@@ -23,7 +21,7 @@ function ShiftLink({ shift, projectName }: { shift: Day['shifts'][number]; proje
       to={`/timecards/${cardId}`}
       title={absence ? `${projectName}: ${absence}` : projectName}
       className={clsx(
-        'flex min-h-7 items-center gap-1 rounded-full px-2 hover:underline',
+        'flex min-h-7 items-center gap-1 rounded-full px-1.5 hover:underline xl:px-2',
         unsigned && 'bg-orange-tint',
       )}
     >
@@ -40,7 +38,9 @@ function ShiftLink({ shift, projectName }: { shift: Day['shifts'][number]; proje
 
 function DayCell({ day, projectName }: { day: Day; projectName(id: string): string }) {
   return (
-    <td className={clsx('whitespace-nowrap px-1 py-2 tabular-nums', day.overDay && 'bg-red-tint')}>
+    <td
+      className={clsx('whitespace-nowrap py-2 tabular-nums xl:px-1', day.overDay && 'bg-red-tint')}
+    >
       <div className="flex items-center justify-end">
         {day.overDay && <Mark of="overDay" />}
         {isOnTwoCards(day) && <Mark of="twoCards" />}
@@ -85,7 +85,7 @@ export function WeekTable({ grid }: { grid: WeekGrid }) {
         <>
           <Th>Employee</Th>
           {grid.days.map(({ date }) => (
-            <Th key={date} numeric className="!px-3">
+            <Th key={date} numeric className="!px-1.5 xl:!px-3">
               {formatWeekday(date)} <span className="block font-normal">{formatDay(date)}</span>
             </Th>
           ))}
@@ -110,7 +110,7 @@ export function WeekTable({ grid }: { grid: WeekGrid }) {
       <tr className="bg-tile font-medium">
         <Th scope="row">Everyone</Th>
         {grid.days.map(({ date, hours }) => (
-          <Td key={date} numeric className="!px-3">
+          <Td key={date} numeric className="!px-1.5 xl:!px-3">
             {shortHours(hours)}
           </Td>
         ))}

@@ -53,7 +53,6 @@ export default function FormsPage() {
               <>
                 <Th>Form</Th>
                 <Th>Project</Th>
-
                 <Th>Submitted</Th>
                 <Th>Status</Th>
               </>

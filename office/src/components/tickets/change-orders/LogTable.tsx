@@ -25,7 +25,7 @@ export function LogTable({ entries }: { entries: LogEntry[] }) {
     >
       {entries.map((entry) => (
         <tr key={entry.id}>
-          <Td className="w-full min-w-56 max-w-0">
+          <Td className="w-full min-w-48 max-w-0">
             <TextLink to={officePathOf('changeOrder', entry.id)}>
               Request {changeOrderNumber(entry)}
             </TextLink>
