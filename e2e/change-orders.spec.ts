@@ -1,6 +1,6 @@
 import { pagesOfPdf } from '../dev/fixtures/documents.ts';
 import { linkIn } from '../dev/fixtures/signing.ts';
-import { ticketingCompany } from '../dev/fixtures/tickets.ts';
+import { sendTicket, ticketingCompany } from '../dev/fixtures/tickets.ts';
 import { draftChangeOrder } from '../dev/fixtures/change-orders.ts';
 import { setAirplaneMode, shown, sign, takePhoto, tap } from './support/phone.ts';
 import { signOnPage } from './support/signing.ts';
@@ -159,4 +159,18 @@ test('a declined request is revised and sent again', async ({
       '$500.00',
     );
   });
+});
+
+test('Select all ticks the rest of one project’s tickets', async ({ server, openOffice }) => {
+  const { company, admin, submit, work } = await ticketingCompany(server);
+  await submit();
+  await submit();
+  await sendTicket(admin, (await company.addProject()).id, work());
+  const office = await openOffice(admin.email);
+  await office.goto('/tickets/list');
+  await office.getByRole('checkbox', { name: /T&M ticket #2/ }).check();
+
+  await tap(office, 'Select all 2');
+
+  await expect(office.getByRole('status')).toHaveText('2 tickets selected');
 });

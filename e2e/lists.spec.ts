@@ -3,9 +3,9 @@ import { staffedCompany } from '../dev/fixtures/company.ts';
 import { priceListCsv } from '../dev/fixtures/imports.ts';
 import { newEmployee, newMaterial, newTrade } from '../dev/fixtures/lists.ts';
 import { chooseFile, csvUpload } from './support/lists.ts';
+import { tap } from './support/phone.ts';
 import { expect, test } from './support/test.ts';
 
-const press = (office, name) => office.getByRole('button', { name, exact: true }).click();
 const rowOf = (office, text) => office.getByRole('row').filter({ hasText: text });
 
 test('a supplier’s untidy price list becomes the material list', async ({ server, openOffice }) => {
@@ -38,14 +38,14 @@ test('a supplier’s untidy price list becomes the material list', async ({ serv
     await expect(rowOf(office, '“call us” is not a number')).toContainText('5');
     await expect(office.getByRole('button', { name: 'Import 2 rows' })).toBeDisabled();
     await office.getByLabel('Leave out 1 row').check();
-    await press(office, 'Import 2 rows');
+    await tap(office, 'Import 2 rows');
 
     await expect(office.getByText('2 added, 1 left out')).toBeVisible();
   });
 
   await test.step('the list’s export imports unchanged', async () => {
     const download = office.waitForEvent('download');
-    await press(office, 'Export Excel');
+    await tap(office, 'Export Excel');
     const buffer = await readFile(await (await download).path());
     await office.getByRole('link', { name: 'Import' }).click();
     await chooseFile(office, { name: 'Materials.xlsx', mimeType: 'application/zip', buffer });
@@ -62,7 +62,7 @@ test('a long price list shows its progress', async ({ server, openOffice }) => {
 
   // Checked on every frame, since a locator's pauses between tries can outlast the saving.
   const progressShown = office.waitForFunction(() => document.querySelector('[aria-valuenow]'));
-  await press(office, 'Import 20,000 rows');
+  await tap(office, 'Import 20,000 rows');
   await progressShown;
 
   await expect(office.getByText('20,000 materials')).toBeVisible();
@@ -75,13 +75,13 @@ test('a project gets its own price for a material', async ({ server, openOffice 
   await office.goto('/lists/materials');
 
   await office.getByLabel('Whose list').selectOption('Harbor View Clinic');
-  await press(office, 'Add material');
+  await tap(office, 'Add material');
   await office.getByLabel('Company material to override').press('ArrowDown');
   await office.getByRole('option', { name: /Wire, red/ }).waitFor();
   await office.keyboard.press('ArrowDown');
   await office.keyboard.press('Enter');
   await office.getByLabel('Price', { exact: true }).fill('2,90');
-  await press(office, 'Save');
+  await tap(office, 'Save');
   await office.getByText('Company: $3.25 / ea').waitFor();
   await office.goto(`/projects/${project.id}`);
 
@@ -97,30 +97,30 @@ test('the office keeps its employees up to date', async ({ server, openOffice })
   await office.goto('/lists');
 
   await test.step('adds one', async () => {
-    await press(office, 'Add employee');
+    await tap(office, 'Add employee');
     await office.getByLabel('Name').fill('Zoë Martín');
     await office.getByLabel('Employee number').fill('009');
-    await press(office, 'Save');
+    await tap(office, 'Save');
 
     await expect(rowOf(office, 'Zoë Martín')).toContainText('009');
   });
 
   await test.step('gives them a trade', async () => {
-    await press(office, 'Edit Zoë Martín');
+    await tap(office, 'Edit Zoë Martín');
     await office.getByLabel('Trade').selectOption('Welder');
-    await press(office, 'Save');
+    await tap(office, 'Save');
 
     await expect(rowOf(office, 'Zoë Martín')).toContainText('Welder');
   });
 
   await test.step('deactivates another', async () => {
-    await press(office, 'Deactivate Ana Cruz');
+    await tap(office, 'Deactivate Ana Cruz');
 
     await expect(rowOf(office, 'Ana Cruz')).toContainText('inactive', { ignoreCase: true });
   });
 
   await test.step('sorts the list', async () => {
-    await press(office, 'Name');
+    await tap(office, 'Name');
 
     await expect(office.getByRole('row').nth(1)).toContainText('Zoë Martín');
   });
