@@ -180,6 +180,8 @@ test('a field is dragged to another place', async ({ server, openOffice }) => {
   await hold(office.getByRole('button', { name: 'Move Hour meter', exact: true }));
   await dropOn(fieldCard(office, 'Date'));
   await expect(previewIn(office)).toContainText(/Hour meter.*Date/);
+  // dnd-kit swallows clicks until its own 50 ms timer, which fires before this one.
+  await office.evaluate(() => new Promise((resolve) => setTimeout(resolve, 50)));
 
   expect((await save()).fields[0].key).toBe('hourMeter');
 });
