@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { writeUp } from '@triplicate/domain/tickets/submission';
 import { NO_WORK } from '@triplicate/domain/tickets/ticket';
 import { newPhone, tap } from '@/testing/app';
+import { openProject } from '@/testing/tickets';
 
 const content = {
   ...NO_WORK,
@@ -49,4 +50,21 @@ it('says why a ticket was voided', async () => {
   await openTicket({ status: 'void', voidReason: 'Entered twice' });
 
   expect(await screen.findByText('Entered twice')).toBeVisible();
+});
+
+it('has no tile without the project management module', async () => {
+  await openProject((server) => (server.viewer.company.modules.pm = false));
+
+  await screen.findByRole('button', { name: /^Forms/ });
+  expect(screen.queryByText('T&M tickets')).toBeNull();
+});
+
+it('takes the open list away when the module is turned off', async () => {
+  const phone = await openProject();
+  await tap(/^T&M tickets/);
+  phone.server.viewer.company.modules.pm = false;
+
+  await phone.setOnline(true);
+
+  expect(await screen.findByText('This list is no longer here')).toBeVisible();
 });
