@@ -1,6 +1,7 @@
 import type { PrintedDocument } from '@triplicate/domain/documents/document';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
+import { Spinner } from '@/components/Spinner';
 import { usePrinting } from '@/hooks/usePrinting';
 
 /** Preview and share, for a screen's header. Neither needs a connection. */
@@ -10,7 +11,7 @@ export function DocumentActions({ document }: { document: PrintedDocument }) {
   if (busy) {
     return (
       <View className="h-touch w-24 items-center justify-center">
-        <ActivityIndicator aria-label="Making the PDF" />
+        <Spinner label="Making the PDF" />
       </View>
     );
   }

@@ -11,6 +11,12 @@ async function submittedPhotos({ server }) {
   return server.recordsOf('form')[0].values.photos;
 }
 
+function drawDot() {
+  return fireEvent(screen.getByLabelText('Drawing area'), 'responderGrant', {
+    nativeEvent: { locationX: 5, locationY: 5 },
+  });
+}
+
 describe('with the camera denied', () => {
   async function tryTheCamera() {
     const { device } = await startDailyReport();
@@ -61,7 +67,7 @@ it('sends a caption', async () => {
 it('removes a photo after asking', async () => {
   const phone = await startDailyReport();
 
-  await tap('Add photo', 'Camera', 'Photo 1', 'Remove photo', 'Remove it');
+  await tap('Add photo', 'Camera', 'Photo 1', 'Remove photo', 'Remove');
 
   expect(await submittedPhotos(phone)).toBeUndefined();
 });
@@ -70,13 +76,49 @@ it('sends the original beside its markup', async () => {
   const phone = await startDailyReport();
   await tap('Add photo', 'Camera', 'Photo 1', 'Mark up');
 
-  await fireEvent(screen.getByLabelText('Drawing area'), 'responderGrant', {
-    nativeEvent: { locationX: 5, locationY: 5 },
-  });
+  await drawDot();
   await tap('Save markup', 'Close photo');
 
   const [{ id, markupId }] = await submittedPhotos(phone);
   expect(new Set(phone.server.files.keys())).toEqual(new Set([id, markupId]));
+});
+
+describe('leaving the markup', () => {
+  beforeEach(async () => {
+    await startDailyReport();
+    await tap('Add photo', 'Camera', 'Photo 1', 'Mark up');
+  });
+
+  it('asks nothing if nothing was drawn', async () => {
+    await tap('Cancel markup');
+
+    expect(screen.getByLabelText('Caption')).toBeVisible();
+  });
+
+  it('asks before it drops a drawing', async () => {
+    await drawDot();
+
+    await tap('Cancel markup');
+
+    expect(screen.getByText('Discard your drawing?')).toBeVisible();
+  });
+
+  it('asks on Android’s back button too', async () => {
+    await drawDot();
+    const [modal] = screen.container.queryAll((element) => element.type === 'Modal');
+
+    await fireEvent(modal, 'requestClose');
+
+    expect(screen.getByText('Discard your drawing?')).toBeVisible();
+  });
+
+  it('goes back to the photo once that is confirmed', async () => {
+    await drawDot();
+
+    await tap('Cancel markup', 'Discard');
+
+    expect(screen.getByLabelText('Caption')).toBeVisible();
+  });
 });
 
 it('loses nothing when Android ends the app behind the camera', async () => {

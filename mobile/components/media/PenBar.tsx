@@ -29,7 +29,7 @@ function Dot({ label, color, size, selected, onPress }: DotProps) {
       aria-checked={selected}
       onPress={onPress}
       className={clsx(
-        'h-touch w-touch items-center justify-center rounded-full border-2',
+        'h-touch w-touch items-center justify-center rounded-full border-2 active:opacity-60',
         selected ? 'border-white' : 'border-transparent',
       )}
     >

@@ -1,9 +1,10 @@
 import type { Photo } from '@triplicate/domain/media/photo';
 import { useRef, useState } from 'react';
-import { View, type HostInstance } from 'react-native';
+import { View, type GestureResponderEvent, type HostInstance } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
 import { CANVAS_UNITS, useMarkup } from '@/hooks/useMarkup';
 import { useExplain } from '@/hooks/useShowFailure';
 import { FIRST_PEN, PenBar } from './PenBar';
@@ -11,11 +12,13 @@ import { Picture } from './Picture';
 
 interface Props {
   photo: Photo;
+  /** Called as each stroke begins. */
+  onDraw(): void;
   onDone(markupId: string | undefined): void;
   onCancel(): void;
 }
 
-export function PhotoMarkup({ photo, onDone, onCancel }: Props) {
+export function PhotoMarkup({ photo, onDraw, onDone, onCancel }: Props) {
   const explain = useExplain();
   const canvas = useRef<HostInstance>(null);
   const [pen, setPen] = useState(FIRST_PEN);
@@ -28,10 +31,18 @@ export function PhotoMarkup({ photo, onDone, onCancel }: Props) {
   const save = () =>
     markup.save(canvas.current).then(onDone, (error) => setProblem(explain(error)));
 
+  function beginStroke(touch: GestureResponderEvent) {
+    markup.begin(touch);
+    onDraw();
+  }
+
   return (
     <>
-      <View className="flex-row justify-between p-1">
+      <View className="flex-row items-center p-1">
         <IconButton icon="close" color="white" label="Cancel markup" onPress={onCancel} />
+        <Text role="heading" variant="name" color="white" className="flex-1">
+          Draw on the photo
+        </Text>
         <IconButton icon="checkmark" color="white" label="Save markup" onPress={save} />
       </View>
       {problem && <Notice tone="red" title="Couldn’t save the markup" message={problem} />}
@@ -47,7 +58,7 @@ export function PhotoMarkup({ photo, onDone, onCancel }: Props) {
           style={{ width, height: width / aspectRatio, pointerEvents: 'box-only' }}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
-          onResponderGrant={markup.begin}
+          onResponderGrant={beginStroke}
           onResponderMove={markup.extend}
         >
           <Picture

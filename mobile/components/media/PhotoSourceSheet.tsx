@@ -1,7 +1,8 @@
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { DeniedNotice } from '@/components/DeniedNotice';
 import { Icon, type IconName } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
+import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import type { useAddPhotos } from '@/hooks/useAddPhotos';
 
@@ -25,24 +26,26 @@ export function PhotoSourceSheet({ adding }: { adding: ReturnType<typeof useAddP
 
   return (
     <Sheet title="Add photo" onClose={adding.close}>
-      {step === 'cameraDenied' && (
-        <DeniedNotice
-          what="camera"
-          message="Allow the camera in your device’s settings, or choose a photo from the gallery."
-        />
-      )}
-      {step === 'working' ? (
-        <View className="min-h-area justify-center">
-          <ActivityIndicator size="large" aria-label="Adding photos" />
-        </View>
-      ) : (
-        <View className="flex-row gap-3">
-          {step === 'choosing' && (
-            <SourceTile icon="camera-outline" label="Camera" onPress={adding.fromCamera} />
-          )}
-          <SourceTile icon="images-outline" label="Gallery" onPress={adding.fromGallery} />
-        </View>
-      )}
+      <ScrollView className="grow-0" contentContainerClassName="gap-3">
+        {step === 'cameraDenied' && (
+          <DeniedNotice
+            what="camera"
+            message="Allow the camera in your device’s settings, or choose a photo from the gallery."
+          />
+        )}
+        {step === 'working' ? (
+          <View className="min-h-area justify-center">
+            <Spinner large label="Adding photos" />
+          </View>
+        ) : (
+          <View className="flex-row gap-3">
+            {step === 'choosing' && (
+              <SourceTile icon="camera-outline" label="Camera" onPress={adding.fromCamera} />
+            )}
+            <SourceTile icon="images-outline" label="Gallery" onPress={adding.fromGallery} />
+          </View>
+        )}
+      </ScrollView>
     </Sheet>
   );
 }

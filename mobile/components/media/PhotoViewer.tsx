@@ -1,61 +1,32 @@
-import { MAX_NAME_LENGTH } from '@triplicate/domain/limits';
-import { darkColors } from '@triplicate/domain/look/tokens';
 import { shownKeyOf, type Photo } from '@triplicate/domain/media/photo';
-import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '@/components/Button';
+import { useState } from 'react';
+import { View } from 'react-native';
+import type { DialogProps } from '@/components/Dialog';
 import { IconButton } from '@/components/IconButton';
-import { Overlay } from '@/components/Overlay';
-import { MAX_TEXT_SCALE, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
+import type { Question } from '@/store/dialogStore';
+import { BlackScreen } from './BlackScreen';
+import { CaptionInput } from './CaptionInput';
 import { PhotoMarkup } from './PhotoMarkup';
 import { Picture } from './Picture';
+import { Zoomable } from './Zoomable';
 
-function BlackScreen({ onBack, children }: { onBack(): void; children: ReactNode }) {
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const padding = {
-    paddingTop: top,
-    paddingRight: right,
-    paddingBottom: bottom,
-    paddingLeft: left,
-  };
+const REMOVING: Question = {
+  icon: 'trash-outline',
+  title: 'Remove this photo?',
+  message: 'Its caption and markup go with it.',
+  confirmLabel: 'Remove',
+  danger: true,
+};
 
-  return (
-    <Overlay onBack={onBack}>
-      <StatusBar style="light" />
-      <View className="flex-1 bg-black" style={padding}>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          {children}
-        </KeyboardAvoidingView>
-      </View>
-    </Overlay>
-  );
-}
-
-function CaptionInput({
-  caption = '',
-  onChange,
-}: {
-  caption?: string;
-  onChange(caption: string): void;
-}) {
-  return (
-    <TextInput
-      aria-label="Caption"
-      placeholder="Add a caption"
-      placeholderTextColor={darkColors.secondary}
-      keyboardAppearance="dark"
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      returnKeyType="done"
-      maxLength={MAX_NAME_LENGTH}
-      value={caption}
-      onChangeText={onChange}
-      className="min-h-control rounded-card border border-white/50 px-4 font-poppins text-[16px] text-white"
-    />
-  );
-}
+const DISCARDING: Question = {
+  icon: 'brush-outline',
+  title: 'Discard your drawing?',
+  message: 'The photo stays as it was.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep it',
+  danger: true,
+};
 
 interface Props {
   photos: Photo[];
@@ -68,7 +39,8 @@ interface Props {
 export function PhotoViewer({ photos: opened, firstIndex, editable, onClose }: Props) {
   const [photos, setPhotos] = useState(opened);
   const [index, setIndex] = useState(firstIndex);
-  const [mode, setMode] = useState<'viewing' | 'markingUp' | 'removing'>('viewing');
+  const [mode, setMode] = useState<'viewing' | 'markingUp' | 'drawnOn'>('viewing');
+  const [dialog, setDialog] = useState<DialogProps | null>(null);
 
   const photo = photos[index];
   if (!photo) return null;
@@ -77,10 +49,17 @@ export function PhotoViewer({ photos: opened, firstIndex, editable, onClose }: P
     setPhotos(photos.map((other) => (other === photo ? { ...photo, ...changes } : other)));
   const backToViewing = () => setMode('viewing');
   const close = () => onClose(photos);
+  const remove = () => onClose(photos.filter((other) => other !== photo));
+  const step = (by: number) => setIndex((index + by + photos.length) % photos.length);
 
-  function step(by: number) {
-    setIndex((index + by + photos.length) % photos.length);
-    backToViewing();
+  function ask(question: Question, ifConfirmed: () => void) {
+    setDialog({
+      question,
+      answer(confirmed) {
+        setDialog(null);
+        if (confirmed) ifConfirmed();
+      },
+    });
   }
 
   function keepMarkup(markupId: string | undefined) {
@@ -88,16 +67,24 @@ export function PhotoViewer({ photos: opened, firstIndex, editable, onClose }: P
     backToViewing();
   }
 
-  if (mode === 'markingUp') {
+  // Both modes return a `BlackScreen`, so that it stays up: iOS can't swap one Modal for another.
+  if (mode !== 'viewing') {
+    const cancel = () => (mode === 'drawnOn' ? ask(DISCARDING, backToViewing) : backToViewing());
+
     return (
-      <BlackScreen onBack={backToViewing}>
-        <PhotoMarkup photo={photo} onDone={keepMarkup} onCancel={backToViewing} />
+      <BlackScreen dialog={dialog} onBack={cancel}>
+        <PhotoMarkup
+          photo={photo}
+          onDraw={() => setMode('drawnOn')}
+          onDone={keepMarkup}
+          onCancel={cancel}
+        />
       </BlackScreen>
     );
   }
 
   return (
-    <BlackScreen onBack={close}>
+    <BlackScreen dialog={dialog} onBack={close}>
       <View className="flex-row items-center p-1">
         <IconButton icon="chevron-back" color="white" label="Close photo" onPress={close} />
         <Text
@@ -119,19 +106,14 @@ export function PhotoViewer({ photos: opened, firstIndex, editable, onClose }: P
             icon="trash-outline"
             color="white"
             label="Remove photo"
-            onPress={() => setMode('removing')}
+            onPress={() => ask(REMOVING, remove)}
           />
         )}
       </View>
 
-      <View className="flex-1">
-        <Picture
-          key={shownKeyOf(photo)}
-          mediaKey={shownKeyOf(photo)}
-          label={photo.caption || 'The photo'}
-          fit="contain"
-        />
-      </View>
+      <Zoomable key={shownKeyOf(photo)}>
+        <Picture mediaKey={shownKeyOf(photo)} label={photo.caption || 'The photo'} fit="contain" />
+      </Zoomable>
 
       <View className="w-full max-w-2xl gap-2 self-center p-4">
         {photos.length > 1 && (
@@ -150,24 +132,12 @@ export function PhotoViewer({ photos: opened, firstIndex, editable, onClose }: P
             />
           </View>
         )}
-        {!editable && (
+        {editable ? (
+          <CaptionInput caption={photo.caption} onChange={(caption) => edit({ caption })} />
+        ) : (
           <Text color="white" className="text-center">
             {photo.caption}
           </Text>
-        )}
-        {editable && mode === 'viewing' && (
-          <CaptionInput caption={photo.caption} onChange={(caption) => edit({ caption })} />
-        )}
-        {mode === 'removing' && (
-          <View className="flex-row gap-3">
-            <Button grow variant="grey" label="Keep it" onPress={backToViewing} />
-            <Button
-              grow
-              variant="danger"
-              label="Remove it"
-              onPress={() => onClose(photos.filter((other) => other !== photo))}
-            />
-          </View>
         )}
       </View>
     </BlackScreen>

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { usePictureUri } from '@/hooks/useMedia';
 
@@ -39,7 +40,7 @@ export function Picture({ mediaKey, label, fit = 'cover', onPress, onAspectRatio
   if (isFetching) {
     return (
       <View className="flex-1 items-center justify-center bg-grey-tint">
-        <ActivityIndicator aria-label="Loading the picture" />
+        <Spinner label="Loading the picture" />
       </View>
     );
   }
@@ -52,7 +53,7 @@ export function Picture({ mediaKey, label, fit = 'cover', onPress, onAspectRatio
       className="flex-1 items-center justify-center gap-1 bg-grey-tint p-1 active:opacity-60"
     >
       <Icon name="cloud-offline-outline" color="grey" />
-      <Text variant="caption" color="grey" className="text-center">
+      <Text variant="caption" color="grey" allowFontScaling={false} className="text-center">
         Tap when online
       </Text>
     </Pressable>
