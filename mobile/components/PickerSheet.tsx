@@ -52,33 +52,25 @@ export interface PickerSheetProps<Item> {
   onPick(item: Item): void;
   onEndReached?(): void;
   onClose(): void;
+  holdsWork?: boolean;
   /** Buttons under the list. */
   children?: ReactNode;
 }
 
 /** A searchable list in a sheet. */
 export function PickerSheet<Item extends { id: string }>(props: PickerSheetProps<Item>) {
-  const {
-    title,
-    search,
-    onSearch,
-    items,
-    describe,
-    emptyMessage,
-    onPick,
-    onEndReached,
-    onClose,
-    children,
-  } = props;
+  const { search, onSearch, items, describe, emptyMessage, onPick, onEndReached } = props;
+  const { title, holdsWork, onClose, children } = props;
 
   return (
-    <Sheet tall title={title} onClose={onClose}>
+    <Sheet tall holdsWork={holdsWork} title={title} onClose={onClose}>
       <SearchInput label="Search" value={search} onChange={onSearch} />
       <FlatList
         data={items}
         keyExtractor={(item) => item.id}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         ListEmptyComponent={
           <Text variant="detail" color="secondary" className="p-6 text-center">
             {search ? 'Nothing matches that search.' : emptyMessage}

@@ -1,11 +1,12 @@
 import { roleLabels, type Person } from '@triplicate/domain/company/person';
-import { MAX_PEOPLE_PER_LIST } from '@triplicate/domain/forms/routing';
+import { MAX_PEOPLE_PER_LIST, TOO_MANY_PEOPLE } from '@triplicate/domain/forms/routing';
 import { matchesSearch } from '@triplicate/domain/values/search';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Field, type InputProps } from '@/components/fields/Field';
+import { Notice } from '@/components/Notice';
 import { PickerSheet } from '@/components/PickerSheet';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toasts';
@@ -38,10 +39,11 @@ export function PeopleField(props: Props) {
   const [picking, setPicking] = useState(false);
   const [search, setSearch] = useState('');
   const picked = options.filter(({ id }) => value.includes(id));
+  const full = value.length >= MAX_PEOPLE_PER_LIST;
 
   function toggle({ id }: Person) {
     if (value.includes(id)) onChange(value.filter((other) => other !== id));
-    else if (value.length < MAX_PEOPLE_PER_LIST) onChange([...value, id]);
+    else if (!full) onChange([...value, id]);
   }
 
   function close() {
@@ -84,6 +86,7 @@ export function PeopleField(props: Props) {
           onPick={toggle}
           onClose={close}
         >
+          {full && <Notice tone="orange" title={TOO_MANY_PEOPLE} />}
           <Button label="Done" onPress={close} />
         </PickerSheet>
       )}

@@ -23,28 +23,38 @@ function Member({ employee: { name }, signature, onSign, onRemove }: MemberProps
   if (signature) return <SignatureView signature={signature} onRemove={onRemove} />;
 
   return (
-    <View className="flex-row items-center gap-1">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-1">
+      <View className="max-w-full grow">
         <Text variant="name">{name}</Text>
         <Text variant="caption" color="secondary">
           Has yet to sign
         </Text>
       </View>
-      <Button
-        variant="outline"
-        icon="create-outline"
-        label="Sign"
-        accessibilityLabel={`Sign as ${name}`}
-        onPress={onSign}
-      />
-      <IconButton
-        icon="trash-outline"
-        color="secondary"
-        label={`Remove ${name}`}
-        onPress={onRemove}
-      />
+      <View className="flex-row items-center gap-1">
+        <Button
+          variant="outline"
+          icon="create-outline"
+          label="Sign"
+          accessibilityLabel={`Sign as ${name}`}
+          onPress={onSign}
+        />
+        <IconButton
+          icon="trash-outline"
+          color="secondary"
+          label={`Remove ${name}`}
+          onPress={onRemove}
+        />
+      </View>
     </View>
   );
+}
+
+/** Who signs after this employee: the next one down the list who has yet to, then from the top. */
+function signerAfter({ id }: Picked, crew: SignOn[]): Picked | null {
+  const place = crew.findIndex(({ employee }) => employee.id === id);
+  const others = [...crew.slice(place + 1), ...crew.slice(0, place)];
+
+  return others.find(({ signature }) => !signature)?.employee ?? null;
 }
 
 interface Props extends InputProps<SignOn[]> {
@@ -56,8 +66,8 @@ export function CrewSignOnField({ projectId, signed, value: crew, onChange, ...f
   const [picking, setPicking] = useState(false);
   const [signer, setSigner] = useState<Picked | null>(null);
 
-  const waiting = crew.filter(({ signature }) => !signature).map(({ employee }) => employee);
-  const progress = `${crew.length - waiting.length} of ${crew.length} signed`;
+  const next = signer && signerAfter(signer, crew);
+  const progress = `${crew.filter(({ signature }) => signature).length} of ${crew.length} signed`;
 
   function add(employees: Picked[]) {
     const newcomers = employees
@@ -73,7 +83,7 @@ export function CrewSignOnField({ projectId, signed, value: crew, onChange, ...f
 
   function keepAndPassOn(employee: Picked, signature: Signature) {
     setSignature(employee, signature);
-    setSigner(waiting.find(({ id }) => id !== employee.id) ?? null);
+    setSigner(next);
   }
 
   function remove({ employee, signature }: SignOn) {
@@ -113,7 +123,7 @@ export function CrewSignOnField({ projectId, signed, value: crew, onChange, ...f
         />
       )}
       {signer && (
-        <Sheet title={signer.name} onClose={() => setSigner(null)}>
+        <Sheet holdsWork title={signer.name} onClose={() => setSigner(null)}>
           <SignatureForm
             key={signer.id}
             signerName={signer.name}
@@ -121,13 +131,17 @@ export function CrewSignOnField({ projectId, signed, value: crew, onChange, ...f
             content={signed.content()}
             onSigned={(signature) => keepAndPassOn(signer, signature)}
           >
-            <View className="gap-1">
-              <Text variant="label" color="accent">
-                {progress}
-              </Text>
-              <Text variant="detail" color="secondary">
-                Sign to confirm that you were there and understand this form.
-              </Text>
+            <View className="flex-row items-center">
+              <View className="flex-1 gap-1">
+                <Text variant="label" color="accent">
+                  {progress}
+                </Text>
+                <Text variant="detail" color="secondary">
+                  Sign to confirm that you were there and understand this form.
+                  {next && ` Then pass this to ${next.name}.`}
+                </Text>
+              </View>
+              {next && <Button variant="link" label="Skip" onPress={() => setSigner(next)} />}
             </View>
           </SignatureForm>
         </Sheet>

@@ -35,7 +35,7 @@ export function SignatureField({ signed, value: signature, onChange, ...field }:
         />
       )}
       {signing && (
-        <Sheet title={field.label} onClose={() => setSigning(false)}>
+        <Sheet holdsWork title={field.label} onClose={() => setSigning(false)}>
           <SignatureForm
             askName
             signerName={user.name}

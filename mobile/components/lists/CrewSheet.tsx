@@ -26,6 +26,7 @@ export function CrewSheet<Member extends { id: string }>({
   return (
     <PickerSheet
       {...sheet}
+      holdsWork={ticked.length > 0}
       describe={(member) => ({ ...describe(member), checked: isTicked(member) })}
       onPick={toggle}
     >

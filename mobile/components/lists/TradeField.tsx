@@ -18,9 +18,13 @@ export function TradeField({ projectId, tradeName, onPick, ...field }: Props) {
   const [picking, setPicking] = useState(false);
   const [search, setSearch] = useState('');
 
-  function pick(trade: Trade) {
+  function close() {
     setPicking(false);
     setSearch('');
+  }
+
+  function pick(trade: Trade) {
+    close();
     onPick(trade);
   }
 
@@ -42,7 +46,7 @@ export function TradeField({ projectId, tradeName, onPick, ...field }: Props) {
           describe={(trade) => ({ label: trade.name })}
           emptyMessage="There are no trades yet. Ask the office to add them."
           onPick={pick}
-          onClose={() => setPicking(false)}
+          onClose={close}
         />
       )}
     </>

@@ -50,7 +50,7 @@ function ReceiptSignature({ order, editor }: Props) {
       )}
 
       {toSign && (
-        <Sheet title="Sign for the delivery" onClose={() => setToSign(null)}>
+        <Sheet holdsWork title="Sign for the delivery" onClose={() => setToSign(null)}>
           <SignatureForm
             askName
             signerName={user.name}

@@ -19,7 +19,7 @@ export function ReadAndSignSheet({ document, onSigned, onClose }: Props) {
   const [reading, setReading] = useState(true);
 
   return (
-    <Sheet title="Read and sign" tall={reading} onClose={onClose}>
+    <Sheet holdsWork title="Read and sign" tall={reading} onClose={onClose}>
       {reading ? (
         <>
           <ScrollView aria-label="Document to sign">

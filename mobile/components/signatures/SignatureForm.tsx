@@ -13,6 +13,8 @@ import { useWindowShape } from '@/hooks/useWindowShape';
 import type { SignaturePadHandle } from '@/lib/device';
 import type { Signing } from '@/lib/signatures/collect';
 
+const PAD_HEIGHTS = { sideways: 'h-36', upright: 'h-44', tablet: 'h-60' };
+
 interface Props extends Signing {
   /** Lets the signer type or correct their name. */
   askName?: boolean;
@@ -25,7 +27,8 @@ interface Props extends Signing {
 export function SignatureForm({ signerName, askName, onSigned, children, ...signing }: Props) {
   const { SignaturePad } = useDevice();
   const { width } = useWindowDimensions();
-  const sideways = useWindowShape() === 'sideways';
+  const shape = useWindowShape();
+  const sideways = shape === 'sideways';
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const pad = useRef<SignaturePadHandle>(null);
   const [name, setName] = useState(signerName);
@@ -65,7 +68,12 @@ export function SignatureForm({ signerName, askName, onSigned, children, ...sign
         collapsable={false}
         className={clsx('gap-3', sideways && 'w-3/5', padFolded && 'h-0 overflow-hidden')}
       >
-        <View className="h-44 overflow-hidden rounded-card border border-outline bg-white">
+        <View
+          className={clsx(
+            'overflow-hidden rounded-card border border-outline bg-white',
+            PAD_HEIGHTS[shape],
+          )}
+        >
           {/* Turning the device could push the ink off the pad, so it asks for a new signature. */}
           <SignaturePad key={`${width} ${timesCleared}`} ref={pad} onRead={collect} />
           <View className="pointer-events-none absolute inset-x-5 bottom-2 border-t border-toast-detail pt-1">

@@ -38,7 +38,11 @@ export function ClientView({ ticket, onSigned, onCancel }: Props) {
     >
       <TicketWork ticket={ticket} />
       {signing && (
-        <Sheet title={`Sign ticket ${ticket.reference}`} onClose={() => setSigning(false)}>
+        <Sheet
+          holdsWork
+          title={`Sign ticket ${ticket.reference}`}
+          onClose={() => setSigning(false)}
+        >
           <SignatureForm
             askName
             signerName={ticket.orderedBy}

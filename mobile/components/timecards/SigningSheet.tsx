@@ -29,7 +29,7 @@ export function SigningSheet({ projectId, date, signers, onSigned, onClose }: Pr
   const moveOn = () => (next ? setTurn(turn + 1) : onClose());
 
   return (
-    <Sheet title={`Signature ${turn + 1} of ${signers.length}`} onClose={onClose}>
+    <Sheet holdsWork title={`Signature ${turn + 1} of ${signers.length}`} onClose={onClose}>
       <SignatureForm
         key={signer.employeeId}
         signerName={signer.employeeName}
@@ -59,7 +59,7 @@ export function SigningSheet({ projectId, date, signers, onSigned, onClose }: Pr
         <View className="flex-row items-center">
           <Text variant="detail" color="secondary" className="flex-1">
             Sign if these hours are right.
-            {next && ` Then pass the phone to ${next.employeeName}.`}
+            {next && ` Then pass this to ${next.employeeName}.`}
           </Text>
           {next && <Button variant="link" label="Skip" onPress={moveOn} />}
         </View>

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { field } from '@triplicate/domain/templates/fields';
 import { forms } from '@/lib/forms/tables';
-import { sign, storedRows, tap, tick, type } from '@/testing/app';
+import { moveAppTo, sign, storedRows, tap, tick, type } from '@/testing/app';
 import { startFormOf, submittedAnswers } from '@/testing/forms';
+import { newEmployee } from '../../../dev/fixtures/lists.ts';
 
 const FIELDS = [
   field('number', 'hours', 'Hours', { required: true }),
@@ -57,6 +58,16 @@ it('stores a signature without waiting for the autosave', async () => {
   expect(values.foreman.signerName).toBe('Dana Reyes');
 });
 
+it('keeps the ink when a hand rests beside the sheet', async () => {
+  await startFilledForm();
+  await tap('Sign: Foreman', 'Signature pad');
+
+  await fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
+  await tap('Save signature');
+
+  expect(await screen.findByLabelText('Signature of Dana Reyes')).toBeVisible();
+});
+
 describe('changing an answer after signing', () => {
   async function changeSignedForm() {
     const phone = await startFilledForm();
@@ -98,6 +109,27 @@ describe('a crew sign-on', () => {
       { signature: { signerName: 'José Peña', signerRole: 'employee' } },
       { signature: { signerName: 'Alex Kim', signerRole: 'employee' } },
     ]);
+  });
+
+  it('goes on down the list, and not back to someone who was passed over', async () => {
+    const { server } = await startFilledForm();
+    server.publish('employee', newEmployee('Irina Volkova'));
+    await moveAppTo('active');
+    await addToCrew(/José Peña/, /Alex Kim/, /Irina Volkova/);
+
+    await tap('Sign as Alex Kim');
+    await sign();
+
+    expect(await screen.findByRole('heading', { name: 'Irina Volkova' })).toBeVisible();
+  });
+
+  it('skips someone who is not there', async () => {
+    await startFilledForm();
+    await addToCrew(/José Peña/, /Alex Kim/);
+
+    await tap('Sign as José Peña', 'Skip');
+
+    expect(screen.getByRole('heading', { name: 'Alex Kim' })).toBeVisible();
   });
 
   it('keeps earlier signatures when a latecomer signs', async () => {

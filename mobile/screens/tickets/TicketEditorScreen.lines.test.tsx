@@ -73,3 +73,14 @@ it('blocks a submit at a line with no hours', async () => {
 
   expect(await screen.findByRole('alert', { name: 'Enter the hours' })).toBeVisible();
 });
+
+it('offers every trade again after a search was given up', async () => {
+  await startTicket();
+  await addLabour('8');
+  await tap('Trade: Electrician');
+  await type('Search', 'plumber');
+
+  await tap('Close', 'Trade: Electrician');
+
+  expect(screen.getByRole('button', { name: 'Foreman' })).toBeVisible();
+});
