@@ -8,10 +8,18 @@ import { useFormInput } from '@/hooks/useFormInput';
 import { useSignIn } from '@/hooks/useSession';
 import { useExplain } from '@/hooks/useShowFailure';
 
-export function EmailStep({ onSent }: { onSent(email: string): void }) {
+interface Props {
+  startingEmail: string;
+  onSent(email: string): void;
+}
+
+export function EmailStep({ startingEmail, onSent }: Props) {
   const { requestCode } = useSignIn();
   const explain = useExplain();
-  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: '' } });
+  const form = useForm({
+    resolver: zodResolver(codeRequestSchema),
+    defaultValues: { email: startingEmail },
+  });
   const address = useFormInput(form.control, 'email');
 
   const send = form.handleSubmit(async ({ email }) => {

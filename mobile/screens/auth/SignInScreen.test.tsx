@@ -36,6 +36,15 @@ it('says so when the code is wrong', async () => {
   expect(await screen.findByText(/That code is wrong/)).toBeVisible();
 });
 
+it('keeps a mistyped email for correcting', async () => {
+  await newPhone().open();
+  await type('Email', 'dana@ridgelnie.test');
+
+  await tap('Send code', 'Use another email');
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('dana@ridgelnie.test');
+});
+
 it('stays signed in when the keychain was locked at the start', async () => {
   const { device, server, open } = newPhone();
   await device.tokenStore.write(server.token);

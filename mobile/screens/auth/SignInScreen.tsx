@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -6,24 +7,33 @@ import { Logo } from '@/components/Artwork';
 import { CodeStep } from '@/components/auth/CodeStep';
 import { EmailStep } from '@/components/auth/EmailStep';
 import { Text } from '@/components/Text';
+import { useWindowShape } from '@/hooks/useWindowShape';
 
 const ROOM_FOR_BUTTON = 120;
+const ROOM_ABOVE = { sideways: 'pt-4', upright: 'pt-20', tablet: 'pt-52' };
 
 export function SignInScreen() {
-  const [email, setEmail] = useState<string | null>(null);
+  const shape = useWindowShape();
+  const [email, setEmail] = useState('');
+  const [step, setStep] = useState<'email' | 'code'>('email');
+
+  function askForCode(sentTo: string) {
+    setEmail(sentTo);
+    setStep('code');
+  }
 
   return (
     <SafeAreaView style={{ flex: 1 }}>
       <KeyboardAwareScrollView bottomOffset={ROOM_FOR_BUTTON} keyboardShouldPersistTaps="handled">
-        <View className="w-full max-w-md gap-5 self-center px-4 pb-8 pt-20">
+        <View className={clsx('w-full max-w-md gap-5 self-center px-4 pb-8', ROOM_ABOVE[shape])}>
           <Logo size={64} />
           <Text role="heading" variant="display" className="-mb-3 mt-3">
             Sign in to Triplicate
           </Text>
-          {email ? (
-            <CodeStep email={email} onBack={() => setEmail(null)} />
+          {step === 'code' ? (
+            <CodeStep email={email} onBack={() => setStep('email')} />
           ) : (
-            <EmailStep onSent={setEmail} />
+            <EmailStep startingEmail={email} onSent={askForCode} />
           )}
         </View>
       </KeyboardAwareScrollView>
