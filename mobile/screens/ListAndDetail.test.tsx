@@ -49,6 +49,15 @@ it('saves an editor that another record replaces', async () => {
   expect(await screen.findByLabelText('Work completed')).toHaveDisplayValue('Hung the lights');
 });
 
+it('saves an editor that is closed', async () => {
+  await startTyping();
+
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Back' }).at(-1));
+  await tap(/Hung the lights/);
+
+  expect(await screen.findByLabelText('Work completed')).toHaveDisplayValue('Hung the lights');
+});
+
 it('keeps what was typed when the open row is tapped again', async () => {
   await startTyping();
 
@@ -80,7 +89,19 @@ it('keeps hours typed since the last autosave when a new card’s own row is tap
   expect(await screen.findByLabelText('Regular hours')).toHaveDisplayValue('7.5');
 });
 
-it('shows no price in the list beside a ticket ', async () => {
+it('charts the week’s labour beside the timecards', async () => {
+  const phone = phoneWithCrew();
+  phone.publishCard();
+  await resizeWindow(TABLET);
+  await phone.openOffline();
+
+  await tap(/^Timecards/);
+
+  expect(screen.getByRole('button', { name: /1 person/ })).toBeVisible();
+  expect(screen.getByLabelText('Electrician: 8 hours')).toBeVisible();
+});
+
+it('shows no price in the list beside a ticket', async () => {
   await resizeWindow(TABLET);
   await phoneWithCrew().openOffline();
 

@@ -15,7 +15,7 @@ import { recordScreens } from './record-screens';
 
 const NOTHING_OPEN = { name: 'NothingOpen' };
 
-function NothingOpenScreen() {
+function Hint() {
   return (
     <View className="flex-1 items-center justify-center gap-3 bg-page p-8">
       <Icon name="documents-outline" size={48} color="outline" />
@@ -29,18 +29,19 @@ function NothingOpenScreen() {
 const DetailStack = createNativeStackNavigator({
   screenOptions: { headerShown: false, animation: 'none' },
   screenLayout: ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>,
-  screens: { NothingOpen: NothingOpenScreen, ...recordScreens },
+  screens: { NothingOpen: () => null, ...recordScreens },
 }).getComponent();
 
 interface PanesProps {
   list: ReactNode;
+  overview: ReactNode;
   /** The rest is the detail stack's. */
   state: NavigationState;
   navigation: { dispatch(action: NavigationAction): void };
   children: ReactNode;
 }
 
-function Panes({ list, state, navigation, children: detail }: PanesProps) {
+function Panes({ list, overview, state, navigation, children: detail }: PanesProps) {
   const isTablet = useWindowShape() === 'tablet';
   const shown = state.routes.slice(1).at(-1);
 
@@ -62,15 +63,24 @@ function Panes({ list, state, navigation, children: detail }: PanesProps) {
           <ErrorBoundary>{list}</ErrorBoundary>
         </DetailPaneContext>
       </View>
-      {(isTablet || shown) && <View className="flex-1">{detail}</View>}
+      {shown && <View className="flex-1">{detail}</View>}
+      {!shown && isTablet && <ErrorBoundary>{overview}</ErrorBoundary>}
     </View>
   );
 }
 
-/** Gives a list screen a stack of its own beside it on a tablet. The list uses `useDetail`. */
-export function listAndDetail<Props extends object>(List: ComponentType<Props>) {
+/**
+ * Gives a list screen a stack of its own beside it on a tablet. The list uses `useDetail`.
+ * `Overview` has that room while no record is open.
+ */
+export function listAndDetail<Props extends object>(
+  List: ComponentType<Props>,
+  Overview: ComponentType<Props> = Hint,
+) {
   return function ListAndDetail(props: Props) {
     const list = <List {...props} />;
-    return <DetailStack layout={(stack) => <Panes list={list} {...stack} />} />;
+    const overview = <Overview {...props} />;
+
+    return <DetailStack layout={(stack) => <Panes list={list} overview={overview} {...stack} />} />;
   };
 }

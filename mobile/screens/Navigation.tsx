@@ -17,6 +17,7 @@ import { SettingsScreen } from './settings/SettingsScreen';
 import { TemplateBuilderScreen } from './templates/TemplateBuilderScreen';
 import { TemplatesScreen } from './templates/TemplatesScreen';
 import { TicketsScreen } from './tickets/TicketsScreen';
+import { LabourOverview } from './timecards/LabourOverview';
 import { TimecardsScreen } from './timecards/TimecardsScreen';
 
 const stack = createNativeStackNavigator({
@@ -30,7 +31,7 @@ const stack = createNativeStackNavigator({
     TemplateBuilder: TemplateBuilderScreen,
     Forms: listAndDetail(FormsScreen),
     Approvals: listAndDetail(ApprovalsScreen),
-    Timecards: listAndDetail(TimecardsScreen),
+    Timecards: listAndDetail(TimecardsScreen, LabourOverview),
     Tickets: listAndDetail(TicketsScreen),
     Materials: listAndDetail(MaterialsScreen),
     ...recordScreens,

@@ -81,7 +81,7 @@ export function LabourReport({ projectId }: { projectId: string }) {
               label="Previous week"
               onPress={() => setDate(daysAfter(week.from, -1))}
             />
-            <Text role="heading" variant="heading" className="flex-1 text-center">
+            <Text role="heading" variant="name" className="flex-1 text-center">
               {formatPeriod(week)}
             </Text>
             <IconButton

@@ -5,6 +5,7 @@ import { Tabs } from '@/components/Tabs';
 import { LabourReport } from '@/components/timecards/LabourReport';
 import { TimecardList } from '@/components/timecards/TimecardList';
 import { useProject } from '@/hooks/useProjects';
+import { useWindowShape } from '@/hooks/useWindowShape';
 
 const TABS = ['Cards', 'Labour'] as const;
 
@@ -12,14 +13,18 @@ export function TimecardsScreen({ route }: StaticScreenProps<{ projectId: string
   const { projectId } = route.params;
   const project = useProject(projectId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('Cards');
+  // A tablet has the labour report beside the cards.
+  const hasTabs = useWindowShape() !== 'tablet';
 
   return (
     <Screen title="Timecards" subtitle={project?.name}>
-      <Tabs options={TABS} labelOf={(option) => option} value={tab} onChange={setTab} />
-      {tab === 'Cards' ? (
-        <TimecardList projectId={projectId} />
-      ) : (
+      {hasTabs && (
+        <Tabs options={TABS} labelOf={(option) => option} value={tab} onChange={setTab} />
+      )}
+      {hasTabs && tab === 'Labour' ? (
         <LabourReport projectId={projectId} />
+      ) : (
+        <TimecardList projectId={projectId} />
       )}
     </Screen>
   );
