@@ -24,7 +24,9 @@ export function ProjectFacts({ project, large }: { project: Project; large?: boo
         <Pill {...projectBadges[project.status]} />
         <Pill tone="grey" label={project.number} />
       </View>
-      <Text variant={large ? 'display' : 'heading'}>{project.name}</Text>
+      <Text role={large ? 'heading' : undefined} variant={large ? 'display' : 'heading'}>
+        {project.name}
+      </Text>
       <Line icon="business-outline" text={project.clientName} />
       <Line icon="location-outline" text={project.address} />
     </View>

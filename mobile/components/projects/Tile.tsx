@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function Tile({ label, art: Art, note, onPress }: Props) {
-  const artSize = useWindowShape() === 'tablet' ? 112 : 80;
+  const artSize = useWindowShape() === 'upright' ? 80 : 112;
 
   return (
     <View className="w-1/2 p-1.5 sm:w-1/3 lg:w-1/5">

@@ -8,7 +8,6 @@ import { Notice } from '@/components/Notice';
 import { Hero } from '@/components/projects/Hero';
 import { ProjectFacts } from '@/components/projects/ProjectFacts';
 import { MaterialsTile } from '@/components/purchasing/MaterialsTile';
-import { Screen } from '@/components/Screen';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { TicketsTile } from '@/components/tickets/TicketsTile';
 import { TimecardsTile } from '@/components/timecards/TimecardsTile';
@@ -16,33 +15,37 @@ import { useProject } from '@/hooks/useProjects';
 
 export function ProjectHomeScreen({ route }: StaticScreenProps<{ projectId: string }>) {
   const navigation = useNavigation();
-  const { bottom } = useSafeAreaInsets();
+  const { right, bottom, left } = useSafeAreaInsets();
   const project = useProject(route.params.projectId);
   if (!project) return <Gone what="project" />;
 
   return (
-    <Screen title="Project">
-      <ScrollView contentContainerStyle={{ paddingBottom: bottom }}>
-        <Hero />
-        <View className="-mt-6 gap-4 rounded-t-sheet bg-page p-4 pt-5">
-          <ProjectFacts large project={project} />
-          {project.status === 'closed' && (
-            <Notice
-              tone="grey"
-              title="This project is closed"
-              message="You can read its records, but not add to them."
-            />
-          )}
-          <SyncBadge onPress={() => navigation.navigate('Settings')} />
-          <View className="-m-1.5 flex-row flex-wrap">
-            <FormsTile projectId={project.id} />
-            <TimecardsTile projectId={project.id} />
-            <TicketsTile projectId={project.id} />
-            <MaterialsTile projectId={project.id} />
-            <ApprovalsTile projectId={project.id} />
+    <View className="flex-1 bg-page">
+      <Hero />
+      <View className="-mt-6 flex-1 overflow-hidden rounded-t-sheet bg-page">
+        <ScrollView
+          contentContainerStyle={{ paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+        >
+          <View className="gap-4 p-4 pt-5">
+            <ProjectFacts large project={project} />
+            {project.status === 'closed' && (
+              <Notice
+                tone="grey"
+                title="This project is closed"
+                message="You can read its records, but not add to them."
+              />
+            )}
+            <SyncBadge onPress={() => navigation.navigate('Settings')} />
+            <View className="-m-1.5 flex-row flex-wrap">
+              <FormsTile projectId={project.id} />
+              <TimecardsTile projectId={project.id} />
+              <TicketsTile projectId={project.id} />
+              <MaterialsTile projectId={project.id} />
+              <ApprovalsTile projectId={project.id} />
+            </View>
           </View>
-        </View>
-      </ScrollView>
-    </Screen>
+        </ScrollView>
+      </View>
+    </View>
   );
 }
