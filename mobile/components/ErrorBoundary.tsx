@@ -3,7 +3,7 @@ import { useDevice } from '@/context/DeviceContext';
 import { ConeArt } from './Artwork';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
+import { ScrollScreen } from './ScrollScreen';
 
 interface Props {
   children: ReactNode;
@@ -25,7 +25,7 @@ class Boundary extends Component<Props, { failed: boolean }> {
     if (!this.state.failed) return this.props.children;
 
     return (
-      <Screen title="Triplicate">
+      <ScrollScreen title="Triplicate">
         <EmptyState
           art={ConeArt}
           title="This screen couldn’t load"
@@ -33,7 +33,7 @@ class Boundary extends Component<Props, { failed: boolean }> {
         >
           <Button label="Try again" onPress={() => this.setState({ failed: false })} />
         </EmptyState>
-      </Screen>
+      </ScrollScreen>
     );
   }
 }

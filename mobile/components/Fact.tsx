@@ -1,15 +1,30 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from './Text';
+import { Text, type TextColor } from './Text';
 
-/** A label over its value, as one of some `Rows`. */
-export function Fact({ label, children }: { label: string; children: ReactNode }) {
+interface Props {
+  label: string;
+  /** Of a value that is text. */
+  color?: TextColor;
+  children: ReactNode;
+}
+
+/** One of some `Rows`. Short text stands beside its label, and anything else under it. */
+export function Fact({ label, color, children }: Props) {
+  const isText = typeof children === 'string';
+
   return (
-    <View className="gap-1 p-4">
-      <Text variant="detail" color="secondary">
+    <View className={isText ? 'flex-row flex-wrap items-center gap-y-1 p-4' : 'gap-1 p-4'}>
+      <Text variant="detail" color="secondary" className="min-w-[50%] max-w-full pr-2">
         {label}
       </Text>
-      {typeof children === 'string' ? <Text selectable>{children}</Text> : children}
+      {isText ? (
+        <Text selectable color={color} className="max-w-full">
+          {children}
+        </Text>
+      ) : (
+        children
+      )}
     </View>
   );
 }

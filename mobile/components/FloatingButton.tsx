@@ -10,7 +10,7 @@ export function FloatingButton({ label, onPress }: { label: string; onPress(): v
       role="button"
       aria-label={label}
       onPress={() => void onPress()}
-      style={{ marginBottom: insets.bottom }}
+      style={{ marginRight: insets.right, marginBottom: insets.bottom }}
       className="absolute bottom-6 right-5 h-14 w-14 items-center justify-center rounded-full bg-brand shadow-lg active:opacity-80"
     >
       <Icon name="add" size={30} color="white" />

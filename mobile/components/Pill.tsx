@@ -8,12 +8,12 @@ export function Pill({ label, tone, icon }: Badge & { icon?: IconName }) {
   return (
     <View
       className={clsx(
-        'shrink flex-row items-center gap-1 rounded-full px-2.5 py-1',
+        'shrink flex-row items-center gap-1 rounded-tile border border-black/10 px-2.5 py-[3px]',
         toneClasses[tone].background,
       )}
     >
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="pill" color={tone} numberOfLines={1} className="shrink">
+      <Text variant="pill" color={tone} className="shrink">
         {label}
       </Text>
     </View>

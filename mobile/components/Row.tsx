@@ -6,6 +6,7 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
+  /** Cut to two lines in a row that opens the rest. */
   summary?: string;
   icon?: IconName;
   /** A short figure on the right. */
@@ -17,6 +18,20 @@ interface Props {
   onPress?(): void;
 }
 
+/** A value that needs more than half of the line goes under the title. */
+function TitleAndValue({ title, value }: { title: string; value: string }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-3">
+      <Text variant="name" className="grow basis-1/2">
+        {title}
+      </Text>
+      <Text variant="name" color="secondary" className="max-w-full">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
 export function Row({ title, summary, icon, value, children, selected, onPress }: Props) {
   const content = (
     <View className="min-h-control flex-row items-center gap-3 p-4">
@@ -26,19 +41,18 @@ export function Row({ title, summary, icon, value, children, selected, onPress }
         </View>
       )}
       <View className="flex-1 gap-0.5">
-        <Text variant="name">{title}</Text>
+        {value ? (
+          <TitleAndValue title={title} value={value} />
+        ) : (
+          <Text variant="name">{title}</Text>
+        )}
         {summary ? (
-          <Text variant="detail" color="secondary" numberOfLines={2}>
+          <Text variant="detail" color="secondary" numberOfLines={onPress && 2}>
             {summary}
           </Text>
         ) : null}
         {children ? <View className="mt-1.5 flex-row flex-wrap gap-2">{children}</View> : null}
       </View>
-      {value ? (
-        <Text variant="label" color="secondary" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
       {onPress && <Icon name="chevron-forward" color="hint" />}
     </View>
   );

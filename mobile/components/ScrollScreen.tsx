@@ -34,6 +34,7 @@ export function ScrollScreen({ children, footer, submitCount = 0, ...header }: P
         style={{ flex: 1 }}
         bottomOffset={(liftsFooter ? footerHeight : 0) + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
       >
         <View
           ref={contentRef}

@@ -26,6 +26,7 @@ export function PressField({ text, placeholder, icon, onPress, onClear, ...field
         <Pressable
           role="button"
           aria-label={`${field.label}: ${text || placeholder}`}
+          accessibilityHint={field.error}
           onPress={open}
           className={clsx(
             inputBox(field.error),

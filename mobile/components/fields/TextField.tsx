@@ -45,6 +45,7 @@ export function TextField({
             inputBox(error),
             'py-3 font-poppins text-[16px] text-ink',
             input.multiline ? 'min-h-area' : 'min-h-control',
+            error ? 'focus:border-danger' : 'focus:border-accent',
             accessory && 'pr-touch',
           )}
           {...input}

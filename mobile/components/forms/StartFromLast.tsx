@@ -41,7 +41,7 @@ export function StartFromLast({ form, fields, answers }: Props) {
       <Row
         icon="copy-outline"
         title="Start from my last one"
-        summary={`${formTitle(last)} · ${formatDate(localDateOf(new Date(last.createdAt)))}`}
+        summary={`${formTitle(last)}\n${formatDate(localDateOf(new Date(last.createdAt)))}`}
         onPress={copy}
       />
     </Rows>

@@ -63,14 +63,20 @@ export function UnlistedCard({ form, index, onRemove }: Props) {
   return (
     <LineCard
       title={title}
-      summary="unpriced · the office will price it"
+      summary="The office will price it"
       invalid={Boolean(name.error ?? quantity.error)}
       onRemove={remove}
     >
       <TextField label="Item" required {...name} />
       <SideBySide>
         <NumberField label="Quantity" required {...quantity} />
-        <TextField label="Unit" autoCapitalize="none" autoCorrect={false} {...unit} />
+        <TextField
+          label="Unit"
+          placeholder="ea, ft, box"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...unit}
+        />
       </SideBySide>
       <ChoiceField
         label="Type"

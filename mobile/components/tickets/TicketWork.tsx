@@ -2,12 +2,10 @@ import { ticketFacts } from '@triplicate/domain/tickets/document';
 import { signedWorkOf, type SignedWork } from '@triplicate/domain/tickets/signed-work';
 import type { Ticket } from '@triplicate/domain/tickets/ticket';
 import { formatQuantity } from '@triplicate/domain/values/decimal';
-import { View } from 'react-native';
 import { Fact } from '@/components/Fact';
 import { Row } from '@/components/Row';
 import { Rows } from '@/components/Rows';
 import { Section } from '@/components/Section';
-import { Text } from '@/components/Text';
 
 function describeHours({ regHours, otHours }: SignedWork['labour'][number]): string {
   const regular = regHours === '0' ? [] : [`${regHours} h`];
@@ -23,18 +21,11 @@ export function TicketWork({ ticket }: { ticket: Ticket }) {
     <>
       <Rows>
         <Fact label="Extra work">{description || 'Not described yet'}</Fact>
-        <View className="flex-row flex-wrap p-2">
-          {ticketFacts(ticket).map(({ label, text }) => (
-            <View key={label} className="w-1/2 gap-0.5 p-2">
-              <Text variant="detail" color="secondary">
-                {label}
-              </Text>
-              <Text variant="name" selectable>
-                {text}
-              </Text>
-            </View>
-          ))}
-        </View>
+        {ticketFacts(ticket).map(({ label, text }) => (
+          <Fact key={label} label={label}>
+            {text}
+          </Fact>
+        ))}
       </Rows>
 
       {labour.length > 0 && (

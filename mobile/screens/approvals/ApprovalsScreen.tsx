@@ -48,7 +48,7 @@ export function ApprovalsScreen({ route }: StaticScreenProps<{ projectId: string
     <Screen title="Approvals" subtitle={project?.name}>
       {refused.length > 0 && (
         <ScrollView
-          className="max-h-64 shrink-0 grow-0"
+          className="max-h-[40%] shrink-0 grow-0"
           contentContainerClassName="gap-3 px-4 py-2"
         >
           <RefusedDecisions projectId={projectId} />

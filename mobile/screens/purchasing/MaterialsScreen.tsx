@@ -41,7 +41,7 @@ export function MaterialsScreen({ route }: StaticScreenProps<{ projectId: string
     <Screen title="Materials" subtitle={project?.name}>
       <Tabs options={TABS} labelOf={(option) => option} value={tab} onChange={setTab} />
       <ScrollView
-        className="max-h-40 shrink-0 grow-0"
+        className="max-h-[25%] shrink-0 grow-0"
         contentContainerClassName="gap-2 px-4 pb-1 pt-2"
       >
         <UnfinishedWork projectId={projectId} />
