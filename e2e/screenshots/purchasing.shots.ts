@@ -19,15 +19,9 @@ test('requesting', async ({ demo, openPhone }) => {
   await openTab(phone, 'Requests');
   await tap(phone, /Material request #3/);
   await shoot(phone, 'phone/material-request');
-  await tap(
-    phone,
-    'Back',
-    'New request',
-    'Add material',
-    /EMT conduit/,
-    'Add material',
-    'Add something not listed',
-  );
+  await tap(phone, 'Back', 'New request', 'Add material');
+  await shoot(phone, 'phone/material-picker');
+  await tap(phone, /EMT conduit/, 'Add material', 'Add something not listed');
   await fillIn(phone, 'Quantity (ft)', '500');
   await shoot(phone, 'phone/material-request-editor');
   await tap(phone, 'Submit');

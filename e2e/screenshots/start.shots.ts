@@ -7,6 +7,16 @@ test('signing in', async ({ server, openBrowser, openPhone }) => {
   const phone = await openBrowser(previewUrl(server));
   await shown(phone, 'Send code').waitFor();
   await shoot(phone, 'phone/sign-in');
+  await phone.getByRole('textbox', { name: 'Email' }).fill('dana@ridgeline.test');
+  await setAirplaneMode(phone, true);
+  await tap(phone, 'Send code');
+  await phone.getByRole('alert').waitFor();
+  await shoot(phone, 'phone/sign-in-offline');
+  await setAirplaneMode(phone, false);
+  await tap(phone, 'Send code');
+  await phone.getByRole('textbox', { name: 'Code' }).waitFor();
+  await shoot(phone, 'phone/sign-in-code');
+
   await shoot(await openBrowser('/', DESK), 'office/sign-in');
   await shoot(await openPhone('stranger@example.test'), 'phone/no-company');
 });

@@ -33,6 +33,8 @@ test('lists beside their records', async ({ server, openPhone }) => {
   await shootList('timecards', /^Timecards/, /people/);
   await shootList('tickets', /^T&M tickets/, /T&M ticket #/);
   await shootList('orders', /^Materials/, /^PO-/);
+  await shootList('new-form', /^Forms/, /^New$/);
+  await shootList('ticket-editor', /^T&M tickets/, /T&M ticket #7/);
 
   await tap(tablet, 'Back', /Cedar Ridge/);
   await shootList('approvals', /^Approvals/, / #\d/);

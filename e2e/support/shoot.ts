@@ -4,10 +4,13 @@ import { drawSignature } from './phone.ts';
 /** `SCREEN_SIZES=360x740,1180x820` also saves each phone screen at those sizes. */
 const OTHER_SIZES = process.env.SCREEN_SIZES?.split(',') ?? [];
 
-/** The page hears of a new size or colour scheme in one frame, and has drawn it by the next. */
+/** The page hears of a new size or colour scheme in one frame, and measures itself in the next. */
 async function letRedraw(page: Page) {
   for (let frame = 0; frame < 2; frame++) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 250 })),
+    );
   }
 }
 
@@ -29,6 +32,7 @@ async function saveOtherSizes(phone: Page, name: string) {
   for (const size of OTHER_SIZES) {
     const [width, height] = size.split('x').map(Number);
     await phone.setViewportSize({ width, height });
+    await letRedraw(phone);
     await saveLightAndDark(phone, name.replace('phone/', `${size}/`));
   }
 
