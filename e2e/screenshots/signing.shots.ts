@@ -121,5 +121,5 @@ test('signing in person', async ({ server, openPhone }) => {
   await tap(phone, 'Preview PDF');
   const preview = await opening;
   await preview.setViewportSize({ width: 816, height: 1056 });
-  await shoot(preview, 'phone/pdf-preview');
+  await shoot(preview, 'pdf/phone-preview');
 });

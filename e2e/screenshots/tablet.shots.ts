@@ -31,7 +31,7 @@ test('lists beside their records', async ({ server, openPhone }) => {
 
   await shootList('forms', /^Forms/, /Daily report #/);
   await shootList('timecards', /^Timecards/, /people/);
-  await shootList('tickets', /^T&M tickets/, /T&M ticket #/);
+  await shootList('tickets', /^T&M tickets/, /T&M ticket #5/);
   await shootList('orders', /^Materials/, /^PO-/);
   await shootList('new-form', /^Forms/, /^New$/);
   await shootList('ticket-editor', /^T&M tickets/, /T&M ticket #7/);

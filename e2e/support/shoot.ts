@@ -15,6 +15,8 @@ async function letRedraw(page: Page) {
 }
 
 async function saveLightAndDark(page: Page, name: string) {
+  await letRedraw(page);
+
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await letRedraw(page);
@@ -32,7 +34,6 @@ async function saveOtherSizes(phone: Page, name: string) {
   for (const size of OTHER_SIZES) {
     const [width, height] = size.split('x').map(Number);
     await phone.setViewportSize({ width, height });
-    await letRedraw(phone);
     await saveLightAndDark(phone, name.replace('phone/', `${size}/`));
   }
 

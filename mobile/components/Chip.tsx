@@ -22,7 +22,7 @@ export function Chip({ label, role, selected, onPress, icon, accessibilityLabel 
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => void onPress()}
-      className="min-h-touch max-w-full justify-center active:opacity-60"
+      className="min-h-touch max-w-full justify-center py-1 active:opacity-60"
     >
       <View
         className={clsx(

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { ClipboardArt, type ArtProps } from './Artwork';
 import { Text } from './Text';
 
@@ -12,11 +13,16 @@ interface Props {
 }
 
 export function EmptyState({ title, message, art: Art = ClipboardArt, children }: Props) {
+  // On a phone's side, the picture would push the words off the screen.
+  const hasRoomForArt = useWindowShape() !== 'sideways';
+
   return (
     <View className="w-full max-w-md items-center gap-2 self-center px-6 py-12">
-      <View className="mb-4 h-40 w-40 items-center justify-center rounded-full bg-card">
-        <Art size={104} />
-      </View>
+      {hasRoomForArt && (
+        <View className="mb-4 h-40 w-40 items-center justify-center rounded-full bg-card">
+          <Art size={104} />
+        </View>
+      )}
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>

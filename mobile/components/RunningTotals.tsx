@@ -7,7 +7,7 @@ export function RunningTotals({ totals }: { totals: LabelledText[] }) {
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-2 rounded-card bg-violet-tint p-4">
       {totals.map(({ label, text }) => (
-        <View key={label} accessible aria-label={`${label}: ${text}`} className="grow">
+        <View key={label} accessible aria-label={`${label}: ${text}`} className="max-w-full grow">
           <Text variant="pill" color="violet">
             {label}
           </Text>

@@ -1,10 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Sheet } from './Sheet';
 
-async function openSheet() {
+async function openSheet(window = { width: 390, height: 844 }) {
   const onClose = jest.fn();
-  Dimensions.set({ window: { width: 390, height: 844 } });
+  Dimensions.set({ window });
   await render(<Sheet title="Trades" onClose={onClose} />);
   return onClose;
 }
@@ -39,4 +40,12 @@ it('closes on a tap beside it', async () => {
   await fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
 
   expect(onClose).toHaveBeenCalled();
+});
+
+it('gives its title’s room to the field above a sideways keyboard', async () => {
+  jest.mocked(useKeyboardState).mockReturnValueOnce(true);
+
+  await openSheet({ width: 844, height: 390 });
+
+  expect(screen.queryByText('Trades')).toBeNull();
 });

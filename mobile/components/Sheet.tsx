@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, View, type ViewProps } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { IconButton } from './IconButton';
@@ -42,9 +42,13 @@ interface Props {
 /** Shown for as long as it is mounted: at the foot of a phone, or in the middle of a tablet. */
 export function Sheet({ title, onClose, tall, holdsWork, children }: Props) {
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const floats = useWindowShape() === 'tablet';
+  const shape = useWindowShape();
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const { pulled, handle } = usePull(onClose);
 
+  const floats = shape === 'tablet';
+  // On a phone's side, the keyboard leaves room for the title or for the field, and not for both.
+  const cramped = typing && shape === 'sideways';
   const foot = floats ? { marginBottom: bottom + 24 } : { paddingBottom: bottom + 16 };
 
   return (
@@ -62,7 +66,7 @@ export function Sheet({ title, onClose, tall, holdsWork, children }: Props) {
         style={{
           flex: 1,
           justifyContent: floats ? 'center' : 'flex-end',
-          paddingTop: top + 24,
+          paddingTop: cramped ? top : top + 24,
           paddingRight: right,
           paddingLeft: left,
           pointerEvents: 'box-none',
@@ -79,15 +83,22 @@ export function Sheet({ title, onClose, tall, holdsWork, children }: Props) {
             tall && 'flex-1',
           )}
         >
-          <View {...(floats ? null : handle)} className="pt-2">
-            {!floats && <View className="h-1 w-10 self-center rounded-full bg-divider" />}
-            <View className="-mx-3 flex-row items-center pl-touch">
-              <Text role="heading" variant="title" numberOfLines={2} className="flex-1 text-center">
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={onClose} />
+          {!cramped && (
+            <View {...(floats ? null : handle)} className="pt-2">
+              {!floats && <View className="h-1 w-10 self-center rounded-full bg-divider" />}
+              <View className="-mx-3 flex-row items-center pl-touch">
+                <Text
+                  role="heading"
+                  variant="title"
+                  numberOfLines={2}
+                  className="flex-1 text-center"
+                >
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </View>
             </View>
-          </View>
+          )}
           {children}
         </View>
       </KeyboardAvoidingView>

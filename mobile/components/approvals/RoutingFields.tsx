@@ -18,7 +18,7 @@ export function RoutingFields({ project, routing }: { project: Project; routing:
 
   return (
     <Section title="Approval and copies">
-      <View className="gap-5">
+      <View className="-mt-1 gap-5 border-t border-divider pt-5">
         <PeopleField
           label="Approvers"
           hint="All of them must approve. With none, the form is complete once you submit it."

@@ -41,8 +41,7 @@ export function Field({ label, required, error, children }: FieldProps & { child
         {label}
         {required && (
           <Text variant="label" color="danger">
-            {' '}
-            *
+            &nbsp;*
           </Text>
         )}
       </Text>

@@ -10,9 +10,9 @@ const MIN_COLUMN_WIDTH = 130;
 
 type Table = ReturnType<typeof printedRows>;
 
-function Cell({ text, column }: { text: string; column: number }) {
+function Cell({ text, column, className }: { text: string; column: number; className: string }) {
   return (
-    <Text selectable variant={column === 0 ? 'label' : 'detail'} className="flex-1">
+    <Text selectable variant={column === 0 ? 'label' : 'detail'} className={className}>
       {text}
     </Text>
   );
@@ -24,11 +24,11 @@ function AsCards({ columns, rows }: Table) {
       {cells.map(
         (text, column) =>
           text !== '' && (
-            <View key={column} className="flex-row gap-3">
-              <Text variant="detail" color="secondary" className="w-2/5">
+            <View key={column} className="flex-row flex-wrap gap-x-3">
+              <Text variant="detail" color="secondary" className="min-w-[40%] max-w-full">
                 {columns[column]?.label}
               </Text>
-              <Cell text={text} column={column} />
+              <Cell text={text} column={column} className="grow basis-1/2" />
             </View>
           ),
       )}
@@ -49,7 +49,7 @@ function AsTable({ columns, rows }: Table) {
       {rows.map((cells, row) => (
         <View key={row} className="flex-row gap-3 border-t border-divider p-3">
           {cells.map((text, column) => (
-            <Cell key={column} text={text} column={column} />
+            <Cell key={column} text={text} column={column} className="flex-1" />
           ))}
         </View>
       ))}

@@ -45,6 +45,7 @@ export function PhotoViewer({ photos: opened, firstIndex, editable, onClose }: P
   const photo = photos[index];
   if (!photo) return null;
 
+  const several = photos.length > 1;
   const edit = (changes: Partial<Photo>) =>
     setPhotos(photos.map((other) => (other === photo ? { ...photo, ...changes } : other)));
   const backToViewing = () => setMode('viewing');
@@ -115,29 +116,31 @@ export function PhotoViewer({ photos: opened, firstIndex, editable, onClose }: P
         <Picture mediaKey={shownKeyOf(photo)} label={photo.caption || 'The photo'} fit="contain" />
       </Zoomable>
 
-      <View className="w-full max-w-2xl gap-2 self-center p-4">
-        {photos.length > 1 && (
-          <View className="flex-row justify-between">
-            <IconButton
-              icon="arrow-back"
-              color="white"
-              label="Previous photo"
-              onPress={() => step(-1)}
-            />
-            <IconButton
-              icon="arrow-forward"
-              color="white"
-              label="Next photo"
-              onPress={() => step(1)}
-            />
-          </View>
+      <View className="w-full max-w-2xl flex-row items-center self-center px-1 py-3">
+        {several && (
+          <IconButton
+            icon="arrow-back"
+            color="white"
+            label="Previous photo"
+            onPress={() => step(-1)}
+          />
         )}
-        {editable ? (
-          <CaptionInput caption={photo.caption} onChange={(caption) => edit({ caption })} />
-        ) : (
-          <Text color="white" className="text-center">
-            {photo.caption}
-          </Text>
+        <View className="flex-1 px-3">
+          {editable ? (
+            <CaptionInput caption={photo.caption} onChange={(caption) => edit({ caption })} />
+          ) : (
+            <Text color="white" className="text-center">
+              {photo.caption}
+            </Text>
+          )}
+        </View>
+        {several && (
+          <IconButton
+            icon="arrow-forward"
+            color="white"
+            label="Next photo"
+            onPress={() => step(1)}
+          />
         )}
       </View>
     </BlackScreen>

@@ -9,12 +9,21 @@ interface Props {
   mediaKey: string;
   label: string;
   fit?: 'cover' | 'contain';
+  /** Keeps every pixel, for zooming. Otherwise a phone decodes only as many as it shows. */
+  fullSize?: boolean;
   onPress?(): void;
   onAspectRatio?(ratio: number): void;
 }
 
 /** A stored photo or signature, filling its parent. */
-export function Picture({ mediaKey, label, fit = 'cover', onPress, onAspectRatio }: Props) {
+export function Picture({
+  mediaKey,
+  label,
+  fit = 'cover',
+  fullSize,
+  onPress,
+  onAspectRatio,
+}: Props) {
   const { data: uri, isFetching, refetch } = usePictureUri(mediaKey);
 
   if (uri) {
@@ -29,6 +38,7 @@ export function Picture({ mediaKey, label, fit = 'cover', onPress, onAspectRatio
           source={{ uri }}
           alt=""
           contentFit={fit}
+          allowDownscaling={!fullSize}
           cachePolicy="memory"
           onLoad={({ source }) => onAspectRatio?.(source.width / source.height)}
           style={{ flex: 1 }}

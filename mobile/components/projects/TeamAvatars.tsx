@@ -15,10 +15,10 @@ export function TeamAvatars({ project }: { project: Project }) {
       accessible
       role="img"
       aria-label={`Team of ${team.length}`}
-      className="flex-row items-center pl-1.5"
+      className="flex-row items-center pl-1"
     >
       {team.slice(0, SHOWN).map((person) => (
-        <View key={person.id} className="-ml-2 rounded-full border-2 border-card">
+        <View key={person.id} className="-ml-1.5 rounded-full border-2 border-card">
           <Avatar name={person.name} />
         </View>
       ))}

@@ -4,7 +4,7 @@ import { describeTotal, totalOf } from '@triplicate/domain/timecards/hours';
 import type { TradeLabour } from '@triplicate/domain/timecards/labour';
 import type { CalendarDate } from '@triplicate/domain/values/dates';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CurveType, LineChart } from 'react-native-gifted-charts';
 import { Text } from '@/components/Text';
 import { useColors } from '@/hooks/useColors';
@@ -26,11 +26,17 @@ interface Props {
 /** One curve a trade, and a key that gives each one's total. */
 export function LabourChart({ dates, trades }: Props) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
 
   const palette = [colors.accent, orange, green, blue, pink, yellow, rust, colors.outline];
   const colorOf = (index: number) => palette[index % palette.length];
-  const axisText = { color: colors.secondary, fontFamily: 'Poppins_400Regular', fontSize: 11 };
+  // The axes have no room for large system text. The key and the list below have the figures.
+  const axisText = {
+    color: colors.secondary,
+    fontFamily: 'Poppins_400Regular',
+    fontSize: 11 / fontScale,
+  };
 
   const curves = trades.map(({ byDay }, index) => ({
     data: byDay.map((hours) => ({ value: Number(totalOf(hours)) })),

@@ -17,8 +17,6 @@ import { formatDate, localDateOf, type CalendarDate } from '@triplicate/domain/v
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ClockArt } from '@/components/Artwork';
-import { EmptyState } from '@/components/EmptyState';
 import { Fact } from '@/components/Fact';
 import { IconButton } from '@/components/IconButton';
 import { Rows } from '@/components/Rows';
@@ -94,11 +92,9 @@ export function LabourReport({ projectId }: { projectId: string }) {
           {trades.length > 0 ? (
             <LabourChart key={week.from} dates={dates} trades={trades} />
           ) : (
-            <EmptyState
-              art={ClockArt}
-              title="No hours in this week"
-              message="Submit a timecard, or look at another week."
-            />
+            <Text color="secondary" className="py-20 text-center">
+              No hours were submitted for this week.
+            </Text>
           )}
         </View>
 
