@@ -9,7 +9,7 @@ async function letRedraw(page: Page) {
   for (let frame = 0; frame < 2; frame++) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.evaluate(
-      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 250 })),
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 100 })),
     );
   }
 }
