@@ -59,6 +59,22 @@ function cellSchemaOf(kind: Column['kind'], options: string[]): z.ZodType<Cell> 
   }
 }
 
+interface Reading<Value> {
+  /** As a submitted form stores it. What can't be read stays as typed. */
+  tidied: Value;
+  /** Why it can't be submitted, in the words shown beside its field. */
+  problem: string | undefined;
+}
+
+function readCell<Typed>(
+  kind: Column['kind'],
+  options: string[],
+  typed: Typed,
+): Reading<Cell | Typed> {
+  const { data, error } = cellSchemaOf(kind, options).safeParse(typed);
+  return { tidied: data ?? typed, problem: error?.issues[0]?.message };
+}
+
 /** A row that was added and left empty is dropped, so nothing in it is missing. */
 export function problemInRow(row: AnswerRow, column: Column): string | undefined {
   return isBlankRow(row) ? undefined : problemWith(column, row.cells[column.key]);
@@ -72,6 +88,20 @@ function problemWithRows(columns: Column[], rows: AnswerRow[]): string | undefin
   return undefined;
 }
 
+function tidyRow(columns: Column[], { id, cells }: AnswerRow): AnswerRow {
+  const tidied = columns.flatMap(({ key, kind, options }) =>
+    isBlank(cells[key]) ? [] : [[key, readCell(kind, options, cells[key]).tidied]],
+  );
+  return { id, cells: Object.fromEntries(tidied) };
+}
+
+function readRows(columns: Column[], rows: AnswerRow[]): Reading<AnswerRow[]> {
+  return {
+    tidied: rows.filter((row) => !isBlankRow(row)).map((row) => tidyRow(columns, row)),
+    problem: problemWithRows(columns, rows),
+  };
+}
+
 function problemWithCrew(crew: SignOn[]): string | undefined {
   const employeeIds = new Set(crew.map(({ employee }) => employee.id));
   if (employeeIds.size < crew.length) return 'List each employee once';
@@ -80,25 +110,31 @@ function problemWithCrew(crew: SignOn[]): string | undefined {
   return unsigned && `Have ${unsigned.employee.name} sign, or take them off the list`;
 }
 
-/** Why this answer can't be submitted, in the words shown beside its field. */
-export function problemWith(field: Field | Column, answer: Answer | undefined): string | undefined {
-  if (isBlank(answer)) return field.required ? `${field.label} is required` : undefined;
+function readAnswer(field: Field | Column, answer: Answer): Reading<Answer> {
+  const asTyped = (problem: string | undefined) => ({ tidied: answer, problem });
+  if (isBlank(answer)) return asTyped(field.required ? `${field.label} is required` : undefined);
 
   const wrongKind = `${field.label} holds the wrong kind of answer`;
   switch (field.kind) {
     case 'heading':
-      return wrongKind;
+      return asTyped(wrongKind);
     case 'photo':
-      return photosOf(answer).length > 0 ? undefined : wrongKind;
+      return asTyped(photosOf(answer).length > 0 ? undefined : wrongKind);
     case 'signature':
-      return signatureOf(answer) ? undefined : wrongKind;
+      return asTyped(signatureOf(answer) ? undefined : wrongKind);
     case 'crewSignOn':
-      return crewOf(answer).length > 0 ? problemWithCrew(crewOf(answer)) : wrongKind;
+      return asTyped(crewOf(answer).length > 0 ? problemWithCrew(crewOf(answer)) : wrongKind);
     case 'rows':
-      return rowsOf(answer).length > 0 ? problemWithRows(field.columns, rowsOf(answer)) : wrongKind;
+      return rowsOf(answer).length > 0
+        ? readRows(field.columns, rowsOf(answer))
+        : asTyped(wrongKind);
     default:
-      return cellSchemaOf(field.kind, field.options).safeParse(answer).error?.issues[0]?.message;
+      return readCell(field.kind, field.options, answer);
   }
+}
+
+export function problemWith(field: Field | Column, answer: Answer = NO_ANSWER): string | undefined {
+  return readAnswer(field, answer).problem;
 }
 
 /** The fields that take an answer. */
@@ -106,38 +142,25 @@ export function questionsOf(fields: Field[]): Field[] {
   return fields.filter(({ kind }) => kind !== 'heading');
 }
 
-function tidyRow(columns: Column[], { id, cells }: AnswerRow): AnswerRow {
-  const tidied = columns.flatMap(({ key, kind, options }) => {
-    const cell = cells[key] ?? NO_ANSWER;
-    return isBlank(cell) ? [] : [[key, cellSchemaOf(kind, options).safeParse(cell).data ?? cell]];
-  });
-  return { id, cells: Object.fromEntries(tidied) };
-}
-
-function tidyAnswer(field: Field, answer: Answer): Answer {
-  switch (field.kind) {
-    case 'heading':
-    case 'photo':
-    case 'signature':
-    case 'crewSignOn':
-      return answer;
-    case 'rows':
-      return rowsOf(answer)
-        .filter((row) => !isBlankRow(row))
-        .map((row) => tidyRow(field.columns, row));
-    default:
-      return cellSchemaOf(field.kind, field.options).safeParse(answer).data ?? answer;
-  }
-}
-
 /**
- * The answers as a submitted form stores them: "7,5" becomes "7.5", and blanks go, as do answers
- * that no field asked for. What can't be read stays as typed. Tidying twice changes nothing.
+ * The answers as a submitted form stores them, and what is wrong with them by field. "7,5" becomes
+ * "7.5", and blanks go, as do answers that no field asked for. Tidying twice changes nothing.
  */
-export function tidyAnswers(fields: Field[], answers: Answers): Answers {
-  const tidied = questionsOf(fields).flatMap((field) => {
+export function readAnswers(fields: Field[], answers: Answers) {
+  const entries: [string, Answer][] = [];
+  const problems = new Map<string, string>();
+
+  for (const field of questionsOf(fields)) {
     const answer = answers[field.key] ?? NO_ANSWER;
-    return isBlank(answer) ? [] : [[field.key, tidyAnswer(field, answer)]];
-  });
-  return Object.fromEntries(tidied);
+    const { tidied, problem } = readAnswer(field, answer);
+
+    if (!isBlank(answer)) entries.push([field.key, tidied]);
+    if (problem) problems.set(field.key, problem);
+  }
+
+  return { tidied: Object.fromEntries(entries), problems };
+}
+
+export function tidyAnswers(fields: Field[], answers: Answers): Answers {
+  return readAnswers(fields, answers).tidied;
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { Signature } from '../signatures/signature.ts';
 import type { Field } from '../templates/template.ts';
 import { builtOnce } from '../values/built-once.ts';
-import { problemWith, questionsOf, tidyAnswers } from './answer-rules.ts';
+import { readAnswers } from './answer-rules.ts';
 import { answersSchema, signaturesIn, type Answer, type Answers } from './answers.ts';
 import { staleSignatures } from './signed-answers.ts';
 
@@ -18,14 +18,14 @@ function problemWithSignatures(answer: Answer | undefined, stale: Signature[]): 
 export const completenessSchema = builtOnce((fields: Field[]) =>
   z.custom<Answers>().transform((answers, context) => {
     const stale = staleSignatures(fields, answers);
+    const { tidied, problems } = readAnswers(fields, answers);
 
-    for (const field of questionsOf(fields)) {
-      const answer = answers[field.key];
-      const message = problemWith(field, answer) ?? problemWithSignatures(answer, stale);
-      if (message) context.addIssue({ code: 'custom', path: [field.key], message });
+    for (const { key } of fields) {
+      const message = problems.get(key) ?? problemWithSignatures(answers[key], stale);
+      if (message) context.addIssue({ code: 'custom', path: [key], message });
     }
 
-    return tidyAnswers(fields, answers);
+    return tidied;
   }),
 );
 

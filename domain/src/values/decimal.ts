@@ -30,11 +30,13 @@ function problemWith(typed: string, { decimals, min = -LARGEST, max = LARGEST }:
     return `Enter ${typed.replace(',', '')} or ${typed.replace(',', '.')}`;
   }
 
-  const number = readDecimal(typed);
-  if (number === null) return 'Enter a number';
-  if (Big(number).lt(min)) return `Enter ${min} or more`;
-  if (Big(number).gt(max)) return `Enter ${max} or less`;
-  if (!Big(number).round(decimals).eq(number)) return `Use at most ${decimals} decimals`;
+  const read = readDecimal(typed);
+  if (read === null) return 'Enter a number';
+
+  const number = Big(read);
+  if (number.lt(min)) return `Enter ${min} or more`;
+  if (number.gt(max)) return `Enter ${max} or less`;
+  if (!number.round(decimals).eq(number)) return `Use at most ${decimals} decimals`;
   return null;
 }
 

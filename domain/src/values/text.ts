@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../limits.ts';
 
-const HALF_AN_EMOJI = /[\uD800-\uDFFF]/gu;
+const NUL_OR_HALF_AN_EMOJI = /[\0\uD800-\uDFFF]/gu;
 
 /** Pasted text can hold characters that PostgreSQL refuses and nobody can read. */
 export function storable(text: string): string {
-  return text.replaceAll('\0', '').replace(HALF_AN_EMOJI, '');
+  return text.replace(NUL_OR_HALF_AN_EMOJI, '');
 }
 
 function textUpTo(length: number) {
