@@ -24,7 +24,10 @@ export const rfiAnswerSchema = newRfiAnswerSchema.extend({ answeredAt: instantSc
 export type RfiAnswer = z.infer<typeof rfiAnswerSchema>;
 
 /** The date by which an RFI needs its answer. Templates made from the library's keep its key. */
-export function neededByOf({ category }: Template, answers: Answers): CalendarDate | null {
+export function neededByOf(
+  { category }: Pick<Template, 'category'>,
+  answers: Answers,
+): CalendarDate | null {
   if (category !== 'rfi') return null;
   return calendarDateSchema.safeParse(answers.neededBy).data ?? null;
 }

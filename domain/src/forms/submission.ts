@@ -10,7 +10,7 @@ type FilledIn = Pick<Form, 'name' | 'category' | 'values' | 'summary' | 'status'
 
 /** What a form becomes when its author saves or submits it. Throws if a submit is incomplete. */
 export function fillIn(
-  template: Template,
+  template: Pick<Template, 'name' | 'category' | 'fields'>,
   answers: Answers,
   intent: Intent,
   approverCount = 0,

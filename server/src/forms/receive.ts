@@ -8,7 +8,6 @@ import { fillIn } from '@triplicate/domain/forms/submission';
 import type { Flag } from '@triplicate/domain/history/flags';
 import { editOf, serverTimeOf } from '@triplicate/domain/sync/conflicts';
 import type { Change } from '@triplicate/domain/sync/protocol';
-import type { Field, Template } from '@triplicate/domain/templates/template';
 import { and, eq, inArray } from 'drizzle-orm';
 import { rosterOf, type Roster } from '../approvals/roster.ts';
 import { users } from '../company/tables.ts';
@@ -16,7 +15,7 @@ import { refusal } from '../http/refusals.ts';
 import { checkUploadedBy } from '../media/links.ts';
 import { arrivalFlags } from '../projects/queries.ts';
 import type { Push } from '../sync/receiver.ts';
-import { findTemplates } from '../templates/queries.ts';
+import { findVersion, type TemplateVersion } from '../templates/remembered.ts';
 import { checkPicks } from './picks.ts';
 import type { FormRow, forms } from './tables.ts';
 
@@ -28,15 +27,25 @@ export type IncomingRow = Omit<typeof forms.$inferInsert, 'search' | 'stamp'> &
 interface SentForm {
   change: Change;
   content: FormContent;
+  template: TemplateVersion;
 }
 
 /** A form with all that can be known before the lock is taken. */
 export interface IncomingForm extends SentForm {
   push: Push;
   row: IncomingRow;
-  fields: Field[];
   approvers: Person[];
   team: Person[];
+}
+
+async function parseSent({ services, viewer }: Push, change: Change): Promise<SentForm> {
+  const content = formContentSchema.parse(change.content);
+  const { templateId: id, templateVersion: version } = content;
+
+  const template = await findVersion(services.db, viewer.company.id, { id, version });
+  if (!template) throw refusal(422, 'This form’s template doesn’t exist.');
+
+  return { change, content, template };
 }
 
 function approversFor({ viewer }: Push, { change, content }: SentForm, roster: Roster): Person[] {
@@ -54,20 +63,9 @@ function approversFor({ viewer }: Push, { change, content }: SentForm, roster: R
   return approversOf(form, roster.defaultApproverIds(templateId), roster.everyone);
 }
 
-function readForm(
-  push: Push,
-  sent: SentForm,
-  templates: Template[],
-  roster: Roster,
-  flags: Flag[],
-): IncomingForm {
+function readForm(push: Push, sent: SentForm, roster: Roster, flags: Flag[]): IncomingForm {
   const { viewer, sender } = push;
-  const { change, content } = sent;
-
-  const template = templates.find(
-    ({ id, version }) => id === content.templateId && version === content.templateVersion,
-  );
-  if (!template) throw refusal(422, 'This form’s template doesn’t exist.');
+  const { change, content, template } = sent;
 
   const approvers = approversFor(push, sent, roster);
   const filledIn = fillIn(template, content.values, change.intent, approvers.length);
@@ -91,7 +89,7 @@ function readForm(
     deleted: change.intent === 'delete',
   };
 
-  return { ...sent, push, row, fields: template.fields, approvers, team: roster.team };
+  return { ...sent, push, row, approvers, team: roster.team };
 }
 
 async function checkAreColleagues({ services, viewer }: Push, userIds: string[]): Promise<void> {
@@ -111,9 +109,9 @@ async function checkReferences(push: Push, incoming: IncomingForm[]): Promise<vo
   const { services, viewer } = push;
   const mediaKeys = incoming.flatMap(({ row }) => mediaKeysOf(row.values));
   const copiedIds = incoming.flatMap(({ row }) => row.copyUserIds);
-  const filled = incoming.map(({ row: { projectId, values }, fields }) => ({
+  const filled = incoming.map(({ row: { projectId, values }, template }) => ({
     projectId,
-    fields,
+    fields: template.fields,
     values,
   }));
 
@@ -130,18 +128,15 @@ export async function readForms(
   const { db } = push.services;
   const companyId = push.viewer.company.id;
 
-  const sent = changes.map((change) => ({
-    change,
-    content: formContentSchema.parse(change.content),
-  }));
-  const templateIds = sent.map(({ content }) => content.templateId);
-  const [templates, roster, flags] = await Promise.all([
-    findTemplates(db, companyId, templateIds),
+  const sent = [];
+  for (const change of changes) sent.push(await parseSent(push, change));
+
+  const [roster, flags] = await Promise.all([
     rosterOf(db, companyId, projectId),
     arrivalFlags(db, projectId),
   ]);
 
-  const incoming = sent.map((form) => readForm(push, form, templates, roster, flags));
+  const incoming = sent.map((form) => readForm(push, form, roster, flags));
   await checkReferences(push, incoming);
 
   return incoming;
