@@ -3,13 +3,13 @@ import { MAX_MEDIA_BYTES, MAX_REQUEST_BYTES } from '@triplicate/domain/limits';
 import { sql } from 'drizzle-orm';
 import { Hono, type Context } from 'hono';
 import { except } from 'hono/combine';
-import { compress } from 'hono/compress';
 import { csrf } from 'hono/csrf';
 import { secureHeaders } from 'hono/secure-headers';
 import { apiRoutes } from './api.ts';
 import { inCompany, signedIn } from './auth/guards.ts';
 import { authRoutes } from './auth/routes.ts';
 import type { PublicEnv } from './http/env.ts';
+import { gzipResponses } from './http/gzip.ts';
 import { answerError } from './http/refusals.ts';
 import { limitBody } from './http/validate.ts';
 import { mediaRoutes } from './media/routes.ts';
@@ -38,7 +38,7 @@ export function createApp(services: Services) {
     c.set('services', services);
     await next();
   });
-  app.use(secureHeaders({ contentSecurityPolicy }), compress());
+  app.use(secureHeaders({ contentSecurityPolicy }), gzipResponses);
   app.use(except(hasBearerToken, csrf({ origin: services.settings.PUBLIC_URL })));
   app.use(except(UPLOAD_PATHS, limitBody(MAX_REQUEST_BYTES)));
 
