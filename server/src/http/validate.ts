@@ -1,8 +1,10 @@
 import { zValidator } from '@hono/zod-validator';
 import { hasFewEnoughValues } from '@triplicate/domain/values/size';
-import type { ValidationTargets } from 'hono';
+import type { Context, HonoRequest, ValidationTargets } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
+import { except } from 'hono/combine';
 import * as z from 'zod';
+import { multipartFields } from './multipart.ts';
 import { refusal } from './refusals.ts';
 
 const TOO_MANY_VALUES = 'This holds too much to send at once. Shorten it, or split it in two.';
@@ -34,13 +36,23 @@ export function validBatch<Schema extends z.ZodType>(schema: Schema) {
   return zValidator('json', schema, refuseInvalid);
 }
 
+export async function validMultipart<Output>(request: HonoRequest, schema: z.ZodType<Output>) {
+  const result = schema.safeParse(await multipartFields(request));
+  if (!result.success) throw refusal(422, messageOf(result.error));
+  return result.data;
+}
+
 export const validId = valid('param', z.object({ id: z.uuid('This address is not complete.') }));
 
 export function limitBody(maxSize: number) {
-  return bodyLimit({
+  const limit = bodyLimit({
     maxSize,
     onError() {
       throw refusal(413, `This is too large. The limit is ${Math.floor(maxSize / 1024 ** 2)} MB.`);
     },
   });
+
+  // Node holds a body to its declared length, and reads it faster when nothing has touched it.
+  const isDeclaredToFit = (c: Context) => Number(c.req.header('Content-Length')) <= maxSize;
+  return except(isDeclaredToFit, limit);
 }

@@ -20,6 +20,60 @@ async function formWithPhoto(intent) {
   return { ...staffed, photo, downloadStatus };
 }
 
+/** The parts of a body as expo-file-system writes it on iOS. */
+async function partsOfUpload(id) {
+  return [
+    `--EDGE\r\nContent-Disposition: form-data; name="id"\r\n\r\n${id}\r\n`,
+    `--EDGE\r\nContent-Disposition: form-data; name="file"; filename="${id}"\r\nContent-Type: image/jpeg\r\n\r\n`,
+    await sitePicture(),
+    '\r\n--EDGE--\r\n',
+  ];
+}
+
+async function postParts({ token }, parts) {
+  const headers = {
+    Authorization: `Bearer ${token}`,
+    'Content-Type': 'multipart/form-data; boundary=EDGE',
+  };
+  const response = await fetch(`${server.url}/media`, {
+    method: 'POST',
+    headers,
+    body: new Blob(parts),
+  });
+  return response.json();
+}
+
+it('takes an upload as a phone writes it', async () => {
+  const { foreman } = await staffedCompany(server);
+  const id = crypto.randomUUID();
+
+  expect(await postParts(foreman, await partsOfUpload(id))).toEqual({ remoteKey: id });
+});
+
+it('refuses an upload that lacks its end', async () => {
+  const { foreman } = await staffedCompany(server);
+  const parts = await partsOfUpload(crypto.randomUUID());
+
+  expect(await postParts(foreman, parts.slice(0, -1))).toEqual({
+    message: 'This upload is not complete.',
+  });
+});
+
+it('says where the picture belongs when a request has none', async () => {
+  const { foreman } = await staffedCompany(server);
+
+  await expect(foreman.post('/media', {})).rejects.toThrow('Send the picture in a field named');
+});
+
+it('takes a file just under the limit', async () => {
+  const { foreman } = await staffedCompany(server);
+  const picture = Buffer.concat([await sitePicture()], MAX_MEDIA_BYTES - 1000);
+
+  const stored = await foreman.request('GET', `/media/${await foreman.upload(picture)}`);
+
+  expect(picture.equals(await stored.bytes())).toBe(true);
+});
+
 it('gives a repeated upload the same key', async () => {
   const { foreman } = await staffedCompany(server);
   const picture = await sitePicture();

@@ -3,14 +3,14 @@ import sharp from 'sharp';
 import * as z from 'zod';
 import type { MemberEnv } from '../http/env.ts';
 import { found } from '../http/refusals.ts';
-import { valid, validId } from '../http/validate.ts';
+import { valid, validId, validMultipart } from '../http/validate.ts';
 import { findVisibleMedia } from './links.ts';
 import { storeUpload } from './upload.ts';
 
 const THUMBNAIL_SIDE = 480;
 
 const uploadSchema = z.object({
-  file: z.file('Send the picture in a field named "file".'),
+  file: z.instanceof(Uint8Array, { error: 'Send the picture in a field named "file".' }),
   id: z.uuid().optional(),
 });
 
@@ -23,14 +23,14 @@ function thumbnailOf(bytes: Uint8Array): Promise<Buffer> {
 }
 
 export const mediaRoutes = new Hono<MemberEnv>()
-  .post('/', valid('form', uploadSchema), async (c) => {
+  .post('/', async (c) => {
     const { services, viewer } = c.var;
-    const { file, id } = c.req.valid('form');
+    const { file, id } = await validMultipart(c.req, uploadSchema);
 
     const remoteKey = await storeUpload(services, {
       companyId: viewer.company.id,
       uploadedBy: viewer.user.id,
-      bytes: await file.bytes(),
+      bytes: file,
       key: id,
     });
     return c.json({ remoteKey });
