@@ -11,6 +11,7 @@ import { toCompany } from '../company/queries.ts';
 import { companies, users } from '../company/tables.ts';
 import type { Database } from '../database/connect.ts';
 import type { Services } from '../services.ts';
+import type { Settings } from '../settings.ts';
 import { sessions } from './tables.ts';
 
 export const SESSION_DAYS = 30;
@@ -60,9 +61,17 @@ async function loadSession({ db }: Services, id: string, issuedAt: Date): Promis
   return { ...session, viewer, stamp: row.company.stamp };
 }
 
+const tokenKeyOf = builtOnce(({ JWT_SECRET }: Settings) => {
+  const hmac = { name: 'HMAC', hash: 'SHA-256' };
+  return crypto.subtle.importKey('raw', Buffer.from(JWT_SECRET), hmac, false, ['sign', 'verify']);
+});
+
 const tokenExpiry = (issuedAt: Date) => addDays(issuedAt, SESSION_DAYS);
 
-function signToken({ now, settings }: Services, { id, email, viewer }: Session): Promise<string> {
+async function signToken(
+  { now, settings }: Services,
+  { id, email, viewer }: Session,
+): Promise<string> {
   const claims = {
     sub: id,
     email,
@@ -73,7 +82,7 @@ function signToken({ now, settings }: Services, { id, email, viewer }: Session):
     exp: getUnixTime(tokenExpiry(now())),
   };
 
-  return sign(claims, settings.JWT_SECRET, ALGORITHM);
+  return sign(claims, await tokenKeyOf(settings), ALGORITHM);
 }
 
 /** Starts a sign-in for an address that has proved itself, and gives its token. */
@@ -95,7 +104,8 @@ const tokenSchema = z.object({ sub: z.uuid(), iat: z.number(), exp: z.number() }
 export async function sessionOf(services: Services, token: string): Promise<Session | null> {
   // Expiry is checked below, against the clock that the entry point handed in.
   const checks = { alg: ALGORITHM, exp: false, iat: false } as const;
-  const payload = await verify(token, services.settings.JWT_SECRET, checks).catch(() => null);
+  const key = await tokenKeyOf(services.settings);
+  const payload = await verify(token, key, checks).catch(() => null);
 
   const { data: claims } = tokenSchema.safeParse(payload);
   if (!claims || fromUnixTime(claims.exp) <= services.now()) return null;

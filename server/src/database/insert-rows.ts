@@ -2,8 +2,14 @@ import { getTableColumns, sql, type SQL, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 /** In JSON, unlike in a text parameter, PostgreSQL refuses half an emoji. */
-function wellFormed(_key: string, value: unknown): unknown {
-  return typeof value === 'string' ? value.toWellFormed() : value;
+function wellFormedJson(rows: unknown[]): string {
+  const json = JSON.stringify(rows);
+  const mayHoldHalfAnEmoji = json.includes('\\ud');
+  if (!mayHoldHalfAnEmoji) return json;
+
+  return JSON.stringify(rows, (_key, value) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
 }
 
 /**
@@ -19,5 +25,5 @@ export function insertRows<Into extends Table>(table: Into, rows: Into['$inferIn
 
   return sql`
     insert into ${table} (${sql.raw(names)})
-    select * from jsonb_to_recordset(${JSON.stringify(rows, wellFormed)}) as (${sql.raw(shape)})`;
+    select * from jsonb_to_recordset(${wellFormedJson(rows)}) as (${sql.raw(shape)})`;
 }

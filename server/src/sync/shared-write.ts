@@ -1,7 +1,9 @@
-import { MAX_CHANGES_PER_PUSH } from '@triplicate/domain/limits';
 import { writeToCompany } from '../company/write.ts';
 import type { Services } from '../services.ts';
 import { storePushes, type PreparedPush } from './store.ts';
+
+/** More would keep the office's own writes waiting for the lock. */
+const MAX_SHARED_CHANGES = 200;
 
 interface Group {
   pushes: PreparedPush[];
@@ -15,7 +17,7 @@ const lastGroups = new Map<string, Group>();
 /** Two changes to one record can't be judged side by side. */
 export function canShare(pushes: Pick<PreparedPush, 'changes'>[]): boolean {
   const recordIds = pushes.flatMap(({ changes }) => changes.map((change) => change.recordId));
-  return recordIds.length <= MAX_CHANGES_PER_PUSH && new Set(recordIds).size === recordIds.length;
+  return recordIds.length <= MAX_SHARED_CHANGES && new Set(recordIds).size === recordIds.length;
 }
 
 /**
