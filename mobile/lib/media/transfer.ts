@@ -12,16 +12,11 @@ function pathOnDevice({ db, device }: Account, key: string): string | null {
   return file && device.files.exists(file.path) ? file.path : null;
 }
 
-export function keysToUpload(db: LocalDatabase, keys: string[]): string[] {
+export function filesToUpload(db: LocalDatabase, keys: string[]) {
   if (keys.length === 0) return [];
 
   const waiting = and(inArray(media.key, keys), eq(media.uploaded, false));
-  return db
-    .select()
-    .from(media)
-    .where(waiting)
-    .all()
-    .map((file) => file.key);
+  return db.select().from(media).where(waiting).all();
 }
 
 export async function upload(account: Account, key: string): Promise<void> {

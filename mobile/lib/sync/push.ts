@@ -1,6 +1,6 @@
 import { pushAnswerSchema, type Change } from '@triplicate/domain/sync/protocol';
 import { isPassing, Refused, Unreachable } from '@/lib/api';
-import { keysToUpload, upload } from '@/lib/media/transfer';
+import { filesToUpload } from '@/lib/media/transfer';
 import { nextBatch } from './batch';
 import type { Run } from './run';
 import { noteFailure, settle } from './settle';
@@ -19,27 +19,26 @@ function blame({ account, failedChangeIds }: Run, entries: OutboxEntry[], error:
 
 /** Gives the entries whose files are all on the server. */
 async function uploadFiles(run: Run, batch: OutboxEntry[]): Promise<OutboxEntry[]> {
-  const { account, onProgress } = run;
-  const total = keysToUpload(
-    account.db,
-    batch.flatMap((entry) => entry.mediaKeys),
-  ).length;
-  const complete = [];
-  let done = 0;
+  const { account, onProgress, uploadRound } = run;
+  let entries = batch;
+  const waitingFiles = () =>
+    filesToUpload(
+      account.db,
+      entries.flatMap((entry) => entry.mediaKeys),
+    );
+  const total = waitingFiles().length;
 
-  for (const entry of batch) {
-    try {
-      for (const key of keysToUpload(account.db, entry.mediaKeys)) {
-        onProgress({ step: 'uploading', done: done++, total });
-        await upload(account, key);
-      }
-      complete.push(entry);
-    } catch (error) {
-      blame(run, [entry], error);
+  for (let waiting = waitingFiles(); waiting.length > 0; waiting = waitingFiles()) {
+    onProgress({ step: 'uploading', done: total - waiting.length, total });
+
+    for (const { key, error } of await uploadRound(waiting)) {
+      const holders = entries.filter((entry) => entry.mediaKeys.includes(key));
+      blame(run, holders, error);
+      entries = entries.filter((entry) => !holders.includes(entry));
     }
   }
 
-  return complete;
+  return entries;
 }
 
 function changeOf(entry: OutboxEntry): Change {

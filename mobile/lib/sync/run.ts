@@ -5,6 +5,7 @@ import { readyToSend } from './batch';
 import { pullPage } from './pull';
 import { pushUnsent } from './push';
 import { countFailedTry } from './settle';
+import { createUploader, type Uploader } from './uploads';
 
 export type Progress =
   | { step: 'uploading'; done: number; total: number }
@@ -16,6 +17,7 @@ export type Outcome = 'done' | 'failed' | 'offline' | 'signedOut';
 export interface Run {
   account: Account;
   onProgress(progress: Progress): void;
+  uploadRound: Uploader;
   /** Changes that have used their try in this run. */
   failedChangeIds: string[];
 }
@@ -57,7 +59,12 @@ export async function syncOnce(
   account: Account,
   onProgress: Run['onProgress'] = () => {},
 ): Promise<Outcome> {
-  const run: Run = { account, onProgress, failedChangeIds: [] };
+  const run: Run = {
+    account,
+    onProgress,
+    uploadRound: createUploader(account),
+    failedChangeIds: [],
+  };
 
   try {
     await exchange(run);
