@@ -20,6 +20,7 @@ import {
   type Cell,
   type SignOn,
 } from './answers.ts';
+import { problemWithCrewHours } from './crew-rows.ts';
 
 const numberSchema = decimalSchema({ decimals: 4 });
 const trimmedText = longText.trim();
@@ -77,7 +78,8 @@ function readCell<Typed>(
 
 /** A row that was added and left empty is dropped, so nothing in it is missing. */
 export function problemInRow(row: AnswerRow, column: Column): string | undefined {
-  return isBlankRow(row) ? undefined : problemWith(column, row.cells[column.key]);
+  if (isBlankRow(row)) return undefined;
+  return problemWith(column, row.cells[column.key]) ?? problemWithCrewHours(row, column);
 }
 
 function problemWithRows(columns: Column[], rows: AnswerRow[]): string | undefined {

@@ -27,6 +27,20 @@ it.each(fieldKinds)('drops an optional %s that was left blank', (kind) => {
   expect(check(kind, '').data).toEqual({});
 });
 
+it.each([
+  [{ regHours: '80' }, 'Row 1: Enter 24 or less'],
+  [{ otHours: '-8' }, 'Row 1: Enter 0 or more'],
+  [{ regHours: '16', otHours: '8,5' }, 'Row 1: Regular and overtime come to over 24 hours'],
+  [{ regHours: '16', otHours: '8' }, undefined],
+])('holds a crew row of %o to one day’s hours', (cells, problem) => {
+  const columns = [
+    column('number', 'regHours', 'Regular'),
+    column('number', 'otHours', 'Overtime'),
+  ];
+
+  expect(problemOf(check('rows', newRows(cells), { columns }))).toBe(problem);
+});
+
 it('takes 0 as the answer to a required number', () => {
   expect(check('number', '0', { required: true }).data).toEqual({ answer: '0' });
 });

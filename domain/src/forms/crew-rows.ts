@@ -1,6 +1,8 @@
-import type { Field } from '../templates/template.ts';
+import type { Column, Field } from '../templates/template.ts';
 import type { CrewHours } from '../timecards/crew.ts';
-import type { AnswerRow } from './answers.ts';
+import { exceedsDay, readHours } from '../timecards/hours.ts';
+import { hoursSchema } from '../values/decimal.ts';
+import { isBlank, textOf, type AnswerRow } from './answers.ts';
 
 /** True for the daily report's crew and hours, also in a company's own copy of that template. */
 export function takesCrewHours({ columns }: Field): boolean {
@@ -15,4 +17,16 @@ export function crewCellsOf(worked: CrewHours): AnswerRow['cells'] {
     regHours: worked.regHours,
     otHours: worked.otHours,
   };
+}
+
+/** In a crew row, the hours are one employee's for one day. Other columns have no such rule. */
+export function problemWithCrewHours({ cells }: AnswerRow, { key }: Column): string | undefined {
+  const holdsHours = (key === 'regHours' || key === 'otHours') && !isBlank(cells[key]);
+  if (!holdsHours) return undefined;
+
+  const { error } = hoursSchema.safeParse(cells[key]);
+  if (error) return error.issues[0]?.message;
+
+  const day = readHours({ regHours: textOf(cells.regHours), otHours: textOf(cells.otHours) });
+  return exceedsDay(day) ? 'Regular and overtime come to over 24 hours' : undefined;
 }

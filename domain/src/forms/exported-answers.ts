@@ -50,7 +50,18 @@ export function exportedAnswer(
       return rowsOf(answer)
         .map((row) => exportedRow(field.columns, row, timeZone))
         .join('\n');
-    default:
-      return pickedOf(answer)?.name ?? textOf(answer);
+    case 'employee':
+    case 'material':
+      return pickedOf(answer)?.name ?? '';
+    case 'shortText':
+    case 'text':
+    case 'number':
+    case 'currency':
+    case 'date':
+    case 'time':
+    case 'choice':
+      return textOf(answer);
+    case 'heading':
+      return '';
   }
 }
