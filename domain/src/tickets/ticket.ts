@@ -90,6 +90,14 @@ export function isStanding(status: TicketStatus): boolean {
   return standingStatuses.includes(status);
 }
 
+/** Open, and its author can no longer reach it. The office may then submit or void it. */
+export function isAbandoned(
+  { status, createdBy }: Pick<Ticket, 'status' | 'createdBy'>,
+  onProject: { includes(userId: string): boolean },
+): boolean {
+  return status === 'open' && !onProject.includes(createdBy);
+}
+
 export function mediaKeysOfTicket({ photos, signature }: TicketContent): string[] {
   return [...mediaKeysOfPhotos(photos), ...(signature ? [signature.id] : [])];
 }

@@ -1,11 +1,14 @@
 import { ticketDocument } from '@triplicate/domain/tickets/document';
+import { isAbandoned } from '@triplicate/domain/tickets/ticket';
 import { withReasonSchema } from '@triplicate/domain/values/text';
 import { Hono } from 'hono';
+import { rosterOf } from '../approvals/roster.ts';
 import { mayUse, officeOnly } from '../auth/guards.ts';
 import { writeToCompany } from '../company/write.ts';
 import { pdfResponse } from '../documents/pdf.ts';
 import type { MemberEnv } from '../http/env.ts';
 import { valid, validId } from '../http/validate.ts';
+import { submitAbandoned } from './abandoned.ts';
 import { holdersOf } from './change-orders/queries.ts';
 import { getCosts } from './costs.ts';
 import { listTickets, ticketFilterSchema } from './list.ts';
@@ -26,7 +29,9 @@ export const ticketRoutes = new Hono<MemberEnv>()
 
     const detail = await getTicketDetail(services.db, id, ticketsVisibleTo(viewer));
     const [holder] = await holdersOf(services.db, [id]);
-    return c.json({ ...detail, changeOrder: holder ?? null });
+    const roster = await rosterOf(services.db, viewer.company.id, detail.project.id);
+    const abandoned = isAbandoned(detail.ticket, roster);
+    return c.json({ ...detail, changeOrder: holder ?? null, abandoned });
   })
   .get('/:id/pdf', validId, async (c) => {
     const { services, viewer } = c.var;
@@ -37,6 +42,15 @@ export const ticketRoutes = new Hono<MemberEnv>()
       ticketsVisibleTo(viewer),
     );
     return pdfResponse(services, ticketDocument(detail));
+  })
+  .post('/:id/submit', validId, async (c) => {
+    const { services, viewer } = c.var;
+    const { id } = c.req.valid('param');
+
+    await writeToCompany(services, viewer.company.id, (write) =>
+      submitAbandoned(write, viewer, id),
+    );
+    return c.json({ id });
   })
   .post('/:id/void', validId, valid('json', withReasonSchema), async (c) => {
     const { services, viewer } = c.var;

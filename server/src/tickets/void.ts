@@ -1,7 +1,8 @@
 import type { Viewer } from '@triplicate/domain/auth/access';
 import { changeOrderTitle } from '@triplicate/domain/tickets/change-orders/change-order';
-import { isStanding } from '@triplicate/domain/tickets/ticket';
+import { isAbandoned, isStanding } from '@triplicate/domain/tickets/ticket';
 import { and, eq } from 'drizzle-orm';
+import { rosterOf } from '../approvals/roster.ts';
 import type { Write } from '../company/write.ts';
 import { addHistory } from '../history/record.ts';
 import { found, refusal } from '../http/refusals.ts';
@@ -13,14 +14,17 @@ import { ticketsVisibleTo } from './queries.ts';
 import { tickets } from './tables.ts';
 
 export async function voidTicket(write: Write, viewer: Viewer, id: string, reason: string) {
-  const { tx, stamp } = write;
+  const { tx, companyId, stamp } = write;
 
   const [row] = await tx
     .select()
     .from(tickets)
     .where(and(eq(tickets.id, id), ticketsVisibleTo(viewer)));
   const ticket = found(row, 'ticket');
-  if (!isStanding(ticket.status)) throw refusal(409, 'Only a submitted ticket can be voided.');
+  const roster = await rosterOf(tx, companyId, ticket.projectId);
+  if (!isStanding(ticket.status) && !isAbandoned(ticket, roster)) {
+    throw refusal(409, 'Only a submitted ticket, or one whose author has left, can be voided.');
+  }
 
   const [holder] = await holdersOf(tx, [id]);
   if (holder) {
