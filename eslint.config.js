@@ -70,6 +70,13 @@ export default defineConfig(
     },
   },
   { files: ['mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['{domain,mobile}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
+  },
   restrictImports(
     ['domain/**/*.ts'],
     [
