@@ -133,3 +133,24 @@ it('lets a later record past one whose photo keeps failing', async () => {
 
   expect(phone.syncStateOf(later)).toBe('synced');
 });
+
+it('keeps records in order when a photo is cut off once', async () => {
+  const { phone, project } = await reportOnPhone(1);
+  const later = submitReport(phone, project);
+  interceptUploads(phone, noAnswer);
+
+  await phone.sync();
+
+  expect(phone.syncStateOf(later)).toBe('pending');
+});
+
+it('lets a later record past one whose photo the link can’t carry', async () => {
+  const { phone, project } = await reportOnPhone(1);
+  const later = submitReport(phone, project);
+  interceptUploads(phone, noAnswer);
+
+  await phone.sync();
+  await phone.sync();
+
+  expect(phone.syncStateOf(later)).toBe('synced');
+});

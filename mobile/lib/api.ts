@@ -1,12 +1,14 @@
 import { UNREACHABLE } from '@triplicate/domain/sync/messages';
 import { refusalSchema } from '@triplicate/domain/sync/protocol';
-import type * as z from 'zod';
+import * as z from 'zod';
 import type { Device, RawAnswer, Transfer } from '@/lib/device';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const FILE_TIMEOUT_MS = 180_000;
 /** A large body gets longer, so that it can still get through on one bar of signal. */
 const SLOWEST_BYTES_PER_MS = 4;
+
+const healthSchema = z.object({ ok: z.literal(true) });
 
 /** No answer came from our server: none at all, or someone else's, such as a Wi-Fi login page. */
 export class Unreachable extends Error {
@@ -101,6 +103,9 @@ export function createApi(device: Device, credentials?: Credentials) {
   }
 
   return {
+    async checkInReach(): Promise<void> {
+      readAnswer(healthSchema, await send('GET', '/health'));
+    },
     async get<T>(path: string, schema: z.ZodType<T>): Promise<T> {
       return readAnswer(schema, await send('GET', path));
     },

@@ -1,6 +1,5 @@
 import { uploadedSchema } from '@triplicate/domain/media/photo';
 import { and, eq, inArray } from 'drizzle-orm';
-import * as z from 'zod';
 import { Refused, Unreachable } from '@/lib/api';
 import type { Account } from '@/lib/auth/account';
 import type { LocalDatabase } from '@/lib/device';
@@ -31,7 +30,7 @@ export async function upload(account: Account, key: string): Promise<void> {
 
 async function download({ id, api, db, changed }: Account, key: string): Promise<string> {
   // A download can't tell a picture from a Wi-Fi login page, so first see who is answering.
-  await api.get('/health', z.object({ ok: z.literal(true) }));
+  await api.checkInReach();
 
   const path = `${id}/${key}`;
   const file = {

@@ -7,6 +7,8 @@ import { noteFailure, settle } from './settle';
 import { readState } from './state';
 import type { OutboxEntry } from './tables';
 
+const TOO_WEAK = 'The connection is too weak for its photos. They go when the signal is better.';
+
 /** Marks the entries that a refusal concerns, so that the others can go on. */
 function blame({ account, failedChangeIds }: Run, entries: OutboxEntry[], error: unknown): void {
   if (!(error instanceof Refused) || error.status === 401) throw error;
@@ -15,6 +17,18 @@ function blame({ account, failedChangeIds }: Run, entries: OutboxEntry[], error:
     noteFailure(account.db, entry, error.status, error.message);
     if (isPassing(error.status)) failedChangeIds.push(entry.changeId);
   }
+}
+
+/**
+ * An upload that gets no answer ends the sync. If that happens again though the server answers,
+ * the photo is too much for this link, and only its record has to wait.
+ */
+async function causeOfFailedUpload({ account }: Run, holders: OutboxEntry[], error: unknown) {
+  const unansweredAgain = error instanceof Unreachable && holders.some((entry) => entry.tries > 0);
+  if (!unansweredAgain) return error;
+
+  await account.api.checkInReach();
+  return new Refused(503, TOO_WEAK);
 }
 
 /** Gives the entries whose files are all on the server. */
@@ -33,7 +47,7 @@ async function uploadFiles(run: Run, batch: OutboxEntry[]): Promise<OutboxEntry[
 
     for (const { key, error } of await uploadRound(waiting)) {
       const holders = entries.filter((entry) => entry.mediaKeys.includes(key));
-      blame(run, holders, error);
+      blame(run, holders, await causeOfFailedUpload(run, holders, error));
       entries = entries.filter((entry) => !holders.includes(entry));
     }
   }
