@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { SESSION_COOKIE } from '@triplicate/server/auth/guards';
+import { SESSION_COOKIE } from '@triplicate/server/auth/cookie';
 import pg from 'pg';
 import { clientOf } from '../dev/fixtures/client.ts';
 import { dailyReportChange } from '../dev/fixtures/forms.ts';

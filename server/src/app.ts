@@ -6,6 +6,7 @@ import { except } from 'hono/combine';
 import { csrf } from 'hono/csrf';
 import { secureHeaders } from 'hono/secure-headers';
 import { apiRoutes } from './api.ts';
+import { renewCookie } from './auth/cookie.ts';
 import { inCompany, signedIn } from './auth/guards.ts';
 import { authRoutes } from './auth/routes.ts';
 import type { PublicEnv } from './http/env.ts';
@@ -48,7 +49,7 @@ export function createApp(services: Services) {
   });
   app.route('/auth', authRoutes);
   app.route('/signing', linkRoutes);
-  app.get('/me', signedIn, (c) => c.json(meOf(c.var.session.viewer)));
+  app.get('/me', signedIn, renewCookie, (c) => c.json(meOf(c.var.session.viewer)));
 
   app.use('/sync/*', signedIn, inCompany).route('/sync', syncRoutes);
   app.use('/media/*', signedIn, inCompany, limitBody(MAX_MEDIA_BYTES)).route('/media', mediaRoutes);

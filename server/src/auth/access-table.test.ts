@@ -6,7 +6,7 @@ import { accessBodies } from '../../testing/access-bodies.ts';
 import { accessRows, withRecords } from '../../testing/access-table.ts';
 import { testServer } from '../../testing/server.ts';
 import { createApp } from '../app.ts';
-import { SESSION_COOKIE } from './guards.ts';
+import { SESSION_COOKIE } from './cookie.ts';
 
 const MODULES_OFF = { noPM: { pm: false }, noPO: { procurement: false } };
 const IN_NO_COMPANY = ['out', 'none', 'gone'];

@@ -13,10 +13,9 @@ import { getCookie } from 'hono/cookie';
 import { createMiddleware } from 'hono/factory';
 import type { MemberEnv, SignedInEnv } from '../http/env.ts';
 import { refusal } from '../http/refusals.ts';
+import { SESSION_COOKIE } from './cookie.ts';
 import { countRequest } from './request-rates.ts';
 import { sessionOf } from './sessions.ts';
-
-export const SESSION_COOKIE = 'triplicate_session';
 
 /** Phones send a bearer token, and the office sends its cookie. */
 export const signedIn = createMiddleware<SignedInEnv>(async (c, next) => {

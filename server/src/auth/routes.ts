@@ -1,14 +1,15 @@
 import { codeRequestSchema, signInSchema, type SignIn } from '@triplicate/domain/auth/sign-in';
 import { Hono } from 'hono';
-import { deleteCookie, setCookie } from 'hono/cookie';
+import { deleteCookie } from 'hono/cookie';
 import { createMiddleware } from 'hono/factory';
 import type { PublicEnv } from '../http/env.ts';
 import { valid } from '../http/validate.ts';
 import type { Services } from '../services.ts';
 import { redeemCode, requestCode } from './codes.ts';
-import { SESSION_COOKIE, signedIn } from './guards.ts';
+import { SESSION_COOKIE, setSessionCookie } from './cookie.ts';
+import { signedIn } from './guards.ts';
 import { callerOf, spendTry } from './rate-limits.ts';
-import { endSession, SESSION_DAYS, startSession } from './sessions.ts';
+import { endSession, startSession } from './sessions.ts';
 
 const limitCaller = createMiddleware<PublicEnv>(async (c, next) => {
   await spendTry(c.var.services, 'signInRequestsPerCaller', callerOf(c));
@@ -32,12 +33,7 @@ export const authRoutes = new Hono<PublicEnv>()
   .post('/cookie', limitCaller, valid('json', signInSchema), async (c) => {
     const { services } = c.var;
 
-    setCookie(c, SESSION_COOKIE, await tokenFor(services, c.req.valid('json')), {
-      httpOnly: true,
-      sameSite: 'Lax',
-      secure: services.settings.PUBLIC_URL.startsWith('https:'),
-      maxAge: SESSION_DAYS * 24 * 3600,
-    });
+    setSessionCookie(c, services, await tokenFor(services, c.req.valid('json')));
     return c.json({ signedIn: true });
   })
   .post('/sign-out', signedIn, async (c) => {

@@ -113,7 +113,7 @@ export async function sessionOf(services: Services, token: string): Promise<Sess
   return loadSession(services, claims.sub, fromUnixTime(claims.iat));
 }
 
-/** A fresh token once a day, so that a phone in use never has to sign in again. */
+/** A fresh token once a day, so that a device in use never has to sign in again. */
 export async function renewedToken(services: Services, session: Session): Promise<string | null> {
   const { db, now } = services;
   if (now() < addDays(session.issuedAt, RENEW_AFTER_DAYS)) return null;

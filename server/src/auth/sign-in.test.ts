@@ -206,3 +206,14 @@ it('gives the office a cookie that scripts can’t read', async () => {
 
   expect(answer.headers.get('set-cookie')).toContain('HttpOnly');
 });
+
+it('renews the cookie of an office that is in use', async () => {
+  const { manager } = await staffedCompany(server);
+  const askWhoIAm = (cookie) => fetch(`${server.url}/me`, { headers: { cookie } });
+  server.clock.aheadMs = 29 * DAY;
+  const [renewed] = (await askWhoIAm(`triplicate_session=${manager.token}`)).headers.getSetCookie();
+
+  server.clock.aheadMs = 40 * DAY;
+
+  expect((await askWhoIAm(renewed.split(';')[0])).status).toBe(200);
+});
