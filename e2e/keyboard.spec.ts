@@ -77,3 +77,17 @@ test('Esc gives the focus back to a button that saved before it asked', async ({
 
   await expect(send).toBeFocused();
 });
+
+test('a half-filled dialog closes only on a second Esc', async ({ server, openOffice }) => {
+  const { manager, submit } = await ticketingCompany(server);
+  const office = await openOffice(manager.email);
+  await office.goto(`${server.url}/tickets/${(await submit()).id}`);
+  await office.getByRole('button', { name: 'Void' }).click();
+  await office.getByLabel('Reason').fill('Entered twice');
+
+  await office.keyboard.press('Escape');
+  await expect(office.getByText('Press Esc again')).toBeVisible();
+  await office.keyboard.press('Escape');
+
+  await expect(office.getByRole('dialog')).toHaveCount(0);
+});

@@ -1,5 +1,12 @@
 import { clsx } from 'clsx';
-import { useId, useLayoutEffect, useRef, type ReactNode } from 'react';
+import {
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type SyntheticEvent,
+} from 'react';
 import type { IconType } from 'react-icons';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -34,6 +41,8 @@ export function Dialog({
   const ref = useRef<HTMLDialogElement>(null);
   const titleId = useId();
   const messageId = useId();
+  const hasTyped = useRef(false);
+  const [warned, setWarned] = useState(false);
 
   useLayoutEffect(() => {
     const dialog = ref.current;
@@ -47,12 +56,20 @@ export function Dialog({
     onClose();
   }
 
+  function onEscape(event: SyntheticEvent) {
+    if (!hasTyped.current || warned || !event.cancelable) return cancel();
+
+    event.preventDefault();
+    setWarned(true);
+  }
+
   return (
     <dialog
       ref={ref}
       aria-labelledby={titleId}
       aria-describedby={message && messageId}
-      onCancel={cancel}
+      onCancel={onEscape}
+      onInput={() => (hasTyped.current = true)}
       className={clsx(
         '!m-auto w-[calc(100%-1.5rem)] scroll-pb-28 rounded-sheet border border-divider bg-sheet px-6 pb-0 pt-6 text-left text-ink backdrop:bg-black/50',
         wide ? 'max-w-2xl' : 'max-w-md',
@@ -87,6 +104,7 @@ export function Dialog({
         {children}
         <div className="sticky bottom-0 -mx-6 space-y-4 bg-sheet px-6 pb-6 pt-2">
           {action.error && <Notice tone="red" title={action.error.message} />}
+          {warned && <Notice tone="orange" title="Press Esc again to close without saving." />}
           <div className="grid grid-cols-2 gap-3">
             <Button variant="outline" onClick={cancel}>
               Cancel
