@@ -174,3 +174,19 @@ test('Select all ticks the rest of one project’s tickets', async ({ server, op
 
   await expect(office.getByRole('status')).toHaveText('2 tickets selected');
 });
+
+test('the office submits a ticket that a departed foreman left open', async ({
+  server,
+  openOffice,
+}) => {
+  const { company, project, foreman, manager, submit } = await ticketingCompany(server);
+  const ticket = await submit({}, { intent: 'save' });
+  await company.leave(foreman.id, project.id);
+  const office = await openOffice(manager.email);
+  await office.goto(`${server.url}/tickets/${ticket.id}`);
+
+  await office.getByRole('button', { name: 'Submit' }).click();
+  await office.getByRole('dialog').getByRole('button', { name: 'Submit' }).click();
+
+  await expect(office.getByRole('button', { name: 'Create change order request' })).toBeVisible();
+});

@@ -47,3 +47,7 @@ export function useVoidTicket(id: string) {
       answerOf(client[':id'].void.$post({ param: { id }, json })),
   });
 }
+
+export function useSubmitAbandoned(id: string) {
+  return useMutation({ mutationFn: () => answerOf(client[':id'].submit.$post({ param: { id } })) });
+}

@@ -1,12 +1,9 @@
-import { worksInOffice } from '@triplicate/domain/auth/access';
 import { officePathOf } from '@triplicate/domain/history/history';
 import { changeOrderTitle } from '@triplicate/domain/tickets/change-orders/change-order';
 import { costLinesOf, costsOf, costTotals } from '@triplicate/domain/tickets/costs';
 import { ticketFacts } from '@triplicate/domain/tickets/document';
-import { isStanding, ticketBadges, ticketTitle } from '@triplicate/domain/tickets/ticket';
-import { IoCashOutline } from 'react-icons/io5';
+import { ticketBadges, ticketTitle } from '@triplicate/domain/tickets/ticket';
 import { useParams } from 'react-router';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DownloadButton } from '@/components/DownloadButton';
 import { Fact, Facts } from '@/components/Facts';
@@ -16,38 +13,15 @@ import { Photos } from '@/components/media/Photos';
 import { Notice } from '@/components/Notice';
 import { DetailColumns, Page, RecordSubtitle } from '@/components/Page';
 import { StatusPills } from '@/components/Pill';
-import { ReasonButton } from '@/components/ReasonButton';
 import { ClientSignatureCard } from '@/components/signatures/ClientSignatureCard';
 import { SignatureView } from '@/components/signatures/SignatureView';
 import { TextLink } from '@/components/TextLink';
 import { CostTable } from '@/components/tickets/CostTable';
+import { TicketActions } from '@/components/tickets/TicketActions';
 import { Totals } from '@/components/Totals';
 import { useViewer } from '@/context/ViewerContext';
-import { useGatherTickets } from '@/hooks/useChangeOrders';
-import { useTicketDetail, useVoidTicket, type TicketDetail } from '@/hooks/useTickets';
+import { useTicketDetail, type TicketDetail } from '@/hooks/useTickets';
 import { ticketListPath } from '@/lib/paths';
-
-function PricingActions({ ticket: { id, projectId } }: Pick<TicketDetail, 'ticket'>) {
-  const gather = useGatherTickets();
-
-  return (
-    <>
-      <ReasonButton
-        label="Void"
-        title="Void this ticket?"
-        message="It stays on record, and leaves the totals. Its author is emailed the reason, and the project’s team can read it."
-        action={useVoidTicket(id)}
-      />
-      <Button
-        icon={IoCashOutline}
-        busy={gather.isPending}
-        onClick={() => gather.mutate({ projectId, ticketIds: [id] })}
-      >
-        Create change order request
-      </Button>
-    </>
-  );
-}
 
 function Aside({ ticket, signatures, changeOrder }: TicketDetail) {
   const onSite = signatures.find(({ attached }) => !attached);
@@ -82,10 +56,15 @@ function Aside({ ticket, signatures, changeOrder }: TicketDetail) {
   );
 }
 
-function Notices({ ticket }: Pick<TicketDetail, 'ticket'>) {
+function Notices({ ticket, abandoned }: TicketDetail) {
   return (
     <>
-      {ticket.status === 'open' && (
+      {abandoned && (
+        <Notice tone="orange" title={`${ticket.authorName} is no longer on this project`}>
+          They left this ticket open. Submit it to bill the work, or void it.
+        </Notice>
+      )}
+      {ticket.status === 'open' && !abandoned && (
         <Notice tone="violet" title="Still open">
           {ticket.authorName} can change it until they submit it.
         </Notice>
@@ -109,7 +88,6 @@ function TicketView(detail: TicketDetail) {
   const { ticket, project, changeOrder } = detail;
   const viewer = useViewer();
 
-  const canPrice = worksInOffice(viewer) && isStanding(ticket.status) && !changeOrder;
   const lines = costLinesOf(ticket);
 
   return (
@@ -124,11 +102,11 @@ function TicketView(detail: TicketDetail) {
       actions={
         <>
           <DownloadButton label="Client’s PDF" url={`/api/tickets/${ticket.id}/pdf`} />
-          {canPrice && <PricingActions ticket={ticket} />}
+          {!changeOrder && <TicketActions {...detail} />}
         </>
       }
     >
-      <Notices ticket={ticket} />
+      <Notices {...detail} />
       <DetailColumns aside={<Aside {...detail} />}>
         <Card title="Extra work">
           <p className="whitespace-pre-line">{ticket.description || 'Not described yet'}</p>
