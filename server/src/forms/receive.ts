@@ -1,9 +1,12 @@
 import { approversOf } from '@triplicate/domain/approvals/approvers';
 import type { Person } from '@triplicate/domain/company/person';
 import { mediaKeysOf } from '@triplicate/domain/forms/answers';
-import { formContentSchema, type FormContent } from '@triplicate/domain/forms/form';
+import {
+  formContentSchema,
+  NEVER_SUBMITTED,
+  type FormContent,
+} from '@triplicate/domain/forms/form';
 import { neededByOf } from '@triplicate/domain/forms/rfi';
-import type { Routing } from '@triplicate/domain/forms/routing';
 import { fillIn } from '@triplicate/domain/forms/submission';
 import type { Flag } from '@triplicate/domain/history/flags';
 import { editOf, serverTimeOf } from '@triplicate/domain/sync/conflicts';
@@ -17,12 +20,12 @@ import { arrivalFlags } from '../projects/queries.ts';
 import type { Push } from '../sync/receiver.ts';
 import { findVersion, type TemplateVersion } from '../templates/remembered.ts';
 import { checkPicks } from './picks.ts';
-import type { FormRow, forms } from './tables.ts';
+import type { FormRow } from './tables.ts';
 
-/** A column that is left out goes back to its default, as a rejection's reason does on a resubmit. */
-export type IncomingRow = Omit<typeof forms.$inferInsert, 'search' | 'stamp'> &
-  Routing &
-  Pick<FormRow, 'number' | 'round'>;
+export type IncomingRow = Omit<FormRow, 'search' | 'stamp'>;
+
+/** What is set later. A resubmit starts from these again, which clears a rejection's reason. */
+const NOT_YET_SET = { ...NEVER_SUBMITTED, rfiAnsweredBy: null, rfiAnsweredAt: null };
 
 interface SentForm {
   change: Change;
@@ -73,13 +76,12 @@ function readForm(push: Push, sent: SentForm, roster: Roster, flags: Flag[]): In
 
   const row = {
     ...content,
+    ...NOT_YET_SET,
     ...filledIn,
     ...edit,
     id: change.recordId,
     companyId: viewer.company.id,
     projectId: change.projectId,
-    number: null,
-    round: 0,
     flags: change.intent === 'submit' ? flags : [],
     rfiNeededBy: neededByOf(template, filledIn.values),
     createdBy: viewer.user.id,

@@ -1,5 +1,5 @@
 import { mediaKeysOf, signaturesOf } from '@triplicate/domain/forms/answers';
-import { isEditable } from '@triplicate/domain/forms/form';
+import { isEditable, type Form } from '@triplicate/domain/forms/form';
 import { searchTextOf } from '@triplicate/domain/forms/search-text';
 import { editsOf, isRework } from '@triplicate/domain/forms/submission';
 import { inArray } from 'drizzle-orm';
@@ -11,6 +11,7 @@ import { linkMedia } from '../media/links.ts';
 import { storeSignatures } from '../signatures/store.ts';
 import { checkNoConflict } from '../sync/receiver.ts';
 import { announceSubmitted } from './announce.ts';
+import { toFormFor } from './queries.ts';
 import type { IncomingForm, IncomingRow } from './receive.ts';
 import { forms, type FormRow } from './tables.ts';
 
@@ -56,18 +57,16 @@ function rowAfter(form: MatchedForm, takeNumber: (series: string) => number): In
   return { ...row, number, round: (stored?.round ?? 0) + 1 };
 }
 
-async function writeRows(write: Write, matched: MatchedForm[]): Promise<MatchedForm[]> {
+async function writeRows(write: Write, matched: MatchedForm[]) {
   const unnumbered = matched.filter((form) => isSubmit(form) && !form.stored?.number);
   const takeNumber = await reserveNumbers(write, unnumbered.map(seriesOf));
-  const written = matched.map((form) => ({ ...form, row: rowAfter(form, takeNumber) }));
 
-  const toRow = ({ row }: MatchedForm) => ({
-    ...row,
-    search: searchTextOf(row),
-    stamp: write.stamp,
+  const written = matched.map((form) => {
+    const row = rowAfter(form, takeNumber);
+    return { ...form, row: { ...row, search: searchTextOf(row), stamp: write.stamp } };
   });
-  const added = written.filter(({ stored }) => !stored).map(toRow);
-  const changed = written.filter(({ stored }) => stored).map(toRow);
+  const added = written.filter(({ stored }) => !stored).map(({ row }) => row);
+  const changed = written.filter(({ stored }) => stored).map(({ row }) => row);
 
   if (added.length > 0) await write.tx.execute(insertRows(forms, added));
   if (changed.length > 0) {
@@ -105,9 +104,9 @@ function signedRecordsOf({ row, stored }: MatchedForm) {
   return [{ kind: 'form' as const, recordId: row.id, projectId: row.projectId, signatures }];
 }
 
-/** Runs under the company lock, so each statement here serves all of the forms. */
-export async function storeForms(write: Write, incoming: IncomingForm[]): Promise<void> {
-  if (incoming.length === 0) return;
+/** Gives each form's copy for its sender. Runs under the lock, so each statement serves them all. */
+export async function storeForms(write: Write, incoming: IncomingForm[]): Promise<Form[]> {
+  if (incoming.length === 0) return [];
 
   const matched = await matchWithStored(write, incoming);
   matched.forEach(checkMayReplace);
@@ -118,4 +117,7 @@ export async function storeForms(write: Write, incoming: IncomingForm[]): Promis
     await storeSignatures(push, write, ofPush.flatMap(signedRecordsOf));
   }
   await announceSubmitted(write, written.filter(isSubmit));
+
+  const kept = written.filter(({ row }) => !row.deleted);
+  return kept.map(({ push, row }) => toFormFor(push.viewer, row));
 }

@@ -1,4 +1,5 @@
 import { accessProblem } from '@triplicate/domain/auth/access';
+import type { Form } from '@triplicate/domain/forms/form';
 import type { Change, ChangeResult } from '@triplicate/domain/sync/protocol';
 import { and, eq } from 'drizzle-orm';
 import { HTTPException } from 'hono/http-exception';
@@ -12,7 +13,10 @@ import { storePushes, type PreparedPush } from './store.ts';
 import { receivers } from './subjects.ts';
 import { acceptedChanges } from './tables.ts';
 
-export type Outcome = Pick<ChangeResult, 'status' | 'message'>;
+export interface Outcome extends Pick<ChangeResult, 'status' | 'message'> {
+  /** The record as it was just stored, if that is at hand. */
+  copy?: Form;
+}
 
 const ACCEPTED: Outcome = { status: 200, message: null };
 
@@ -37,16 +41,16 @@ async function prepare(push: Push, changes: Change[]): Promise<PreparedPush> {
   return { userId: push.viewer.user.id, changes, prepared };
 }
 
-/** Whether all of the changes were stored. If not, none was. */
-async function applyTogether(push: Push, changes: Change[]): Promise<boolean> {
-  if (changes.length === 0 || !canShare([{ changes }])) return false;
+/** Stores all of the changes, or else none of them and gives null. */
+async function applyTogether(push: Push, changes: Change[]): Promise<Form[] | null> {
+  if (changes.length === 0 || !canShare([{ changes }])) return null;
 
   try {
-    await storeInSharedWrite(push.services, push.viewer.company.id, await prepare(push, changes));
-    return true;
+    const prepared = await prepare(push, changes);
+    return await storeInSharedWrite(push.services, push.viewer.company.id, prepared);
   } catch {
     // Applying each change alone finds the one at fault, and reports it.
-    return false;
+    return null;
   }
 }
 
@@ -88,8 +92,10 @@ async function applyAlone(push: Push, change: Change): Promise<Outcome> {
  * are applied one at a time instead, and each gets its own outcome.
  */
 export async function applyChanges(push: Push, changes: Change[]): Promise<Map<Change, Outcome>> {
-  if (await applyTogether(push, changes)) {
-    return new Map(changes.map((change) => [change, ACCEPTED]));
+  const copies = await applyTogether(push, changes);
+  if (copies) {
+    const copyOf = (change: Change) => copies.find(({ id }) => id === change.recordId);
+    return new Map(changes.map((change) => [change, { ...ACCEPTED, copy: copyOf(change) }]));
   }
 
   const outcomes = new Map<Change, Outcome>();

@@ -133,3 +133,11 @@ describe('a draft on two devices', () => {
     ]);
   });
 });
+
+it.each(['save', 'submit'])('answers a %s with the copy that a pull would give', async (intent) => {
+  const { foreman, project } = await staffedCompany(server);
+
+  const copy = await foreman.send(dailyReportChange(project.id, {}, { intent }));
+
+  expect((await foreman.pull()).recordsOf('form')).toEqual([copy]);
+});

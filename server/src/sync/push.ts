@@ -11,7 +11,7 @@ import { applyChanges } from './apply.ts';
 import type { Push } from './receiver.ts';
 import { receivers } from './subjects.ts';
 
-async function serverCopies({ services, viewer }: Push, changes: Change[]) {
+async function readCopies({ services, viewer }: Push, changes: Change[]) {
   const copies = new Map<Change, { id: string } | undefined>();
 
   for (const receiver of receivers) {
@@ -53,9 +53,11 @@ export async function answerPush(push: Push, sent: PushRequest['changes']): Prom
   }
 
   const outcomes = await applyChanges(push, changes);
-  const copies = await serverCopies(push, changes);
-  for (const [change, outcome] of outcomes) {
-    results.set(change.id, { changeId: change.id, ...outcome, record: copies.get(change) ?? null });
+  const withoutCopy = changes.filter((change) => !outcomes.get(change)?.copy);
+  const copies = await readCopies(push, withoutCopy);
+  for (const [change, { status, message, copy }] of outcomes) {
+    const record = copy ?? copies.get(change) ?? null;
+    results.set(change.id, { changeId: change.id, status, message, record });
   }
 
   return { results: sent.flatMap(({ id }) => results.get(id) ?? []) };

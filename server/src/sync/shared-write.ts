@@ -1,3 +1,4 @@
+import type { Form } from '@triplicate/domain/forms/form';
 import { writeToCompany } from '../company/write.ts';
 import type { Services } from '../services.ts';
 import { storePushes, type PreparedPush } from './store.ts';
@@ -8,7 +9,7 @@ const MAX_SHARED_CHANGES = 200;
 interface Group {
   pushes: PreparedPush[];
   started: boolean;
-  committed: Promise<void>;
+  committed: Promise<Form[]>;
 }
 
 /** By company: the last group in its line. */
@@ -28,7 +29,7 @@ export function storeInSharedWrite(
   services: Services,
   companyId: string,
   push: PreparedPush,
-): Promise<void> {
+): Promise<Form[]> {
   const last = lastGroups.get(companyId);
   if (last && !last.started && canShare([...last.pushes, push])) {
     last.pushes.push(push);
@@ -40,7 +41,7 @@ export function storeInSharedWrite(
     group.started = true;
 
     try {
-      await writeToCompany(services, companyId, (write) => storePushes(write, group.pushes));
+      return await writeToCompany(services, companyId, (write) => storePushes(write, group.pushes));
     } finally {
       if (lastGroups.get(companyId) === group) lastGroups.delete(companyId);
     }

@@ -1,3 +1,4 @@
+import type { Form } from '@triplicate/domain/forms/form';
 import type { Change } from '@triplicate/domain/sync/protocol';
 import { sql } from 'drizzle-orm';
 import type { Write } from '../company/write.ts';
@@ -15,7 +16,8 @@ export interface PreparedPush {
   prepared: Prepared[];
 }
 
-export async function storePushes(write: Write, pushes: PreparedPush[]): Promise<void> {
+/** Gives the copies of the forms that it stored, so that they needn't be read back. */
+export async function storePushes(write: Write, pushes: PreparedPush[]): Promise<Form[]> {
   const accepted = pushes.flatMap(({ userId, changes }) =>
     changes.map((change) => ({ userId, changeId: change.id })),
   );
@@ -33,6 +35,8 @@ export async function storePushes(write: Write, pushes: PreparedPush[]): Promise
   const forms = prepared.filter((part) => Array.isArray(part)).flat();
   const steps = prepared.filter((part) => typeof part === 'function');
 
-  await storeForms(write, forms);
+  const copies = await storeForms(write, forms);
   for (const store of steps) await store(write);
+
+  return copies;
 }
