@@ -5,18 +5,15 @@ import { addDays } from 'date-fns/addDays';
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { and, eq, sql } from 'drizzle-orm';
-import { sign, verify } from 'hono/jwt';
-import * as z from 'zod';
 import { toCompany } from '../company/queries.ts';
 import { companies, users } from '../company/tables.ts';
 import type { Database } from '../database/connect.ts';
 import type { Services } from '../services.ts';
-import type { Settings } from '../settings.ts';
 import { sessions } from './tables.ts';
+import { claimsOf, signClaims } from './tokens.ts';
 
 export const SESSION_DAYS = 30;
 const RENEW_AFTER_DAYS = 1;
-const ALGORITHM = 'HS256';
 
 export interface Session {
   id: string;
@@ -61,17 +58,9 @@ async function loadSession({ db }: Services, id: string, issuedAt: Date): Promis
   return { ...session, viewer, stamp: row.company.stamp };
 }
 
-const tokenKeyOf = builtOnce(({ JWT_SECRET }: Settings) => {
-  const hmac = { name: 'HMAC', hash: 'SHA-256' };
-  return crypto.subtle.importKey('raw', Buffer.from(JWT_SECRET), hmac, false, ['sign', 'verify']);
-});
-
 const tokenExpiry = (issuedAt: Date) => addDays(issuedAt, SESSION_DAYS);
 
-async function signToken(
-  { now, settings }: Services,
-  { id, email, viewer }: Session,
-): Promise<string> {
+function signToken({ now, settings }: Services, { id, email, viewer }: Session): Promise<string> {
   const claims = {
     sub: id,
     email,
@@ -82,7 +71,7 @@ async function signToken(
     exp: getUnixTime(tokenExpiry(now())),
   };
 
-  return sign(claims, await tokenKeyOf(settings), ALGORITHM);
+  return signClaims(settings, claims);
 }
 
 /** Starts a sign-in for an address that has proved itself, and gives its token. */
@@ -98,16 +87,9 @@ export async function startSession(services: Services, email: string): Promise<s
   return signToken(services, session);
 }
 
-const tokenSchema = z.object({ sub: z.uuid(), iat: z.number(), exp: z.number() });
-
 /** Null for a token that is forged, expired or signed out. */
 export async function sessionOf(services: Services, token: string): Promise<Session | null> {
-  // Expiry is checked below, against the clock that the entry point handed in.
-  const checks = { alg: ALGORITHM, exp: false, iat: false } as const;
-  const key = await tokenKeyOf(services.settings);
-  const payload = await verify(token, key, checks).catch(() => null);
-
-  const { data: claims } = tokenSchema.safeParse(payload);
+  const claims = await claimsOf(services.settings, token);
   if (!claims || fromUnixTime(claims.exp) <= services.now()) return null;
 
   return loadSession(services, claims.sub, fromUnixTime(claims.iat));
