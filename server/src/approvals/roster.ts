@@ -1,9 +1,11 @@
 import { possibleApprovers } from '@triplicate/domain/approvals/approvers';
 import type { Person } from '@triplicate/domain/company/person';
+import type { Project } from '@triplicate/domain/projects/project';
 import { builtOnce } from '@triplicate/domain/values/built-once';
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { users } from '../company/tables.ts';
 import type { Database } from '../database/connect.ts';
+import { found } from '../http/refusals.ts';
 import { projectMembers } from '../projects/tables.ts';
 
 /** The active people who can open a project. */
@@ -13,6 +15,7 @@ export interface Roster {
   everyone: Person[];
   includes(userId: string): boolean;
   defaultApproverIds(templateId: string): string[];
+  projectStatus: Project['status'];
 }
 
 /** One statement, since every push of a form asks for it. */
@@ -24,9 +27,12 @@ const rosterQuery = builtOnce((db: Database) => {
   const approvesTemplateIds = sql<string[]>`array(
     select template_id::text from approval_routes
     where project_id = ${projectId} and users.id = any(approver_ids))`;
+  const projectStatus = sql<
+    Project['status']
+  >`(select status from projects where id = ${projectId})`;
 
   return db
-    .select({ id, name, email, role, active, memberId, approvesTemplateIds })
+    .select({ id, name, email, role, active, memberId, approvesTemplateIds, projectStatus })
     .from(users)
     .leftJoin(projectMembers, and(eq(memberId, id), eq(projectMembers.projectId, projectId)))
     .where(and(eq(users.companyId, companyId), or(isNotNull(memberId), eq(role, 'admin'))))
@@ -50,5 +56,7 @@ export async function rosterOf(
       everyone
         .filter((person) => person.approvesTemplateIds.includes(templateId))
         .map((person) => person.id),
+    // A company always has an admin, so there is a row.
+    projectStatus: found(rows[0], 'project').projectStatus,
   };
 }

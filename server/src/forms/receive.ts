@@ -8,7 +8,6 @@ import {
 } from '@triplicate/domain/forms/form';
 import { neededByOf } from '@triplicate/domain/forms/rfi';
 import { fillIn } from '@triplicate/domain/forms/submission';
-import type { Flag } from '@triplicate/domain/history/flags';
 import { editOf, serverTimeOf } from '@triplicate/domain/sync/conflicts';
 import type { Change } from '@triplicate/domain/sync/protocol';
 import { and, eq, inArray } from 'drizzle-orm';
@@ -16,7 +15,7 @@ import { rosterOf, type Roster } from '../approvals/roster.ts';
 import { users } from '../company/tables.ts';
 import { refusal } from '../http/refusals.ts';
 import { checkUploadedBy } from '../media/links.ts';
-import { arrivalFlags } from '../projects/queries.ts';
+import { flagsOnArrival } from '../projects/queries.ts';
 import type { Push } from '../sync/receiver.ts';
 import { findVersion, type TemplateVersion } from '../templates/remembered.ts';
 import { checkPicks } from './picks.ts';
@@ -66,7 +65,7 @@ function approversFor({ viewer }: Push, { change, content }: SentForm, roster: R
   return approversOf(form, roster.defaultApproverIds(templateId), roster.everyone);
 }
 
-function readForm(push: Push, sent: SentForm, roster: Roster, flags: Flag[]): IncomingForm {
+function readForm(push: Push, sent: SentForm, roster: Roster): IncomingForm {
   const { viewer, sender } = push;
   const { change, content, template } = sent;
 
@@ -82,7 +81,7 @@ function readForm(push: Push, sent: SentForm, roster: Roster, flags: Flag[]): In
     id: change.recordId,
     companyId: viewer.company.id,
     projectId: change.projectId,
-    flags: change.intent === 'submit' ? flags : [],
+    flags: change.intent === 'submit' ? flagsOnArrival(roster.projectStatus) : [],
     rfiNeededBy: neededByOf(template, filledIn.values),
     createdBy: viewer.user.id,
     authorName: viewer.user.name,
@@ -133,12 +132,8 @@ export async function readForms(
   const sent = [];
   for (const change of changes) sent.push(await parseSent(push, change));
 
-  const [roster, flags] = await Promise.all([
-    rosterOf(db, companyId, projectId),
-    arrivalFlags(db, projectId),
-  ]);
-
-  const incoming = sent.map((form) => readForm(push, form, roster, flags));
+  const roster = await rosterOf(db, companyId, projectId);
+  const incoming = sent.map((form) => readForm(push, form, roster));
   await checkReferences(push, incoming);
 
   return incoming;

@@ -33,8 +33,11 @@ export async function getProject(db: Database, id: string): Promise<Project> {
   return found(project, 'project');
 }
 
-/** The flags that any record gets by arriving on this project now. */
+/** The flags that any record gets by arriving on a project with this status. */
+export function flagsOnArrival(status: Project['status']): Flag[] {
+  return status === 'closed' ? ['projectClosed'] : [];
+}
+
 export async function arrivalFlags(db: Database, projectId: string): Promise<Flag[]> {
-  const project = await getProject(db, projectId);
-  return project.status === 'closed' ? ['projectClosed'] : [];
+  return flagsOnArrival((await getProject(db, projectId)).status);
 }
