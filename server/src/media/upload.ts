@@ -1,7 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { MAX_MEDIA_PIXELS } from '@triplicate/domain/limits';
-import { and, eq } from 'drizzle-orm';
+import { builtOnce } from '@triplicate/domain/values/built-once';
+import { and, eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
+import type { Database } from '../database/connect.ts';
 import { refusal } from '../http/refusals.ts';
 import type { Services } from '../services.ts';
 import { media, type Media } from './tables.ts';
@@ -43,6 +45,24 @@ async function earlierKeyOf({ db }: Services, sha256: string, uploadedBy: string
   return earlier?.key;
 }
 
+const addMediaQuery = builtOnce((db: Database) =>
+  db
+    .insert(media)
+    .values({
+      key: sql.placeholder('key'),
+      companyId: sql.placeholder('companyId'),
+      uploadedBy: sql.placeholder('uploadedBy'),
+      sha256: sql.placeholder('sha256'),
+      contentType: sql.placeholder('contentType'),
+      bytes: sql.placeholder('bytes'),
+      uploadedAt: sql.placeholder('uploadedAt'),
+    })
+    // Changes nothing, and returns the row that already has this key.
+    .onConflictDoUpdate({ target: media.key, set: { key: media.key } })
+    .returning({ sha256: media.sha256, uploadedBy: media.uploadedBy })
+    .prepare('add_media'),
+);
+
 /** Stores a picture and gives its key. Uploading it again gives the same key. */
 export async function storeUpload(services: Services, upload: Upload): Promise<string> {
   const { db, mediaStore, now } = services;
@@ -54,20 +74,15 @@ export async function storeUpload(services: Services, upload: Upload): Promise<s
 
   await mediaStore.write({ companyId, sha256 }, bytes);
 
-  const [stored] = await db
-    .insert(media)
-    .values({
-      key,
-      companyId,
-      uploadedBy,
-      sha256,
-      contentType,
-      bytes: bytes.length,
-      uploadedAt: now(),
-    })
-    // Changes nothing, and returns the row that already has this key.
-    .onConflictDoUpdate({ target: media.key, set: { key } })
-    .returning();
+  const [stored] = await addMediaQuery(db).execute({
+    key,
+    companyId,
+    uploadedBy,
+    sha256,
+    contentType,
+    bytes: bytes.length,
+    uploadedAt: now(),
+  });
   if (stored?.sha256 !== sha256 || stored.uploadedBy !== uploadedBy) {
     throw refusal(422, 'Another file already has this id.');
   }
