@@ -6,15 +6,12 @@ import { useLocal } from './useLocal';
 
 export function useUnfinishedWork() {
   const account = useAccount();
-  const all = useLocal(
-    ['materialRequest', 'purchaseOrder', 'receipt'],
-    ['unfinishedWork'],
-    listUnfinished,
-  );
 
   return {
-    entries: all.flatMap(({ editor, ...entry }) =>
-      editor.kind === 'template' ? [] : [{ ...entry, editor }],
+    entries: useLocal(
+      ['materialRequest', 'purchaseOrder', 'receipt', 'template'],
+      ['unfinishedWork'],
+      listUnfinished,
     ),
 
     async remove(editor: Editor) {

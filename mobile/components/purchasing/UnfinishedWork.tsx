@@ -4,9 +4,9 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useDetail } from '@/hooks/useDetail';
 import { useUnfinishedWork } from '@/hooks/useUnfinishedWork';
-import type { Editor } from '@/lib/purchasing/tables';
+import type { Editor } from '@/lib/unfinished/tables';
 
-/** Half-filled requests, receipts and orders, of one project or of all. Each opens where it was left. */
+/** Half-filled work, of one project or of all. Each opens where it was left. */
 export function UnfinishedWork({ projectId }: { projectId?: string }) {
   const detail = useDetail();
   const { entries, remove } = useUnfinishedWork();
@@ -16,6 +16,7 @@ export function UnfinishedWork({ projectId }: { projectId?: string }) {
     if (editor.kind === 'materialRequest') detail.open('RequestEditor', editor);
     if (editor.kind === 'receipt') detail.open('Receive', editor);
     if (editor.kind === 'purchaseOrder') detail.open('IssueOrder', editor);
+    if (editor.kind === 'template') detail.open('TemplateBuilder', editor);
   }
 
   return shown.map(({ id, editor, title }) => (

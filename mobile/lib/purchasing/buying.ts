@@ -5,8 +5,9 @@ import { eq, sql } from 'drizzle-orm';
 import type { Account } from '@/lib/auth/account';
 import type { LocalDatabase } from '@/lib/device';
 import { upsert } from '@/lib/sync/upsert';
+import type { Editor } from '@/lib/unfinished/tables';
 import { clearUnfinished } from '@/lib/unfinished/work';
-import { purchaseOrders, suppliers, type Editor } from './tables';
+import { purchaseOrders, suppliers } from './tables';
 
 export function listActiveSuppliers(db: LocalDatabase): Supplier[] {
   return db

@@ -15,9 +15,10 @@ import { readViewer } from '@/lib/sync/state';
 import { outbox } from '@/lib/sync/tables';
 import { syncStateColumn } from '@/lib/sync/unsent';
 import { upsert } from '@/lib/sync/upsert';
+import type { Editor } from '@/lib/unfinished/tables';
 import { clearUnfinished } from '@/lib/unfinished/work';
 import { checkCorrectable } from './corrections';
-import { receipts, type Editor } from './tables';
+import { receipts } from './tables';
 
 /** Sent or not, a receipt is one row here, which is why none is ever counted twice. */
 export function receiptsOf(db: LocalDatabase, orderId: string) {

@@ -14,9 +14,10 @@ import { readViewer } from '@/lib/sync/state';
 import { outbox } from '@/lib/sync/tables';
 import { syncStateColumn } from '@/lib/sync/unsent';
 import { upsert } from '@/lib/sync/upsert';
+import type { Editor } from '@/lib/unfinished/tables';
 import { clearUnfinished } from '@/lib/unfinished/work';
 import { checkCorrectable } from './corrections';
-import { materialRequests, type Editor } from './tables';
+import { materialRequests } from './tables';
 
 export interface RequestFilter {
   projectId: string;

@@ -82,12 +82,3 @@ export const receipts = sqliteTable(
   },
   (table) => [index('receiptsByOrder').on(table.orderId)],
 );
-
-/** Names one of the three editors, and what it is opened on. */
-export type Editor =
-  /** `requestId` is a refused request that is being corrected. */
-  | { kind: 'materialRequest'; projectId: string; requestId?: string }
-  /** `receiptId` is a refused receipt that is being corrected. */
-  | { kind: 'receipt'; projectId: string; orderId: string; receiptId?: string }
-  /** `requestId` is the request that is being ordered from. */
-  | { kind: 'purchaseOrder'; projectId: string; requestId?: string };

@@ -124,6 +124,16 @@ describe('an unsaved template', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hot work permit');
   });
 
+  it('opens from Settings', async () => {
+    const phone = await startTemplate();
+    await passTime(5000);
+    await phone.restart();
+
+    await tap('Settings', 'Draft: Hot work permit');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hot work permit');
+  });
+
   it('can be deleted', async () => {
     await startTemplate();
     await passTime(5000);
