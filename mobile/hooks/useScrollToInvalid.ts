@@ -2,7 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, type HostInstance } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-const MARGIN_ABOVE = 16;
+/** Enough to keep the title of a field's line card in sight. */
+const MARGIN_ABOVE = 80;
 
 function offsetIn(content: HostInstance, field: HostInstance): Promise<number> {
   return new Promise((resolve) => {

@@ -34,7 +34,7 @@ export const darkColors: typeof lightColors = {
   outline: '#686472',
   ink: '#FFFFFF',
   secondary: '#919191',
-  hint: '#7B8290',
+  hint: '#808795',
   accent: '#9486FB',
   danger: '#DF5B5B',
   invalid: '#2A1A1A',
