@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { formatUnitPrice } from '@triplicate/domain/lists/prices';
-import { printedOrder } from '@triplicate/domain/purchasing/printed-order';
+import { orderDocument } from '@triplicate/domain/purchasing/document';
 import { lineBadge, type OrderProgress } from '@triplicate/domain/purchasing/progress';
 import { amountOf } from '@triplicate/domain/purchasing/totals';
 import { formatDate } from '@triplicate/domain/values/dates';
@@ -61,7 +61,7 @@ function OrderView({ order }: { order: OrderProgress }) {
     <ScrollScreen
       title={order.number}
       subtitle={order.supplierName}
-      actions={project && <DocumentActions document={printedOrder(order, project, company)} />}
+      actions={project && <DocumentActions document={orderDocument(order, project, company)} />}
       footer={canReceive && <Button grow label="Receive a delivery" onPress={receive} />}
     >
       <View className="flex-row flex-wrap gap-2">

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { flagBadges } from '@triplicate/domain/history/flags';
-import { timecardDocument } from '@triplicate/domain/timecards/printed';
+import { timecardDocument } from '@triplicate/domain/timecards/document';
 import { isEditable, timecardBadges } from '@triplicate/domain/timecards/timecard';
 import { formatDate } from '@triplicate/domain/values/dates';
 import { Button } from '@/components/Button';

@@ -1,6 +1,6 @@
 import { describeLine } from '@triplicate/domain/purchasing/lines';
 import type { PurchaseOrder } from '@triplicate/domain/purchasing/order';
-import { printedOrder } from '@triplicate/domain/purchasing/printed-order';
+import { orderDocument } from '@triplicate/domain/purchasing/document';
 import { requestTitle } from '@triplicate/domain/purchasing/request';
 import { orderTotals } from '@triplicate/domain/purchasing/totals';
 import { formatDate } from '@triplicate/domain/values/dates';
@@ -71,7 +71,7 @@ const orderIssued: Composer = async (services, mail) => {
       ...(order.neededBy ? [{ label: 'Needed by', value: formatDate(order.neededBy) }] : []),
       { label: 'Total', value: formatMoney(orderTotals(order).total, company.currency) },
     ],
-    attachments: [await pdfAttachment(services, printedOrder(order, project, company))],
+    attachments: [await pdfAttachment(services, orderDocument(order, project, company))],
   };
 };
 

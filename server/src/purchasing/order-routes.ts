@@ -1,5 +1,5 @@
 import { newOrderSchema } from '@triplicate/domain/purchasing/new-order';
-import { printedOrder } from '@triplicate/domain/purchasing/printed-order';
+import { orderDocument } from '@triplicate/domain/purchasing/document';
 import { withReasonSchema } from '@triplicate/domain/values/text';
 import { Hono } from 'hono';
 import { mayUse, officeOnly } from '../auth/guards.ts';
@@ -41,7 +41,7 @@ export const orderRoutes = new Hono<MemberEnv>()
     const order = await getOrder(services.db, c.req.valid('param').id, viewer.user.projectIds);
     const project = await getProject(services.db, order.projectId);
 
-    return pdfResponse(services, printedOrder(order, project, viewer.company));
+    return pdfResponse(services, orderDocument(order, project, viewer.company));
   })
   .post('/', officeOnly, valid('json', newOrderSchema), async (c) => {
     const { services, viewer } = c.var;

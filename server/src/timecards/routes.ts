@@ -1,5 +1,5 @@
 import { MAX_CARDS_PER_APPROVAL, submissionSchema } from '@triplicate/domain/timecards/decisions';
-import { timecardDocument } from '@triplicate/domain/timecards/printed';
+import { timecardDocument } from '@triplicate/domain/timecards/document';
 import { reasonSchema } from '@triplicate/domain/values/text';
 import { Hono } from 'hono';
 import * as z from 'zod';

@@ -30,7 +30,7 @@ function linesBlock({ lines }: PurchaseOrder, currency: string): Block {
 }
 
 /** The order as its supplier reads it, which says nothing of what has been received. */
-export function printedOrder(
+export function orderDocument(
   order: PurchaseOrder,
   project: Pick<Project, 'name' | 'number'>,
   company: Company,
