@@ -5,6 +5,7 @@ import type { Template } from '@triplicate/domain/templates/template';
 import { useViewer } from '@/context/ViewerContext';
 import { useApprovalsOf } from './useApprovals';
 import { useAttachedSignatures } from './useAttachedSignatures';
+import { useCanEdit } from './useCanEdit';
 import { useProject } from './useProjects';
 import { useUnsent } from './useSync';
 
@@ -13,6 +14,7 @@ export function useFormView(form: Form, template: Template) {
   const { user, company } = useViewer();
   const project = useProject(form.projectId);
   const unsent = useUnsent(form.id);
+  const canEdit = useCanEdit(form, isEditable(form.status)) || form.status === 'draft';
   const everyRound = useApprovalsOf(form.id);
   const clientSignatures = useAttachedSignatures(form.id);
 
@@ -20,15 +22,13 @@ export function useFormView(form: Form, template: Template) {
   const approvals = unsent?.intent === 'submit' ? [] : latestRound(form, everyRound);
 
   const projectIsOpen = project?.status === 'active';
-  // A submit that the server refused never happened, so its author can still correct it.
   const refused = unsent?.refused ?? false;
-  const editable = projectIsOpen ? isEditable(form.status) : form.status === 'draft';
 
   return {
     approvals,
     document: formDocument({ form, template, project, company, approvals, clientSignatures }),
     approvalToDecide: projectIsOpen ? waitingOn(user.id, approvals) : undefined,
-    canEdit: form.createdBy === user.id && (editable || refused),
+    canEdit,
     canBeSigned: projectIsOpen && isComplete(form.status) && !refused,
   };
 }

@@ -2,22 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { approversOf } from '@triplicate/domain/approvals/approvers';
 import type { Form } from '@triplicate/domain/forms/form';
 import { routingOf, routingSchema, type Routing } from '@triplicate/domain/forms/routing';
+import { emailOrBlankSchema } from '@triplicate/domain/values/email-or-blank';
 import { emailSchema } from '@triplicate/domain/values/text';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod';
 import { useApproverChoices } from './useApprovals';
 import { useProject } from './useProjects';
 
-const isAddress = (typed: string) => emailSchema.safeParse(typed).success;
-
 const openRoutingSchema = routingSchema.required().extend({
   /** An address that is typed but not added yet. It counts as added, if it is one. */
-  typedEmail: z
-    .string()
-    .refine(
-      (typed) => typed.trim() === '' || isAddress(typed),
-      'Enter an email address, or leave this empty',
-    ),
+  typedEmail: emailOrBlankSchema,
 });
 
 /** The approvers, copies and client options in an open editor. */
@@ -40,12 +33,12 @@ export function useRouting(form: Form) {
   /** What the editor shows, which leaves out an approver who has left the project since. */
   function read(): Routing {
     const { typedEmail, approverIds, copyEmails, ...others } = getValues();
-    const typed = isAddress(typedEmail) ? [emailSchema.parse(typedEmail)] : [];
+    const typed = emailSchema.safeParse(typedEmail).data ?? [];
 
     return {
       ...others,
       approverIds: approverIds.filter((id) => !hasLeft(id)),
-      copyEmails: [...new Set([...copyEmails, ...typed])],
+      copyEmails: [...new Set(copyEmails.concat(typed))],
     };
   }
 

@@ -10,8 +10,6 @@ import {
   type TicketFilter,
 } from '@/lib/tickets/queries';
 import { useLocal, useLocalList } from './useLocal';
-import { useProject } from './useProjects';
-import { useUnsent } from './useSync';
 
 export function useTicketList(filter: TicketFilter) {
   return useLocalList(['ticket'], ['tickets', filter], (db, limit) =>
@@ -25,19 +23,6 @@ export function useTicket(id: string) {
 
 export function useOpenTicketCount(projectId: string) {
   return useLocal(['ticket'], ['openTickets', projectId], (db) => countOpenTickets(db, projectId));
-}
-
-export function useCanEditTicket(
-  ticket: Pick<Ticket, 'id' | 'projectId' | 'status' | 'createdBy'>,
-): boolean {
-  const { user } = useViewer();
-  const project = useProject(ticket.projectId);
-  const unsent = useUnsent(ticket.id);
-
-  if (ticket.createdBy !== user.id) return false;
-  // A submit that the server refused never happened, so its author can still correct it.
-  if (unsent?.refused) return true;
-  return ticket.status === 'open' && project?.status !== 'closed';
 }
 
 /** Read when an editor opens, so that what is being typed isn't suggested. */

@@ -5,14 +5,14 @@ import { SyncPill } from '@/components/sync/SyncPill';
 import { Text } from '@/components/Text';
 import { useViewer } from '@/context/ViewerContext';
 import { useDetail } from '@/hooks/useDetail';
-import { useCanEditTicket } from '@/hooks/useTickets';
+import { useCanEdit } from '@/hooks/useCanEdit';
 import type { ListedTicket } from '@/lib/tickets/queries';
 import { TicketPills } from './TicketPills';
 
 export function TicketRow({ ticket }: { ticket: ListedTicket }) {
   const detail = useDetail();
   const { currency } = useViewer().company;
-  const screen = useCanEditTicket(ticket) ? 'TicketEditor' : 'Ticket';
+  const screen = useCanEdit(ticket, ticket.status === 'open') ? 'TicketEditor' : 'Ticket';
 
   const title = ticketTitle(ticket);
 

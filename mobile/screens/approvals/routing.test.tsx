@@ -90,7 +90,7 @@ it('blocks the submit on half an address', async () => {
 
   await tap('Submit');
 
-  expect(await screen.findByText('Enter an email address, or leave this empty')).toBeVisible();
+  expect(await screen.findByText('Enter one email address, or leave it empty')).toBeVisible();
 });
 
 it('says when the project has no client email', async () => {

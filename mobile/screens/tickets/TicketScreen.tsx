@@ -18,7 +18,8 @@ import { VoidNotice } from '@/components/VoidNotice';
 import { useViewer } from '@/context/ViewerContext';
 import { useAttachedSignatures } from '@/hooks/useAttachedSignatures';
 import { useProject } from '@/hooks/useProjects';
-import { useCanEditTicket, useTicket } from '@/hooks/useTickets';
+import { useCanEdit } from '@/hooks/useCanEdit';
+import { useTicket } from '@/hooks/useTickets';
 import type { LocalTicket } from '@/lib/tickets/tables';
 
 function TicketView({ ticket }: { ticket: LocalTicket }) {
@@ -27,7 +28,7 @@ function TicketView({ ticket }: { ticket: LocalTicket }) {
   const { company } = useViewer();
   const project = useProject(projectId);
   const attached = useAttachedSignatures(id);
-  const canEdit = useCanEditTicket(ticket);
+  const canEdit = useCanEdit(ticket, ticket.status === 'open');
 
   const signatures = signature ? [signature, ...attached] : attached;
   const document = ticketDocument({ ticket, company, project, signatures });

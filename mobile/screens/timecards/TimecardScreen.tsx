@@ -13,20 +13,17 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { CrewList } from '@/components/timecards/CrewList';
 import { DecisionNotice } from '@/components/timecards/DecisionNotice';
 import { useViewer } from '@/context/ViewerContext';
+import { useCanEdit } from '@/hooks/useCanEdit';
 import { useProject } from '@/hooks/useProjects';
-import { useUnsent } from '@/hooks/useSync';
 import { useTimecard } from '@/hooks/useTimecards';
 import type { LocalTimecard } from '@/lib/timecards/tables';
 
 function TimecardView({ card }: { card: LocalTimecard }) {
   const navigation = useNavigation();
-  const { user, company } = useViewer();
+  const { company } = useViewer();
   const project = useProject(card.projectId);
-  const unsent = useUnsent(card.id);
+  const canEdit = useCanEdit(card, isEditable(card.status));
 
-  const isUnfinished = isEditable(card.status) && project?.status === 'active';
-  // A submit that the server refused never happened, so its author can still correct it.
-  const canEdit = card.createdBy === user.id && (isUnfinished || unsent?.refused);
   const edit = () =>
     navigation.dispatch(StackActions.replace('TimecardEditor', { timecardId: card.id }));
 
