@@ -1,10 +1,12 @@
 import { problemInRow } from '@triplicate/domain/forms/answer-rules';
-import { isBlank, isBlankRow, type AnswerRow } from '@triplicate/domain/forms/answers';
+import { isBlank, isBlankRow, type AnswerRow, type Cell } from '@triplicate/domain/forms/answers';
 import { isNumeric, printedCell } from '@triplicate/domain/forms/printed-answers';
 import type { Column } from '@triplicate/domain/templates/template';
 import { View } from 'react-native';
 import { LineCard } from '@/components/LineCard';
+import { useAccount } from '@/context/AccountContext';
 import { useViewer } from '@/context/ViewerContext';
+import { withEmployeesTrade } from '@/lib/forms/crew-rows';
 import { CellInput } from './CellInput';
 
 /** Kinds that can stand for a whole row without their label. */
@@ -29,7 +31,13 @@ export function RowCard({
   onChange,
   onRemove,
 }: Props) {
+  const { db } = useAccount();
   const { company } = useViewer();
+
+  function changeCell({ key, kind }: Column, cell: Cell) {
+    const changed = { ...row, cells: { ...row.cells, [key]: cell } };
+    onChange(kind === 'employee' ? withEmployeesTrade(db, projectId, columns, changed) : changed);
+  }
 
   const textIn = (column: Column) => printedCell(column, row.cells[column.key], company);
   const problemIn = (column: Column) => (showProblems ? problemInRow(row, column) : undefined);
@@ -62,7 +70,7 @@ export function RowCard({
               projectId={projectId}
               error={problemIn(column)}
               value={row.cells[column.key]}
-              onChange={(cell) => onChange({ ...row, cells: { ...row.cells, [column.key]: cell } })}
+              onChange={(cell) => changeCell(column, cell)}
             />
           </View>
         ))}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { localDateOf } from '@triplicate/domain/values/dates';
 import { newPhone, tap, type } from '@/testing/app';
 import { submittedAnswers } from '@/testing/forms';
+import { phoneWithCrew } from '@/testing/timecards';
 
 async function startReportWithTimecardOn(date) {
   const { server, device, openSignedIn } = newPhone();
@@ -74,4 +75,13 @@ it('offers another day’s timecard only once the report has that date', async (
   await tap('Done');
 
   expect(screen.getByText('Fill from the timecard')).toBeVisible();
+});
+
+it('fills in the trade of an employee who is picked', async () => {
+  await phoneWithCrew().openSignedIn();
+  await tap(/Harbor View Clinic/, /^Forms/, 'New', /Daily report/);
+
+  await tap('Add a row to Crew and hours', /^Employee/, /José Peña/);
+
+  expect(screen.getByLabelText('Trade')).toHaveDisplayValue('Electrician');
 });
