@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { ZodError } from 'zod';
 import { useAccount } from '@/context/AccountContext';
 import type { Account } from '@/lib/auth/account';
 import { syncOnce, type Outcome } from '@/lib/sync/run';
@@ -9,14 +10,17 @@ import { useSignOut } from './useSession';
 
 async function syncWithBadge(account: Account): Promise<Outcome> {
   let outcome: Outcome = 'failed';
+  let needsUpdate = false;
 
   try {
     outcome = await syncOnce(account, (progress) => useSyncStore.setState({ progress }));
   } catch (error) {
+    // The server sent a record that this release can't read. Sending goes on, and no row is skipped.
+    needsUpdate = error instanceof ZodError;
     account.device.reportError(error);
   }
 
-  if (!account.isClosed()) useSyncStore.setState({ progress: null, outcome });
+  if (!account.isClosed()) useSyncStore.setState({ progress: null, outcome, needsUpdate });
   return outcome;
 }
 

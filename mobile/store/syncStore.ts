@@ -6,12 +6,14 @@ interface SyncStore {
   progress: Progress | null;
   /** How the last sync ended. */
   outcome: Outcome | null;
+  needsUpdate: boolean;
   syncNow(): Promise<Outcome>;
 }
 
 export const useSyncStore = create<SyncStore>(() => ({
   progress: null,
   outcome: null,
+  needsUpdate: false,
   syncNow: async () => 'signedOut',
 }));
 

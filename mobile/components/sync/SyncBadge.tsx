@@ -44,11 +44,12 @@ function describeLastSync(lastSyncAt: string | null, now: Date): string {
 }
 
 export function SyncBadge({ onPress }: { onPress(): void }) {
-  const { progress, outcome } = useSyncStore();
+  const { progress, outcome, needsUpdate } = useSyncStore();
   const { now } = useDevice();
   const lastSyncAt = useLastSyncAt();
   const { tone, icon, title } = standingOf(useUnsentCount(), outcome);
-  const detail = progress ? describeProgress(progress) : describeLastSync(lastSyncAt, now());
+  const whenIdle = needsUpdate ? 'Update the app' : describeLastSync(lastSyncAt, now());
+  const detail = progress ? describeProgress(progress) : whenIdle;
 
   return (
     <Pressable
