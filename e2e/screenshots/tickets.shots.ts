@@ -33,6 +33,12 @@ test('tickets on the phone', async ({ server, openPhone }) => {
   await phone.getByRole('textbox', { name: 'Item' }).fill('Threaded rod, 3/8"');
   await phone.getByRole('textbox', { name: 'Quantity', exact: true }).fill('12');
   await shoot(phone, 'phone/ticket-editor-lines');
+  await phone
+    .getByRole('button', { name: /^Trade/ })
+    .last()
+    .click();
+  await shoot(phone, 'phone/trade-picker');
+  await tap(phone, 'Close');
 
   await tap(phone, 'Sign in person');
   await shoot(phone, 'phone/ticket-client-view');
