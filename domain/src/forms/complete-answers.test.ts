@@ -28,15 +28,19 @@ it.each(fieldKinds)('drops an optional %s that was left blank', (kind) => {
 });
 
 it.each([
-  [{ regHours: '80' }, 'Row 1: Enter 24 or less'],
+  [{ regHours: '80' }, 'Row 1: One day has at most 24 hours'],
   [{ otHours: '-8' }, 'Row 1: Enter 0 or more'],
-  [{ regHours: '16', otHours: '8,5' }, 'Row 1: Regular and overtime come to over 24 hours'],
+  [{ regHours: '16', otHours: '8,5' }, 'Row 1: One day has at most 24 hours'],
   [{ regHours: '16', otHours: '8' }, undefined],
-])('holds a crew row of %o to one day’s hours', (cells, problem) => {
+  [{ regHours: '7.333' }, undefined],
+  [{ regHours: '80', employee: '' }, undefined],
+])('holds a crew row of %o to one employee’s day', (hours, problem) => {
   const columns = [
+    column('employee', 'employee', 'Employee'),
     column('number', 'regHours', 'Regular'),
     column('number', 'otHours', 'Overtime'),
   ];
+  const cells = { employee: { id: crypto.randomUUID(), name: 'José Peña' }, ...hours };
 
   expect(problemOf(check('rows', newRows(cells), { columns }))).toBe(problem);
 });

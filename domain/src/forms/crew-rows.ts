@@ -1,7 +1,7 @@
+import Big from 'big.js';
 import type { Column, Field } from '../templates/template.ts';
 import type { CrewHours } from '../timecards/crew.ts';
 import { exceedsDay, readHours } from '../timecards/hours.ts';
-import { hoursSchema } from '../values/decimal.ts';
 import { isBlank, textOf, type AnswerRow } from './answers.ts';
 
 /** True for the daily report's crew and hours, also in a company's own copy of that template. */
@@ -19,14 +19,12 @@ export function crewCellsOf(worked: CrewHours): AnswerRow['cells'] {
   };
 }
 
-/** In a crew row, the hours are one employee's for one day. Other columns have no such rule. */
+/** In a row that names an employee, these columns are their hours for one day. */
 export function problemWithCrewHours({ cells }: AnswerRow, { key }: Column): string | undefined {
-  const holdsHours = (key === 'regHours' || key === 'otHours') && !isBlank(cells[key]);
-  if (!holdsHours) return undefined;
-
-  const { error } = hoursSchema.safeParse(cells[key]);
-  if (error) return error.issues[0]?.message;
+  if (key !== 'regHours' && key !== 'otHours') return undefined;
+  if (isBlank(cells[key]) || isBlank(cells.employee)) return undefined;
 
   const day = readHours({ regHours: textOf(cells.regHours), otHours: textOf(cells.otHours) });
-  return exceedsDay(day) ? 'Regular and overtime come to over 24 hours' : undefined;
+  if (Big(day[key]).lt(0)) return 'Enter 0 or more';
+  return exceedsDay(day) ? 'One day has at most 24 hours' : undefined;
 }
