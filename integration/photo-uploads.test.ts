@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { MAX_UPLOADS_AT_ONCE } from '@/lib/sync/uploads';
 import { staffedCompany } from '../dev/fixtures/company.ts';
 import { testServer } from '../server/testing/server.ts';
@@ -153,4 +153,28 @@ it('lets a later record past one whose photo the link can’t carry', async () =
   await phone.sync();
 
   expect(phone.syncStateOf(later)).toBe('synced');
+});
+
+it('lets it past as well when several photos fail at once', async () => {
+  const { phone, project } = await reportOnPhone(4);
+  const later = submitReport(phone, project);
+  let started = 0;
+  interceptUploads(phone, (_id, send) => (++started === 2 ? send() : noAnswer()));
+
+  await phone.sync();
+  await phone.sync();
+
+  expect(phone.syncStateOf(later)).toBe('synced');
+});
+
+it('waits for only one photo a sync on a link that can’t carry them', async () => {
+  const { phone, project } = await reportOnPhone(1);
+  submitReport(phone, project, { photos: await takePhotos(phone, 3) });
+  const upload = vi.fn(noAnswer);
+  interceptUploads(phone, upload);
+
+  await phone.sync();
+  await phone.sync();
+
+  expect(upload).toHaveBeenCalledTimes(2);
 });

@@ -11,11 +11,12 @@ function pathOnDevice({ db, device }: Account, key: string): string | null {
   return file && device.files.exists(file.path) ? file.path : null;
 }
 
+/** The smallest first, so that signatures get through a link that photos don't. */
 export function filesToUpload(db: LocalDatabase, keys: string[]) {
   if (keys.length === 0) return [];
 
   const waiting = and(inArray(media.key, keys), eq(media.uploaded, false));
-  return db.select().from(media).where(waiting).all();
+  return db.select().from(media).where(waiting).orderBy(media.bytes).all();
 }
 
 export async function upload(account: Account, key: string): Promise<void> {

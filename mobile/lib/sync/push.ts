@@ -6,6 +6,7 @@ import type { Run } from './run';
 import { noteFailure, settle } from './settle';
 import { readState } from './state';
 import type { OutboxEntry } from './tables';
+import type { FailedUpload } from './uploads';
 
 const TOO_WEAK = 'The connection is too weak for its photos. They go when the signal is better.';
 
@@ -19,37 +20,43 @@ function blame({ account, failedChangeIds }: Run, entries: OutboxEntry[], error:
   }
 }
 
-/**
- * An upload that gets no answer ends the sync. If that happens again though the server answers,
- * the photo is too much for this link, and only its record has to wait.
- */
-async function causeOfFailedUpload({ account }: Run, holders: OutboxEntry[], error: unknown) {
+/** An upload that gets no answer ends the sync, unless it has failed before and the server answers. */
+async function isTooMuchForLink({ account }: Run, holders: OutboxEntry[], error: unknown) {
   const unansweredAgain = error instanceof Unreachable && holders.some((entry) => entry.tries > 0);
-  if (!unansweredAgain) return error;
+  if (unansweredAgain) await account.api.checkInReach();
+  return unansweredAgain;
+}
 
-  await account.api.checkInReach();
-  return new Refused(503, TOO_WEAK);
+/** Gives the entries that can go on without the file that failed. */
+async function afterFailedUpload(run: Run, entries: OutboxEntry[], { key, error }: FailedUpload) {
+  const holders = entries.filter((entry) => entry.mediaKeys.includes(key));
+  if (holders.length === 0) return entries;
+
+  const tooMuch = await isTooMuchForLink(run, holders, error);
+  const hasFilesLeft = (entry: OutboxEntry) =>
+    filesToUpload(run.account.db, entry.mediaKeys).length > 0;
+  const heldUp = tooMuch ? entries.filter(hasFilesLeft) : holders;
+
+  blame(run, heldUp, tooMuch ? new Refused(503, TOO_WEAK) : error);
+  return entries.filter((entry) => !heldUp.includes(entry));
 }
 
 /** Gives the entries whose files are all on the server. */
 async function uploadFiles(run: Run, batch: OutboxEntry[]): Promise<OutboxEntry[]> {
   const { account, onProgress, uploadRound } = run;
   let entries = batch;
-  const waitingFiles = () =>
-    filesToUpload(
-      account.db,
-      entries.flatMap((entry) => entry.mediaKeys),
-    );
-  const total = waitingFiles().length;
 
+  function waitingFiles() {
+    const keys = entries.flatMap((entry) => entry.mediaKeys);
+    return filesToUpload(account.db, keys);
+  }
+
+  const total = waitingFiles().length;
   for (let waiting = waitingFiles(); waiting.length > 0; waiting = waitingFiles()) {
     onProgress({ step: 'uploading', done: total - waiting.length, total });
 
-    for (const { key, error } of await uploadRound(waiting)) {
-      const holders = entries.filter((entry) => entry.mediaKeys.includes(key));
-      blame(run, holders, await causeOfFailedUpload(run, holders, error));
-      entries = entries.filter((entry) => !holders.includes(entry));
-    }
+    const failures = await uploadRound(waiting);
+    for (const failure of failures) entries = await afterFailedUpload(run, entries, failure);
   }
 
   return entries;

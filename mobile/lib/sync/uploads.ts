@@ -11,6 +11,11 @@ interface WaitingFile {
   bytes: number;
 }
 
+export interface FailedUpload {
+  key: string;
+  error: unknown;
+}
+
 const bytesIn = (files: WaitingFile[]) => files.reduce((sum, file) => sum + file.bytes, 0);
 
 /**
@@ -29,7 +34,7 @@ export function createUploader(account: Account) {
   /** Uploads the first of these files, and gives those that failed once all have ended. */
   return async function uploadRound(waiting: WaitingFile[]) {
     const round = nextRound(waiting);
-    const failures: { key: string; error: unknown }[] = [];
+    const failures: FailedUpload[] = [];
     const startedAt = account.device.now().getTime();
 
     await Promise.all(
