@@ -42,6 +42,17 @@ describe('an open ticket whose author has left the project', () => {
     ]);
   });
 
+  it('is flagged if the list’s rates have changed since', async () => {
+    const { manager, ticket } = await abandonedTicket();
+    await server.services.pool.query('update trades set regular_rate = 60 where id = $1', [
+      ticket.labour[0].tradeId,
+    ]);
+
+    await submitInOffice(manager, ticket);
+
+    expect((await ticketNow(manager, ticket)).flags).toEqual(['ratesDiffer']);
+  });
+
   it('can’t be submitted while it is unfinished', async () => {
     const { manager, ticket } = await abandonedTicket({ description: '' });
 

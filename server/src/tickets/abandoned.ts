@@ -1,4 +1,6 @@
 import type { Viewer } from '@triplicate/domain/auth/access';
+import type { Flag } from '@triplicate/domain/history/flags';
+import { ratesDiffer } from '@triplicate/domain/tickets/rates';
 import { completeTicketSchema } from '@triplicate/domain/tickets/submission';
 import { isAbandoned } from '@triplicate/domain/tickets/ticket';
 import { eq } from 'drizzle-orm';
@@ -9,6 +11,7 @@ import { found, refusal } from '../http/refusals.ts';
 import { messageOf } from '../http/validate.ts';
 import { ticketEvent } from './announce.ts';
 import { replaceLines } from './lines.ts';
+import { priceListFor } from './price-list.ts';
 import { findTickets, ticketsVisibleTo } from './queries.ts';
 import { tickets } from './tables.ts';
 
@@ -30,9 +33,12 @@ export async function submitAbandoned(write: Write, viewer: Viewer, id: string):
     );
   }
 
+  const list = await priceListFor(tx, { companyId, projectId: ticket.projectId }, [content]);
+  const flags: Flag[] = ratesDiffer(content, list) ? ['ratesDiffer'] : [];
+
   await tx
     .update(tickets)
-    .set({ status: 'submitted', submittedAt: now, stamp })
+    .set({ status: 'submitted', submittedAt: now, flags, stamp })
     .where(eq(tickets.id, id));
   await replaceLines(tx, [{ ...content, id }]);
   await addHistory(write, [
