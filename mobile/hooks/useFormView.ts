@@ -14,7 +14,7 @@ export function useFormView(form: Form, template: Template) {
   const { user, company } = useViewer();
   const project = useProject(form.projectId);
   const unsent = useUnsent(form.id);
-  const canEdit = useCanEdit(form, isEditable(form.status)) || form.status === 'draft';
+  const canEdit = useCanEdit(form, isEditable(form.status));
   const everyRound = useApprovalsOf(form.id);
   const clientSignatures = useAttachedSignatures(form.id);
 
