@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Triplicate',
   slug: 'triplicate',
   scheme: 'triplicate',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
