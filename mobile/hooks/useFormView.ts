@@ -14,7 +14,8 @@ export function useFormView(form: Form, template: Template) {
   const { user, company } = useViewer();
   const project = useProject(form.projectId);
   const unsent = useUnsent(form.id);
-  const canEdit = useCanEdit(form, isEditable(form.status));
+  // A draft can still be finished on a project that has closed. The office sees it flagged.
+  const canEdit = useCanEdit(form, isEditable(form.status)) || form.status === 'draft';
   const everyRound = useApprovalsOf(form.id);
   const clientSignatures = useAttachedSignatures(form.id);
 
