@@ -24,7 +24,9 @@ export default {
       entry: ['src/**/main.tsx'],
     },
     mobile: {
-      entry: ['dev/preview.ts', '**/*.renders.tsx', '**/*.test.{ts,tsx}'],
+      // Run from the root, this config can't find the app's, and warns.
+      metro: { config: [] },
+      entry: ['metro.config.js', 'dev/preview.ts', '**/*.renders.tsx', '**/*.test.{ts,tsx}'],
       // react-native-gifted-charts needs it and doesn't declare it.
       ignoreDependencies: ['tslib'],
     },
