@@ -7,6 +7,7 @@ import { ZodError } from 'zod';
 import { writeToCompany } from '../company/write.ts';
 import { refusal, SERVER_FAULT } from '../http/refusals.ts';
 import { messageOf } from '../http/validate.ts';
+import { takingTurns } from '../turns.ts';
 import type { Push } from './receiver.ts';
 import { canShare, storeInSharedWrite } from './shared-write.ts';
 import { storePushes, type PreparedPush } from './store.ts';
@@ -41,12 +42,21 @@ async function prepare(push: Push, changes: Change[]): Promise<PreparedPush> {
   return { userId: push.viewer.user.id, changes, prepared };
 }
 
+const LARGE_PUSH = 10;
+const inTurn = takingTurns();
+
+/** Large pushes take turns, so that the first is being stored while the next is checked. */
+function prepareInTurn(push: Push, changes: Change[]): Promise<PreparedPush> {
+  if (changes.length < LARGE_PUSH) return prepare(push, changes);
+  return inTurn(() => prepare(push, changes));
+}
+
 /** Stores all of the changes, or else none of them and gives null. */
 async function applyTogether(push: Push, changes: Change[]): Promise<Form[] | null> {
   if (changes.length === 0 || !canShare([{ changes }])) return null;
 
   try {
-    const prepared = await prepare(push, changes);
+    const prepared = await prepareInTurn(push, changes);
     return await storeInSharedWrite(push.services, push.viewer.company.id, prepared);
   } catch {
     // Applying each change alone finds the one at fault, and reports it.
