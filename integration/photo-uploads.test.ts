@@ -178,3 +178,14 @@ it('waits for only one photo a sync on a link that can’t carry them', async ()
 
   expect(upload).toHaveBeenCalledTimes(2);
 });
+
+it('ends quietly when the user signs out after one of several uploads has failed', async () => {
+  const { phone } = await reportOnPhone(3);
+  let started = 0;
+  interceptUploads(phone, async (_id, send) => {
+    if (++started === 2) return new Response('Bad gateway', { status: 502 });
+    return started === 1 ? send() : send().finally(phone.account.close);
+  });
+
+  expect(await phone.sync()).toBe('offline');
+});

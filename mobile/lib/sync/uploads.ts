@@ -1,3 +1,4 @@
+import { Unreachable } from '@/lib/api';
 import type { Account } from '@/lib/auth/account';
 import { upload } from '@/lib/media/transfer';
 
@@ -42,6 +43,8 @@ export function createUploader(account: Account) {
         upload(account, key).catch((error: unknown) => failures.push({ key, error })),
       ),
     );
+    // A failure can't be noted if the user signed out during the rest of its round.
+    if (account.isClosed()) throw new Unreachable({ intercepted: false });
 
     const ms = account.device.now().getTime() - startedAt;
     bytesPerMs = failures.length === 0 ? bytesIn(round) / ms : 0;
