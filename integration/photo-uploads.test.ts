@@ -84,7 +84,7 @@ it('keeps a report pending when the app is killed during the eleventh of its pho
   expect(phone.syncStateOf(report)).toBe('pending');
 });
 
-it('sends each of twenty photos once after such a kill on a weak link', async () => {
+it('sends each of twenty photos once after a kill mid-upload on a weak link', async () => {
   const { phone, report } = await reportOnPhone(20);
   weakenSignal(phone);
   const sent = await killDuringEleventhPhoto(phone);
@@ -95,7 +95,7 @@ it('sends each of twenty photos once after such a kill on a weak link', async ()
   expect(phone.syncStateOf(report)).toBe('synced');
 });
 
-it('stores each of twenty photos once after such a kill on a good link', async () => {
+it('stores each of twenty photos once after a kill mid-upload on a good link', async () => {
   const { phone, report, foreman } = await reportOnPhone(20);
   await killDuringEleventhPhoto(phone);
 
@@ -155,7 +155,7 @@ it('lets a later record past one whose photo the link can’t carry', async () =
   expect(phone.syncStateOf(later)).toBe('synced');
 });
 
-it('lets it past as well when several photos fail at once', async () => {
+it('lets a later record past one with several photos that fail at once', async () => {
   const { phone, project } = await reportOnPhone(4);
   const later = submitReport(phone, project);
   let started = 0;

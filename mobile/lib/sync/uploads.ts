@@ -2,7 +2,6 @@ import { Unreachable } from '@/lib/api';
 import type { Account } from '@/lib/auth/account';
 import { upload } from '@/lib/media/transfer';
 
-/** As many connections as the phone's HTTP client opens to one server. */
 export const MAX_UPLOADS_AT_ONCE = 5;
 /** A link that drops loses every upload in flight, so they should be over in about this long. */
 const ROUND_MS = 5000;

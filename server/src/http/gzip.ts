@@ -33,7 +33,7 @@ function gzipStream({ body }: Response, type: string) {
 
 /**
  * Compresses text responses. Hono's own middleware has no level to set, and streams even a short
- * JSON answer, which was a sixth of the work of a small push.
+ * JSON answer, which slows small pushes.
  */
 export const gzipResponses = createMiddleware(async (c, next) => {
   await next();

@@ -14,7 +14,7 @@ function bytesOf(part: MultipartPart) {
 
 /**
  * A multipart body by field name: a file's bytes, or a field's text. The route limits its size.
- * For a photo, `formData()` takes eight times as long.
+ * For a photo, `formData()` is several times slower.
  */
 export async function multipartFields(request: HonoRequest): Promise<Record<string, unknown>> {
   const boundary = getMultipartBoundary(request.header('Content-Type') ?? '');

@@ -24,6 +24,7 @@ export function canShare(pushes: Pick<PreparedPush, 'changes'>[]): boolean {
 /**
  * Stores a push in one transaction with the others that wait for the same company's lock. They
  * share the wait for the disk, and hold no connection while in line. If one fails, all of them do.
+ * It gives the whole group's forms, other users' too, so the caller must pick out its own.
  */
 export function storeInSharedWrite(
   services: Services,
