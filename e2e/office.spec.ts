@@ -112,3 +112,25 @@ test('a project that got all that it ordered shows 100%', async ({ server, openO
 
   await expect(office.getByRole('table')).toContainText('100%');
 });
+
+test('a record that arrives while its page is first loading shows up', async ({
+  server,
+  openOffice,
+}) => {
+  const { project, foreman, manager, jose } = await crewedCompany(server);
+  const office = await openOffice(manager.email);
+  await office.clock.setFixedTime(`${WORK_DAY}T20:00:00Z`);
+  await office.reload();
+
+  async function answerLate(route) {
+    const response = await route.fetch();
+    const heard = office.waitForResponse('**/me');
+    await sendTimecard(foreman, { projectId: project.id, crew: [working(jose)] });
+    await heard;
+    await route.fulfill({ response });
+  }
+  await office.route('**/api/timecards/week*', answerLate, { times: 1 });
+  await office.getByRole('link', { name: 'Timecards', exact: true }).click();
+
+  await expect(office.getByRole('row', { name: jose.name })).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 const PAUSE_BETWEEN_REFRESHES_MS = 300;
@@ -21,13 +21,21 @@ function coalesced(refresh: () => Promise<void>) {
   };
 }
 
+/** React Query joins a first load that is under way, whose answer may be from before the change. */
+async function askAgain(queryClient: QueryClient): Promise<void> {
+  const firstLoads = queryClient.isFetching({ predicate: ({ state }) => state.data === undefined });
+
+  await queryClient.invalidateQueries();
+  if (firstLoads > 0) await queryClient.invalidateQueries();
+}
+
 /** Keeps whatever is on screen up to date, and gives whether the server is being heard. */
 export function useLiveUpdates(): boolean {
   const queryClient = useQueryClient();
   const [connected, setConnected] = useState(true);
 
   useEffect(() => {
-    const refresh = coalesced(() => queryClient.invalidateQueries());
+    const refresh = coalesced(() => askAgain(queryClient));
     let events: EventSource | undefined;
     let reopen: ReturnType<typeof setTimeout> | undefined;
 
